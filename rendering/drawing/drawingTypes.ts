@@ -1,0 +1,50 @@
+import type { Bounds } from '@/domain/geometry/bounds';
+
+/** The field names are SVG presentation attributes. An omitted `fill` or `stroke` paints nothing. */
+export type PathStyle = {
+  fill?: string;
+  fillOpacity?: number;
+  fillRule?: 'evenodd' | 'nonzero';
+  stroke?: string;
+  strokeWidth?: number;
+  strokeOpacity?: number;
+  strokeDasharray?: number[];
+  strokeLinecap?: 'butt' | 'round' | 'square';
+  strokeLinejoin?: 'miter' | 'round';
+};
+
+export type DrawingPath = {
+  /** Unique within a drawing, and stable between redraws. */
+  key: string;
+  /** SVG path data, in screen points. */
+  data: string;
+  style: PathStyle;
+};
+
+export type FontWeight = 'regular' | 'medium';
+
+export type LabelStyle = { fontSize: number; fontWeight: FontWeight; color: string };
+
+/** One line of text. */
+export type DrawingLabel = {
+  /** Unique within a drawing, and stable between redraws. */
+  key: string;
+  text: string;
+  /** The centre of the text, in screen points. */
+  x: number;
+  y: number;
+  /** Clockwise rotation about the centre, in [-90, 90) so that the text is never upside down. */
+  angleDeg: number;
+  style: LabelStyle;
+  /** The screen bounds of the text and of its lock glyph, not padded to a touch target. */
+  hitBox: Bounds;
+  /** The wall face that a dimension label measures. */
+  faceId?: string;
+  /** The `LengthConstraint` of a dimension label that shows a lock glyph. */
+  constraintId?: string;
+  /** The room that a name or area label describes. */
+  roomId?: string;
+};
+
+/** Paths are painted in order, then labels. */
+export type Drawing = { paths: DrawingPath[]; labels: DrawingLabel[] };
