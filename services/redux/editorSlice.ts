@@ -1,0 +1,105 @@
+import { createSlice } from '@reduxjs/toolkit';
+import type { PayloadAction } from '@reduxjs/toolkit';
+import type { Point } from '@/domain/geometry/vector';
+import type { SegmentEnd } from '@/domain/plan/types';
+import { planOpened } from './planSlice';
+
+export type EditorTool = 'select' | 'rectangleRoom' | 'freeRoom' | 'wall' | 'opening';
+
+export type Selection =
+  | { kind: 'room'; roomId: string }
+  /** `position` is the tapped point, where "Split" divides the face. */
+  | { kind: 'face'; faceId: string; position?: Point }
+  | { kind: 'opening'; openingId: string }
+  | { kind: 'furniture'; itemId: string };
+
+export type EditorState = {
+  /** Null, or the id of a deleted floor, selects the ground floor. Read it through `selectActiveFloor`. */
+  activeFloorId: string | null;
+  tool: EditorTool;
+  /** May refer to a deleted record. Read it through `selectSelection`. */
+  selection: Selection | null;
+  /** The style that the opening tool adds. */
+  joineryStyleId: string;
+  /** The end of the selected face that a typed length moves; null for the default end. */
+  movingEnd: SegmentEnd | null;
+  /** True until the wall panel has focused its length field. */
+  isLengthFocusRequested: boolean;
+  /** Incremented to make the canvas frame the selection. */
+  frameRequestCount: number;
+  /** Centre of the unobscured canvas after the last pan, pinch or framing. */
+  viewCenter: Point;
+};
+
+const initialState: EditorState = {
+  activeFloorId: null,
+  tool: 'select',
+  selection: null,
+  joineryStyleId: 'door-single',
+  movingEnd: null,
+  isLengthFocusRequested: false,
+  frameRequestCount: 0,
+  viewCenter: { x: 0, y: 0 },
+};
+
+function setSelection(state: EditorState, selection: Selection | null): void {
+  state.selection = selection;
+  state.movingEnd = null;
+  state.isLengthFocusRequested = false;
+  if (selection) state.tool = 'select';
+}
+
+export const editorSlice = createSlice({
+  name: 'editor',
+  initialState,
+  reducers: {
+    floorActivated(state, action: PayloadAction<string>) {
+      if (state.activeFloorId !== action.payload) setSelection(state, null);
+      state.activeFloorId = action.payload;
+    },
+    toolChosen(state, action: PayloadAction<EditorTool>) {
+      setSelection(state, null);
+      state.tool = action.payload;
+    },
+    joineryStyleChosen(state, action: PayloadAction<string>) {
+      setSelection(state, null);
+      state.joineryStyleId = action.payload;
+      state.tool = 'opening';
+    },
+    /** A non-null selection also switches to the select tool. */
+    selectionChanged(state, action: PayloadAction<Selection | null>) {
+      setSelection(state, action.payload);
+    },
+    selectionFramed(state, action: PayloadAction<Selection>) {
+      setSelection(state, action.payload);
+      state.frameRequestCount += 1;
+    },
+    /** Selects a face and opens the keyboard on its length. */
+    lengthEditRequested(state, action: PayloadAction<{ faceId: string }>) {
+      setSelection(state, { kind: 'face', faceId: action.payload.faceId });
+      state.isLengthFocusRequested = true;
+    },
+    lengthFieldFocused(state) {
+      state.isLengthFocusRequested = false;
+    },
+    movingEndChosen(state, action: PayloadAction<SegmentEnd>) {
+      state.movingEnd = action.payload;
+    },
+    viewCenterChanged(state, action: PayloadAction<Point>) {
+      state.viewCenter = action.payload;
+    },
+  },
+  extraReducers: (builder) => builder.addCase(planOpened, () => initialState),
+});
+
+export const {
+  floorActivated,
+  toolChosen,
+  joineryStyleChosen,
+  selectionChanged,
+  selectionFramed,
+  lengthEditRequested,
+  lengthFieldFocused,
+  movingEndChosen,
+  viewCenterChanged,
+} = editorSlice.actions;

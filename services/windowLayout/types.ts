@@ -1,0 +1,15 @@
+/** A hinge or fold, in points from the window's top-left corner. */
+export type Fold = {
+  x: number;
+  y: number;
+  width: number;
+  height: number;
+  orientation: 'vertical' | 'horizontal';
+  /** True when the fold divides the window into two logical panes. */
+  isSeparating: boolean;
+};
+
+export type WindowLayout = {
+  /** Reports the current fold and each change. Returns the unsubscribe function. */
+  subscribeToFold(listener: (fold: Fold | null) => void): () => void;
+};
