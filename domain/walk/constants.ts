@@ -1,0 +1,5 @@
+/** Metres. The radius leaves 0.16 m of play in a 0.60 m door. */
+export const WALKER_RADIUS = 0.22;
+export const EYE_HEIGHT = 1.6;
+
+export const DEFAULT_PITCH_DEG = -13;
