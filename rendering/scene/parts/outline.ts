@@ -1,0 +1,70 @@
+import { getCenter, getLength, type Point2, type Range } from './range';
+
+/** A closed 2D polygon. The functions here return it with a positive signed area. */
+export type Outline = readonly Point2[];
+
+export type Arc = {
+  center: Point2;
+  radius: number;
+  /** Radius along v, for an elliptical arc. */
+  radiusV?: number;
+  /** Start and end, in degrees from +u towards +v. */
+  angles: readonly [start: number, end: number];
+  segmentCount?: number;
+};
+
+export function traceArc({ center, radius, radiusV = radius, angles, segmentCount = 6 }: Arc): Point2[] {
+  const points: Point2[] = [];
+  for (let index = 0; index <= segmentCount; index++) {
+    const angle = ((angles[0] + ((angles[1] - angles[0]) * index) / segmentCount) * Math.PI) / 180;
+    points.push([center[0] + radius * Math.cos(angle), center[1] + radiusV * Math.sin(angle)]);
+  }
+  return points;
+}
+
+export function traceRectangle(u: Range, v: Range): Point2[] {
+  return [
+    [u[0], v[0]],
+    [u[1], v[0]],
+    [u[1], v[1]],
+    [u[0], v[1]],
+  ];
+}
+
+export function traceEllipse(u: Range, v: Range, segmentCount = 16): Point2[] {
+  const center: Point2 = [getCenter(u), getCenter(v)];
+  const radius = getLength(u) / 2;
+  return traceArc({ center, radius, radiusV: getLength(v) / 2, angles: [0, 360], segmentCount }).slice(1);
+}
+
+export function traceCircle(center: Point2, radius: number, segmentCount = 12): Point2[] {
+  return traceArc({ center, radius, angles: [0, 360], segmentCount }).slice(1);
+}
+
+/** Keeps the ends of neighbouring corner arcs apart, so that no edge has zero length. */
+const MAX_RADIUS_SHARE = 0.499;
+
+export function limitCornerRadius(u: Range, v: Range, radius: number): number {
+  return Math.min(radius, getLength(u) * MAX_RADIUS_SHARE, getLength(v) * MAX_RADIUS_SHARE);
+}
+
+export function traceRoundedRectangle(u: Range, v: Range, cornerRadius: number, segmentCount = 3): Point2[] {
+  const radius = limitCornerRadius(u, v, cornerRadius);
+  const centers = traceRectangle([u[0] + radius, u[1] - radius], [v[0] + radius, v[1] - radius]);
+  return centers.flatMap((center, index) =>
+    traceArc({ center, radius, angles: [180 + index * 90, 270 + index * 90], segmentCount }),
+  );
+}
+
+export function hasPositiveArea(outline: Outline): boolean {
+  let doubleArea = 0;
+  for (let index = 0, previous = outline.length - 1; index < outline.length; previous = index++) {
+    doubleArea += outline[previous][0] * outline[index][1] - outline[index][0] * outline[previous][1];
+  }
+  return doubleArea > 0;
+}
+
+/** Returns `outline`, reversed if its signed area is negative. */
+export function orientOutline(outline: Outline): Outline {
+  return hasPositiveArea(outline) ? outline : outline.slice().reverse();
+}
