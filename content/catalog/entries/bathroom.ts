@@ -1,0 +1,46 @@
+import type { EntryDefinitions } from '../types';
+
+/** Heights include taps and shower heads. */
+export const bathroom = {
+  bathtub: { model: 'bathtub', size: [1.7, 0.75, 0.72], color: 'white' },
+  'bathtub-freestanding': { model: 'bathtubFreestanding', size: [1.7, 0.8, 0.85], color: 'white' },
+  'bathtub-corner': { model: 'bathtubCorner', size: [1.4, 1.4, 0.72], color: 'white' },
+  'shower-bath': { model: 'showerBath', size: [1.7, 0.75, 2.05], color: 'white' },
+  'shower-enclosure': { model: 'showerEnclosure', size: [0.9, 0.9, 2.05], color: 'charcoal' },
+  'shower-quadrant': { model: 'showerQuadrant', size: [0.9, 0.9, 2.05], color: 'steel' },
+  'shower-walk-in': { model: 'showerWalkIn', size: [1.4, 0.9, 2.05], color: 'charcoal' },
+  'shower-tray': { model: 'showerTray', size: [1.2, 0.8, 2.05], color: 'white' },
+  toilet: { model: 'toilet', size: [0.38, 0.66, 0.8], color: 'white' },
+  'toilet-wall-hung': { model: 'toiletWallHung', size: [0.5, 0.72, 1.12], color: 'white' },
+  bidet: { model: 'bidet', size: [0.37, 0.54, 0.52], color: 'white' },
+  washstand: { model: 'washstand', size: [0.85, 0.47, 1.08], color: 'oak' },
+  'vanity-unit': { model: 'vanity', size: [0.6, 0.46, 1], color: 'blue' },
+  'vanity-double': { model: 'vanityDouble', size: [1.3, 0.48, 1], color: 'walnut' },
+  'basin-pedestal': { model: 'basinPedestal', size: [0.56, 0.45, 1], color: 'white' },
+  'basin-wall': { model: 'basinWall', size: [0.6, 0.45, 0.5], color: 'white', mount: 'wall', elevation: 0.5 },
+  'basin-cloakroom': {
+    model: 'basinWall',
+    size: [0.4, 0.25, 0.45],
+    color: 'white',
+    mount: 'wall',
+    elevation: 0.55,
+  },
+  'bathroom-mirror': {
+    model: 'mirrorLit',
+    size: [0.8, 0.1, 0.7],
+    color: 'charcoal',
+    mount: 'wall',
+    elevation: 1.15,
+  },
+  'mirror-cabinet': {
+    model: 'mirrorCabinet',
+    size: [0.6, 0.15, 0.7],
+    color: 'oak',
+    mount: 'wall',
+    elevation: 1.2,
+  },
+  'bathroom-cabinet': { model: 'bathroomCabinet', size: [0.38, 0.33, 1.75], color: 'sage' },
+  'towel-rail': { model: 'towelRail', size: [0.6, 0.1, 0.5], color: 'clay', mount: 'wall', elevation: 0.75 },
+  'towel-ladder': { model: 'towelLadder', size: [0.5, 0.3, 1.6], color: 'oak' },
+  'bath-mat': { model: 'bathMat', size: [0.8, 0.5, 0.1], color: 'blue', group: 'rug' },
+} satisfies EntryDefinitions;

@@ -1,0 +1,27 @@
+import type { EntryDefinitions } from '../types';
+
+export const storage = {
+  wardrobe: { model: 'wardrobe', size: [1.5, 0.6, 2.1], color: 'oak' },
+  'wardrobe-two-door': { model: 'wardrobe', size: [1, 0.6, 2.1], color: 'white' },
+  'wardrobe-four-door': { model: 'wardrobe', size: [2, 0.6, 2.1], color: 'sage' },
+  'wardrobe-sliding': { model: 'wardrobeSliding', size: [2, 0.65, 2.2], color: 'sand' },
+  'wardrobe-open': { model: 'wardrobeOpen', size: [1.6, 0.55, 2.1], color: 'oak' },
+  'clothes-rail': { model: 'clothesRail', size: [1.1, 0.48, 1.6], color: 'charcoal' },
+  'chest-of-drawers': { model: 'chestOfDrawers', size: [0.8, 0.48, 0.85], color: 'sage' },
+  'chest-of-drawers-wide': { model: 'chestOfDrawers', size: [1.5, 0.48, 0.8], color: 'walnut' },
+  'chest-of-drawers-tall': { model: 'chestOfDrawers', size: [0.5, 0.45, 1.25], color: 'blue' },
+  sideboard: { model: 'sideboard', size: [1.2, 0.42, 0.78], color: 'oak' },
+  'display-cabinet': { model: 'displayCabinet', size: [0.9, 0.4, 1.8], color: 'charcoal' },
+  dresser: { model: 'dresser', size: [1.3, 0.48, 1.95], color: 'sage' },
+  bookcase: { model: 'bookcase', size: [0.8, 0.3, 2], color: 'oak' },
+  'bookcase-low': { model: 'bookcase', size: [1.2, 0.3, 0.85], color: 'white' },
+  'cube-shelving': { model: 'cubeShelving', size: [1.47, 0.39, 1.47], color: 'white' },
+  'ladder-shelf': { model: 'ladderShelf', size: [0.62, 0.4, 1.8], color: 'walnut' },
+  'wall-shelf': { model: 'wallShelf', size: [0.9, 0.22, 0.28], color: 'oak', mount: 'wall', elevation: 1.4 },
+  'utility-shelving': { model: 'utilityShelving', size: [0.9, 0.45, 1.8], color: 'steel' },
+  'tv-unit': { model: 'tvUnit', size: [1.6, 0.4, 0.48], color: 'walnut' },
+  'shoe-cabinet': { model: 'shoeCabinet', size: [0.8, 0.26, 1.05], color: 'white' },
+  'hall-bench': { model: 'hallBench', size: [1, 0.36, 0.48], color: 'oak' },
+  'coat-stand': { model: 'coatStand', size: [0.5, 0.5, 1.8], color: 'walnut' },
+  'coat-rack': { model: 'coatRack', size: [0.8, 0.18, 0.85], color: 'oak', mount: 'wall', elevation: 0.95 },
+} satisfies EntryDefinitions;

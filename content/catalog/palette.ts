@@ -1,0 +1,15 @@
+export const FURNITURE_PALETTE = {
+  oak: '#C99F6E',
+  tabletop: '#A97C50',
+  walnut: '#7D5A3E',
+  linen: '#EFE8DC',
+  white: '#F8F6F1',
+  sand: '#D9CBB5',
+  sage: '#93A995',
+  blue: '#5F7F9E',
+  clay: '#C57E5E',
+  ochre: '#DBB067',
+  charcoal: '#363B42',
+  steel: '#BCC3C8',
+  leaf: '#4F7F55',
+} as const;
