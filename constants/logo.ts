@@ -2,25 +2,58 @@ import { COLORS } from './theme';
 
 export const APP_NAME = 'Tapewalk';
 
-/** Side of the square that `LOGO_PATHS` are drawn in. */
+/** Side of the square that the logo is drawn in, with y pointing down. */
 export const LOGO_SIZE = 100;
 
-export const LOGO_BACKGROUND = {
-  d: 'M24 0H76A24 24 0 0 1 100 24V76A24 24 0 0 1 76 100H24A24 24 0 0 1 0 76V24A24 24 0 0 1 24 0Z',
-  fill: COLORS.primary,
-};
+type LogoPoint = [x: number, y: number];
+/** A simple polygon, so that SVG and the 3D export draw the same artwork. */
+export type LogoShape = { points: LogoPoint[]; fill: string };
 
-/** A tape measure that turns the corner of a room, and the swing of that room's door. */
-export const LOGO_GLYPH = [
-  { d: 'M46 80V46A34 34 0 0 1 80 80Z', fill: '#5B9BFF' },
-  {
-    d: 'M25 20H77A3 3 0 0 1 80 23V35A3 3 0 0 1 77 38H38V77A3 3 0 0 1 35 80H23A3 3 0 0 1 20 77V25A5 5 0 0 1 25 20Z',
-    fill: COLORS.card,
-  },
-  {
-    d: 'M42 19h3.5v11H42ZM54 19h3.5v7H54ZM66 19h3.5v11H66ZM19 42h11v3.5H19ZM19 54h7v3.5H19ZM19 66h11v3.5H19Z',
-    fill: COLORS.primary,
-  },
+const ARC_SEGMENT_COUNT = 24;
+const SWING_COLOR = '#5B9BFF';
+
+/** A clockwise quarter circle that starts `quadrantIndex` quarter turns from the x axis. */
+function createArc([centerX, centerY]: LogoPoint, radius: number, quadrantIndex: number): LogoPoint[] {
+  return Array.from({ length: ARC_SEGMENT_COUNT + 1 }, (_, index) => {
+    const angle = ((quadrantIndex + index / ARC_SEGMENT_COUNT) * Math.PI) / 2;
+    return [centerX + radius * Math.cos(angle), centerY + radius * Math.sin(angle)];
+  });
+}
+
+function createRoundedBox([left, top]: LogoPoint, [right, bottom]: LogoPoint, radius: number): LogoPoint[] {
+  return [
+    ...createArc([right - radius, bottom - radius], radius, 0),
+    ...createArc([left + radius, bottom - radius], radius, 1),
+    ...createArc([left + radius, top + radius], radius, 2),
+    ...createArc([right - radius, top + radius], radius, 3),
+  ];
+}
+
+const TICKS = [
+  { offset: 42, end: 30 },
+  { offset: 54, end: 26.5 },
+  { offset: 66, end: 30 },
 ];
 
-export const LOGO_PATHS = [LOGO_BACKGROUND, ...LOGO_GLYPH];
+/** A tape measure that turns the corner of a room, and the swing of that room's door. */
+export const LOGO_GLYPH_SHAPES: LogoShape[] = [
+  { points: [[46, 46], ...createArc([46, 46], 34, 0)], fill: SWING_COLOR },
+  { points: createRoundedBox([20, 20], [80, 38], 4), fill: COLORS.card },
+  { points: createRoundedBox([20, 20], [38, 80], 4), fill: COLORS.card },
+  ...TICKS.flatMap(({ offset, end }) => [
+    { points: createRoundedBox([offset, 17], [offset + 3.5, end], 1.5), fill: COLORS.primary },
+    { points: createRoundedBox([17, offset], [end, offset + 3.5], 1.5), fill: COLORS.primary },
+  ]),
+];
+
+/** In paint order. */
+export const LOGO_SHAPES: LogoShape[] = [
+  { points: createRoundedBox([0, 0], [LOGO_SIZE, LOGO_SIZE], 24), fill: COLORS.primary },
+  ...LOGO_GLYPH_SHAPES,
+];
+
+export function toLogoPath({ points, fill }: LogoShape): { d: string; fill: string } {
+  return { d: `M${points.map(([x, y]) => `${x.toFixed(2)} ${y.toFixed(2)}`).join('L')}Z`, fill };
+}
+
+export const LOGO_PATHS = LOGO_SHAPES.map(toLogoPath);

@@ -1,5 +1,5 @@
 import sharp from 'sharp';
-import { LOGO_GLYPH, LOGO_PATHS, LOGO_SIZE } from '@/constants/logo';
+import { LOGO_GLYPH_SHAPES, LOGO_PATHS, LOGO_SIZE, toLogoPath } from '@/constants/logo';
 import { COLORS } from '@/constants/theme';
 
 type IconOptions = { paths: typeof LOGO_PATHS; pixelSize: number; padding?: number; background?: string };
@@ -15,9 +15,11 @@ async function writeIcon(
   await (background ? image.flatten({ background }) : image).png().toFile(filePath);
 }
 
+const glyphPaths = LOGO_GLYPH_SHAPES.map(toLogoPath);
+
 void Promise.all([
-  writeIcon('assets/icon.png', { paths: LOGO_GLYPH, pixelSize: 1024, background: COLORS.primary }),
+  writeIcon('assets/icon.png', { paths: glyphPaths, pixelSize: 1024, background: COLORS.primary }),
   // Android masks an adaptive icon to its central 66 of 108 dp.
-  writeIcon('assets/adaptive-icon.png', { paths: LOGO_GLYPH, pixelSize: 1024, padding: 28 }),
+  writeIcon('assets/adaptive-icon.png', { paths: glyphPaths, pixelSize: 1024, padding: 28 }),
   writeIcon('assets/splash-icon.png', { paths: LOGO_PATHS, pixelSize: 512 }),
 ]);

@@ -1,8 +1,9 @@
 import { memo } from 'react';
 import Svg, { Path, Text } from 'react-native-svg';
+import type { SvgProps } from 'react-native-svg';
 import { FONTS } from '@/constants/theme';
+import type { Bounds } from '@/domain/geometry/bounds';
 import type { Drawing, DrawingLabel } from '@/rendering/drawing/drawingTypes';
-import type { Size } from '@/rendering/drawing/viewTransform';
 
 /** Half of Roboto's cap height, in em: the distance from a label's centre down to its baseline. */
 const BASELINE_OFFSET_EM = 0.355;
@@ -11,27 +12,42 @@ type DrawingSvgProps = {
   drawing: Drawing;
   width: number;
   height: number;
-  /** The size that `drawing` was laid out for, when it is scaled to `width` and `height`. */
-  drawingSize?: Size;
+  /** The part of `drawing` that is scaled to `width` and `height`. Without it, the drawing is not scaled. */
+  viewBox?: Bounds;
 };
 
-export const DrawingSvg = memo(function DrawingSvg({ drawing, width, height, drawingSize }: DrawingSvgProps) {
-  const viewBox = drawingSize && `0 0 ${drawingSize.width} ${drawingSize.height}`;
+/** A drawing with `clipBounds` covers only that rectangle of its parent, so that a redraw stays small. */
+export const DrawingSvg = memo(function DrawingSvg({ drawing, width, height, viewBox }: DrawingSvgProps) {
+  const { paths, labels, clipBounds } = drawing;
+  const frameProps = clipBounds ? getPatchProps(clipBounds) : { width, height, viewBox: viewBox && formatViewBox(viewBox) };
   return (
-    <Svg width={width} height={height} viewBox={viewBox} pointerEvents="none">
-      {drawing.paths.map(({ key, data, style }) => (
-        <MemoizedPath key={key} d={data} fill="none" {...style} />
+    <Svg {...frameProps} pointerEvents="none">
+      {paths.map(({ key, data, style, transform }) => (
+        <MemoizedPath key={key} d={data} transform={transform} {...style} fill={style.fill ?? 'none'} />
       ))}
-      {drawing.labels.map(({ key, text, x, y, angleDeg, style }) => (
-        <LabelText key={key} text={text} x={x} y={y} angleDeg={angleDeg} {...style} />
+      {labels.map(({ key, text, x, y, anchor, angleDeg, style }) => (
+        <LabelText key={key} text={text} x={x} y={y} anchor={anchor} angleDeg={angleDeg} {{...style} fill={style.fill ?? 'none'} />
       ))}
     </Svg>
   );
 });
 
+function formatViewBox({ minX, minY, maxX, maxY }: Bounds): string {
+  return `${minX} ${minY} ${maxX - minX} ${maxY - minY}`;
+}
+
+function getPatchProps(bounds: Bounds): SvgProps {
+  return {
+    width: bounds.maxX - bounds.minX,
+    height: bounds.maxY - bounds.minY,
+    viewBox: formatViewBox(bounds),
+    style: { position: 'absolute', left: bounds.minX, top: bounds.minY },
+  };
+}
+
 const MemoizedPath = memo(Path);
 
-type LabelTextProps = Pick<DrawingLabel, 'text' | 'x' | 'y' | 'angleDeg'> & DrawingLabel['style'];
+type LabelTextProps = Pick<DrawingLabel, 'text' | 'x' | 'y' | 'anchor' | 'angleDeg'> & DrawingLabel['style'];
 
 const LabelText = memo(function LabelText({
   text,
@@ -47,7 +63,7 @@ const LabelText = memo(function LabelText({
       x={x}
       y={y + fontSize * BASELINE_OFFSET_EM}
       transform={angleDeg === 0 ? undefined : `rotate(${angleDeg} ${x} ${y})`}
-      textAnchor="middle"
+      textAnchor={anchor ?? 'middle'}
       fontFamily={FONTS[fontWeight]}
       fontSize={fontSize}
       fill={color}

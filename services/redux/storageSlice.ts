@@ -1,7 +1,7 @@
 import { createSlice } from '@reduxjs/toolkit';
 import type { PayloadAction } from '@reduxjs/toolkit';
 
-export type DatabaseStatus = 'loading' | 'ready' | 'unreadable' | 'tooNew';
+export type DatabaseStatus = 'loading' | 'ready' | 'unreadable' | 'tooNew' | 'storageFull';
 export type SaveFailure = 'storageFull' | 'unknown';
 
 type StorageState = { databaseStatus: DatabaseStatus; saveFailure: SaveFailure | null; isPremium: boolean };

@@ -10,6 +10,8 @@ export type Fold = {
 };
 
 export type WindowLayout = {
-  /** Reports the current fold and each change. Returns the unsubscribe function. */
-  subscribeToFold(listener: (fold: Fold | null) => void): () => void;
+  /** Returns the same object until the fold changes. */
+  getFold(): Fold | null;
+  /** Returns the unsubscribe function. */
+  subscribeToFold(onChange: () => void): () => void;
 };

@@ -1,0 +1,42 @@
+import { useEffect, useState } from 'react';
+import type { ReactNode } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useKeyboardHeight } from '@/components/hooks/useKeyboardHeight';
+import { BaseSheet } from '@/components/sheets/BaseSheet';
+import { SIZES } from '@/constants/theme';
+import { PanelScrollView } from './PanelScrollView';
+
+type Props = {
+  children: ReactNode;
+  maxHeight: number;
+  /** Reports how much of the parent's bottom the sheet and the keyboard cover. */
+  onObscuredHeightChange: (height: number) => void;
+  /** False when a bar below the sheet already clears the home indicator. */
+  isAtScreenBottom?: boolean;
+};
+
+const INITIAL_CONTENT_HEIGHT = 64;
+
+/** A non-modal sheet over the canvas or the 3D view, as short as its content. */
+export function PanelSheet({ children, maxHeight, onObscuredHeightChange, isAtScreenBottom = true }: Props) {
+  const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardHeight();
+  const [contentHeight, setContentHeight] = useState(INITIAL_CONTENT_HEIGHT);
+  const height = Math.min(Math.ceil(contentHeight) + SIZES.sheetHandle, maxHeight);
+
+  useEffect(
+    () => onObscuredHeightChange(height + keyboardHeight),
+    [height, keyboardHeight, onObscuredHeightChange],
+  );
+
+  return (
+    <BaseSheet height={height} animateOnMount={false} enableContentPanningGesture={false}>
+      <PanelScrollView
+        bottomInset={isAtScreenBottom && keyboardHeight === 0 ? insets.bottom : 0}
+        onContentHeightChange={setContentHeight}
+      >
+        {children}
+      </PanelScrollView>
+    </BaseSheet>
+  );
+}

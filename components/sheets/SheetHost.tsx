@@ -1,0 +1,65 @@
+import { useEffect, useState } from 'react';
+import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useBackHandler } from '@/components/hooks/useBackHandler';
+import { usePaneLayout } from '@/components/layout/usePaneLayout';
+import { COLORS, OPACITIES, SIZES, SPACING } from '@/constants/theme';
+import { useAppDispatch, useAppSelector } from '@/services/redux/hooks';
+import { sheetClosed } from '@/services/redux/sheetSlice';
+import type { Sheet } from '@/services/redux/sheetSlice';
+import { BaseSheet } from './BaseSheet';
+import { SheetContent } from './SheetContent';
+import { SheetContentHeightContext } from './SheetFrame';
+
+const INITIAL_CONTENT_HEIGHT = 200;
+
+function OpenSheet({ sheet }: { sheet: Sheet }) {
+  const dispatch = useAppDispatch();
+  const insets = useSafeAreaInsets();
+  const layout = usePaneLayout();
+  const windowFrame = useSafeAreaFrame();
+  const [contentHeight, setContentHeight] = useState(INITIAL_CONTENT_HEIGHT);
+  const animatedIndex = useSharedValue(-1);
+  const scrimStyle = useAnimatedStyle(() => ({ opacity: (animatedIndex.get() + 1) * OPACITIES.scrim }));
+
+  const closeSheet = () => dispatch(sheetClosed());
+  useBackHandler(true, closeSheet);
+  useEffect(() => () => Keyboard.dismiss(), []);
+
+  const pane = layout.kind === 'spanned' ? layout.secondary : { left: 0, top: 0, ...windowFrame };
+  const width = Math.min(pane.width, SIZES.maxSheetWidth);
+  const topInset = insets.top + (layout.kind === 'compact' ? SPACING.xxl : SPACING.sm);
+  const frame = { left: pane.left + (pane.width - width) / 2, top: pane.top, width, height: pane.height };
+
+  return (
+    <View aria-modal style={StyleSheet.absoluteFill}>
+      <Animated.View style={[styles.scrim, scrimStyle]} />
+      <Pressable aria-hidden style={StyleSheet.absoluteFill} onPress={closeSheet} />
+      <View style={[styles.pane, frame]}>
+        <BaseSheet
+          height={Math.min(Math.ceil(contentHeight) + SIZES.sheetHandle, pane.height - topInset)}
+          topInset={topInset}
+          animatedIndex={animatedIndex}
+          enablePanDownToClose
+          onClose={closeSheet}
+        >
+          <SheetContentHeightContext value={setContentHeight}>
+            <SheetContent sheet={sheet} />
+          </SheetContentHeightContext>
+        </BaseSheet>
+      </View>
+    </View>
+  );
+}
+
+/** The app's one modal sheet. Its content mounts when it opens and unmounts when it closes. */
+export function SheetHost() {
+  const sheet = useAppSelector((state) => state.sheet);
+  return sheet && <OpenSheet sheet={sheet} />;
+}
+
+const styles = StyleSheet.create({
+  scrim: { ...StyleSheet.absoluteFill, backgroundColor: COLORS.scrim },
+  pane: { position: 'absolute', pointerEvents: 'box-none' },
+});

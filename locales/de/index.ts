@@ -1,0 +1,12 @@
+export { canvas } from './canvas';
+export { catalog } from './catalog';
+export { common } from './common';
+export { editor } from './editor';
+export { exportScreen } from './export';
+export { furniture } from './furniture';
+export { furnitureMessages } from './furnitureMessages';
+export { home } from './home';
+export { planMessages } from './planMessages';
+export { settings } from './settings';
+export { tutorial } from './tutorial';
+export { viewer } from './viewer';

@@ -1,0 +1,21 @@
+export const settings = {
+  title: 'Settings',
+  language: 'Language',
+  systemLanguage: 'System',
+  units: 'Units',
+  metres: 'Metres',
+  metresDetail: 'Measured between inside wall faces',
+  tutorial: 'Tutorial',
+  resumeTutorial: 'Resume tutorial',
+  resetTutorial: 'Reset tutorial',
+  tutorialWasReset: 'The tutorial is reset.',
+  nothingToReset: 'No task is ticked yet.',
+  about: 'About',
+  diagnostics: 'Anonymous diagnostics',
+  diagnosticsDetail: 'Counts starts and errors. No identifier, nothing from your plan.',
+  privacy: 'Privacy',
+  privacyStatement:
+    'Your plan and your voice stay on this phone. There is no account, no tracking and no cloud backup, so save a copy of a plan that matters to you.',
+  version: 'Version {{version}}',
+  licenses: 'Open-source licences',
+};

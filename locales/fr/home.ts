@@ -1,0 +1,75 @@
+import type { home as en } from '../en/home';
+
+export const home: typeof en = {
+  yourPlan_one: 'Votre plan',
+  yourPlan_other: 'Vos plans',
+  newBlankPlan: 'Nouveau plan vierge',
+  newBlankPlanHint: 'Dessinez votre logement à partir de vos mesures',
+  defaultPlanName: 'Mon logement',
+  emptyPlan: 'Aucune pièce pour l’instant',
+  open: 'Ouvrir',
+  openPlan: 'Ouvrir {{name}}',
+  editedToday: 'Modifié aujourd’hui, {{time}}',
+  editedYesterday: 'Modifié hier, {{time}}',
+  editedOn: 'Modifié le {{date}}',
+  planOptions: 'Options du plan',
+  readyPlans: 'Plans prêts',
+  browseTemplates: 'Voir tous les modèles',
+  templates: 'Modèles',
+  useTemplate: 'Utiliser ce modèle',
+  tutorialTitle: 'Vous découvrez Tapewalk ?',
+  tutorialSubtitle: 'Six petites étapes en 2D, six en 3D',
+  startTutorial: 'Lancer le tutoriel',
+  renamePlan: 'Renommer le plan',
+  saveCopy: 'Enregistrer une copie',
+  saveCopyHint: 'Un fichier à rouvrir plus tard',
+  saveCopyToFiles: 'Enregistrer une copie dans Fichiers',
+  copySaved: 'La copie est enregistrée.',
+  copyFailures: {
+    storageFull: 'Aucune copie enregistrée : le stockage est plein. Libérez de l’espace et réessayez.',
+    unknown: 'Aucune copie enregistrée. Réessayez.',
+  },
+  openPlanFile: 'Ouvrir un fichier de plan',
+  openPlanFileHint: 'Une copie enregistrée auparavant',
+  deletePlan: 'Supprimer le plan',
+  deletePlanTitle: 'Supprimer ce plan ?',
+  deletePlanMessage: '« {{name}} » sera supprimé de ce téléphone. Cette action est définitive.',
+  replaceTitle: 'Remplacer votre plan ?',
+  replaceMessage:
+    'Tapewalk conserve un seul plan. « {{oldName}} » sera supprimé pour laisser place à « {{newName}} ».',
+  replace: 'Remplacer',
+  changeFailures: {
+    storageFull: 'Rien n’a changé : le stockage est plein. Libérez de l’espace et réessayez.',
+    unknown: 'Rien n’a changé : l’enregistrement a échoué. Réessayez.',
+  },
+  saveFailures: {
+    storageFull: 'Non enregistré : le stockage est plein. Libérez de l’espace, puis réessayez.',
+    unknown: 'Non enregistré. Vos modifications restent tant que l’app est ouverte.',
+  },
+  fileErrors: {
+    tooLarge: 'Ce fichier dépasse {{limit}} Mo, la limite pour un fichier de plan.',
+    empty: 'Ce fichier est vide. Essayez une autre copie.',
+    truncated: 'Ce fichier de plan est incomplet ou endommagé. Essayez une autre copie.',
+    foreign: 'Ce n’est pas un plan Tapewalk. Choisissez un fichier créé avec « Enregistrer une copie ».',
+    wrongEncoding: 'Ce fichier a été réenregistré en UTF-16. Enregistrez-le en UTF-8 ou utilisez l’original.',
+    tooNew: 'Ce fichier vient d’une version plus récente de Tapewalk. Mettez l’app à jour.',
+    inconsistent:
+      'Des éléments de ce plan manquent ou se contredisent ({{detail}}). Essayez une autre copie.',
+    unreadable: 'Impossible de lire ce fichier. Copiez-le sur ce téléphone et réessayez.',
+  },
+  database: {
+    unreadable: {
+      title: 'Votre plan enregistré est illisible',
+      message: 'Son fichier est endommagé. « Recommencer » le conserve sur ce téléphone sous un autre nom.',
+    },
+    tooNew: {
+      title: 'Votre plan demande une version plus récente',
+      message: 'Mettez l’app à jour pour l’ouvrir. « Recommencer » conserve son fichier sous un autre nom.',
+    },
+    storageFull: {
+      title: 'Le stockage est plein',
+      message: 'Libérez de l’espace sur ce téléphone, puis réessayez.',
+    },
+  },
+  startAgain: 'Recommencer',
+};
