@@ -1,4 +1,4 @@
-import { LANGUAGES, type LocalizedText } from '@/constants/languages';
+import { type Language, LANGUAGES, type LocalizedText } from '@/constants/languages';
 
 import { type CatalogId, DEFINITIONS_BY_CATEGORY } from './entries';
 import { FURNITURE_PALETTE } from './palette';
@@ -50,4 +50,8 @@ export function getCatalogEntry(id: string): CatalogEntry {
   const entry = findCatalogEntry(id);
   if (!entry) throw new Error(`Unknown catalog entry id "${id}".`);
   return entry;
+}
+
+export function getCategoryName(category: CatalogCategory, language: Language): string {
+  return TERMS_BY_LANGUAGE[language].categories[category][0];
 }

@@ -215,7 +215,7 @@ export const de: CatalogTerms = {
     'radiator-vertical': ['Vertikal-Heizkörper', 'Radiator'],
     'radiator-towel': ['Badheizkörper', 'Handtuchheizkörper'],
     'radiator-electric': ['Elektroheizung', 'Heizkörper, Konvektor'],
-    'wood-stove': ['Kaminofen', 'Holzofen'],
+    'wood-stove': ['Kaminofen', 'Holzofen, Ofen'],
     fireplace: ['Kamin', 'Cheminée'],
     boiler: ['Gastherme', 'Heizkessel'],
     'air-conditioner': ['Klimaanlage', 'Klimagerät'],

@@ -92,7 +92,7 @@ export const es: CatalogTerms = {
     'ladder-shelf': ['Estantería escalera'],
     'wall-shelf': ['Estante de pared', 'balda, repisa'],
     'utility-shelving': ['Estantería metálica', 'garaje, trastero'],
-    'tv-unit': ['Mueble de TV', 'tele, televisión'],
+    'tv-unit': ['Mueble de TV', 'televisión'],
     'shoe-cabinet': ['Zapatero', 'zapatos, recibidor'],
     'hall-bench': ['Banco zapatero', 'recibidor, entrada'],
     'coat-stand': ['Perchero de pie', 'recibidor'],

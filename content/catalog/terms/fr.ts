@@ -92,7 +92,7 @@ export const fr: CatalogTerms = {
     'ladder-shelf': ['Étagère échelle'],
     'wall-shelf': ['Étagère murale', 'tablette'],
     'utility-shelving': ['Étagère métallique', 'garage, cave'],
-    'tv-unit': ['Meuble TV', 'télé, télévision'],
+    'tv-unit': ['Meuble TV', 'télévision'],
     'shoe-cabinet': ['Meuble à chaussures', 'entrée'],
     'hall-bench': ['Banc d’entrée', 'chaussures'],
     'coat-stand': ['Portemanteau', 'porte-manteau, entrée'],

@@ -155,7 +155,7 @@ export const pt: CatalogTerms = {
     'towel-rail': ['Toalheiro', 'toalhas'],
     'towel-ladder': ['Toalheiro escada', 'toalhas'],
     'bath-mat': ['Tapete de banho'],
-    'washing-machine': ['Máquina de lavar roupa', 'lavadora'],
+    'washing-machine': ['Máquina de lavar roupa', 'lavadora, lavar roupa'],
     'washing-machine-top': ['Máquina de carga superior', 'lavar roupa'],
     'tumble-dryer': ['Máquina de secar', 'secadora, roupa'],
     'laundry-tower': ['Torre de lavar e secar', 'máquina, roupa'],

@@ -1,0 +1,2 @@
+export { searchCatalog } from './searchCatalog';
+export { getSearchIndex } from './searchIndex';

@@ -1,0 +1,26 @@
+export const catalog = {
+  title: 'Furniture',
+  search: 'Search furniture',
+  searchPlaceholder: 'Search {{total}} pieces',
+  clearSearch: 'Clear search',
+  categories: 'Categories',
+  all: 'All',
+  recent: 'Recent',
+  allPieces: 'All pieces',
+  addAgain: 'Add again: {{name}}',
+  noResults: 'Nothing found for “{{query}}”',
+  noResultsHint: 'Try a simpler word, such as “table”, or pick a similar piece: you can resize any of them.',
+  showAll: 'Show all pieces',
+  searchByVoice: 'Search by voice',
+  stopListening: 'Stop listening',
+  listening: 'Listening…',
+  allowMicrophone: 'Allow',
+  voice: {
+    listening: 'Say a name, such as “double bed”. Your voice stays on this device.',
+    silence: 'Nothing was heard. Tap the microphone to try again.',
+    denied: 'The microphone is off for this app. Type a name to search.',
+    unavailable:
+      'This device can’t recognise English offline. Add it in the device’s voice typing settings, or type a name.',
+    failed: 'The microphone couldn’t be used. Try again, or type a name.',
+  },
+};
