@@ -1,6 +1,7 @@
 import { combineSlices } from '@reduxjs/toolkit';
 import { draftSlice } from './draftSlice';
 import { editorSlice } from './editorSlice';
+import { furnitureEditorSlice } from './furnitureEditorSlice';
 import { planSlice } from './planSlice';
 import { settingsSlice } from './settingsSlice';
 import { sheetSlice } from './sheetSlice';
@@ -9,6 +10,7 @@ import { storageSlice } from './storageSlice';
 export const rootReducer = combineSlices(
   planSlice,
   editorSlice,
+  furnitureEditorSlice,
   draftSlice,
   settingsSlice,
   sheetSlice,

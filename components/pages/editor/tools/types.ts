@@ -4,6 +4,7 @@ import type { EditResult } from '@/domain/plan/editResult';
 import type { Floor } from '@/domain/plan/types';
 import type { ScreenPoint, ViewTransform } from '@/rendering/drawing/viewTransform';
 import type { Selection } from '@/services/redux/editorSlice';
+import type { FurniturePanelView } from '@/services/redux/furnitureEditorSlice';
 import type { EditKind } from '@/services/redux/planSlice';
 import type { PreviewChannel } from '../canvas/previewChannel';
 import type { FurniturePreview } from '../furniture/furniturePreview';
@@ -24,6 +25,9 @@ export type ToolContext = {
   /** Stores an accepted edit as one undo step, or reports a refused one. Returns `result.ok`. */
   commitEdit: (result: EditResult, editKind: EditKind) => boolean;
   playSnapHaptic: () => void;
+  playContactHaptic: () => void;
+  formatLength: (metres: number) => string;
+  showFurniturePanelView: (view: FurniturePanelView) => void;
 };
 
 /** The `dragging` state of a touch. Its preview is cleared after `onRelease`, and on cancellation. */

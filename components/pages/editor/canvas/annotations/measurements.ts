@@ -1,0 +1,64 @@
+import { clipSegment } from '@/domain/geometry/clipSegment';
+import type { Segment } from '@/domain/geometry/segment';
+import { getDistance, getMidpoint, offsetPoint } from '@/domain/geometry/vector';
+import type { Point } from '@/domain/geometry/vector';
+import { toScreenPoint } from '@/rendering/drawing/viewTransform';
+import type { ScreenPoint, ViewTransform } from '@/rendering/drawing/viewTransform';
+import { getPillWidth, PILL_HEIGHT, placeReadout } from '../pillLayout';
+import type { Pill } from '../pillLayout';
+import type { StrokeKind } from './strokeStyles';
+import type { Annotations, AnnotationView, Stroke } from './types';
+
+/** Points between a measured edge and the near side of its pill. */
+const READOUT_GAP = 8;
+const EXTENSION_OVERSHOOT = 5;
+
+export function toScreenSegment({ start, end }: Segment, transform: ViewTransform): Segment {
+  return { start: toScreenPoint(start, transform), end: toScreenPoint(end, transform) };
+}
+
+export function createStroke(
+  kind: StrokeKind,
+  points: Point[],
+  transform: ViewTransform,
+  isClosed = false,
+): Stroke {
+  return { kind, points: points.map((point) => toScreenPoint(point, transform)), isClosed };
+}
+
+export function annotateGuides(guides: Segment[], { transform }: AnnotationView): Partial<Annotations> {
+  return { strokes: guides.map(({ start, end }) => createStroke('guide', [start, end], transform)) };
+}
+
+/** Returns the middle of the visible part of `screenSegment`, so that a long wall keeps its pill in view. */
+export function getVisibleMidpoint(screenSegment: Segment, { visibleBounds }: AnnotationView): ScreenPoint {
+  const { start, end } = clipSegment(screenSegment, visibleBounds) ?? screenSegment;
+  return getMidpoint(start, end);
+}
+
+type ReadoutOptions = {
+  /** Unit vector from the edge towards the pill. */
+  side: Point;
+  variant: Pill['variant'];
+  finger: ScreenPoint | null;
+  isLocked?: boolean;
+};
+
+/** An upright pill with the length of `edge`, beside that edge and clear of the finger. */
+export function createReadout(edge: Segment, options: ReadoutOptions, view: AnnotationView): Pill {
+  const { side, variant, finger, isLocked } = options;
+  const content = { text: view.formatLength(getDistance(edge.start, edge.end)), isLocked };
+  const halfExtent = (Math.abs(side.x) * getPillWidth(content) + Math.abs(side.y) * PILL_HEIGHT) / 2;
+  const midpoint = getVisibleMidpoint(toScreenSegment(edge, view.transform), view);
+  const pill = { ...content, variant, center: offsetPoint(midpoint, side, halfExtent + READOUT_GAP) };
+  return finger ? placeReadout(pill, finger, view.visibleBounds) : pill;
+}
+
+/** A dimension line `offset` points from `screenSegment` towards `side`, with its two extension lines. */
+export function createDimensionStrokes({ start, end }: Segment, side: Point, offset: number): Stroke[] {
+  return [
+    [offsetPoint(start, side, offset), offsetPoint(end, side, offset)],
+    [start, offsetPoint(start, side, offset + EXTENSION_OVERSHOOT)],
+    [end, offsetPoint(end, side, offset + EXTENSION_OVERSHOOT)],
+  ].map((points) => ({ kind: 'dimension', points }));
+}

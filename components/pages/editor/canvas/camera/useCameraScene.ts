@@ -1,0 +1,81 @@
+import { useMemo } from 'react';
+import { getFootprint } from '@/domain/furniture';
+import { getBounds, mergeBounds } from '@/domain/geometry/bounds';
+import type { Bounds } from '@/domain/geometry/bounds';
+import type { Point } from '@/domain/geometry/vector';
+import { measureOpening } from '@/domain/plan';
+import type { Floor } from '@/domain/plan/types';
+import { getDrawnBounds } from '@/rendering/drawing';
+import type { Insets, Size } from '@/rendering/drawing/viewTransform';
+import { selectDraftOutline } from '@/services/redux/draftSlice';
+import type { Selection } from '@/services/redux/editorSlice';
+import { useAppSelector } from '@/services/redux/hooks';
+import { selectActiveFloor, selectFloorBelow, selectSelection } from '@/services/redux/selectors';
+import { findFace, findRoomMeasurement } from '../annotations/selectionAnnotations';
+import { HINT_INSET } from '../ToolHint';
+import { ZOOM_CONTROLS_INSET } from '../ZoomControls';
+import { getSizeBounds, insetBounds } from './cameraMath';
+import type { CameraFocus, CameraScene } from './cameraTarget';
+
+/** Points that the handles and pills of each kind of focus need around it. */
+const FOCUS_MARGINS = { room: 24, face: 48, opening: 40, furniture: 56, draft: 56 };
+
+function getSelectionPoints(floor: Floor, selection: Selection): Point[] {
+  switch (selection.kind) {
+    case 'room':
+      return findRoomMeasurement(floor, selection.roomId)?.outline ?? [];
+    case 'face': {
+      const face = findFace(floor, selection.faceId);
+      return face ? [face.start, face.end] : [];
+    }
+    case 'opening': {
+      const { startCorner, endCorner } = measureOpening(floor, selection.openingId);
+      return [startCorner, endCorner];
+    }
+    case 'furniture':
+      return floor.furniture.filter(({ id }) => id === selection.itemId).flatMap(getFootprint);
+  }
+}
+
+function getFocus(floor: Floor, selection: Selection | null, draftPoints: Point[]): CameraFocus | null {
+  const points = selection ? getSelectionPoints(floor, selection) : draftPoints;
+  return points.length > 0
+    ? { bounds: getBounds(points), margin: FOCUS_MARGINS[selection?.kind ?? 'draft'] }
+    : null;
+}
+
+/** The floor below shows faintly, so the fit includes it. */
+function getFloorBounds(floor: Floor, floorBelow: Floor | null): Bounds | null {
+  const bounds = getDrawnBounds(floor);
+  const boundsBelow = floorBelow && getDrawnBounds(floorBelow);
+  return bounds && boundsBelow ? mergeBounds(bounds, boundsBelow) : (bounds ?? boundsBelow);
+}
+
+export function useCameraScene(size: Size, { top, right, bottom, left }: Insets): CameraScene {
+  const floor = useAppSelector(selectActiveFloor);
+  const floorBelow = useAppSelector(selectFloorBelow);
+  const selection = useAppSelector(selectSelection);
+  const tool = useAppSelector((state) => state.editor.tool);
+  const draftPoints = useAppSelector(selectDraftOutline).points;
+
+  const visibleBounds = useMemo(
+    () => insetBounds(getSizeBounds(size), { top, right, bottom, left }),
+    [size, top, right, bottom, left],
+  );
+  return useMemo(() => {
+    const controlInsets = {
+      top: tool === 'select' ? 0 : HINT_INSET,
+      right: 0,
+      bottom: ZOOM_CONTROLS_INSET,
+      left: 0,
+    };
+    return {
+      size,
+      visibleBounds,
+      fitArea: insetBounds(visibleBounds, controlInsets),
+      floorBounds: getFloorBounds(floor, floorBelow),
+      needsDrawingSpace: tool === 'rectangleRoom' || tool === 'freeRoom',
+      focus: getFocus(floor, selection, draftPoints),
+    };
+  }, [draftPoints, floor, floorBelow, selection, size, tool, visibleBounds]);
+}

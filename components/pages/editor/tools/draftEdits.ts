@@ -1,0 +1,133 @@
+import { DEFAULT_WALL_THICKNESS } from '@/constants/limits';
+import { intersectSegments } from '@/domain/geometry/segment';
+import type { Segment } from '@/domain/geometry/segment';
+import { getDirection, getDistance, getDotProduct, getMidpoint, offsetPoint } from '@/domain/geometry/vector';
+import type { Point } from '@/domain/geometry/vector';
+import { addRoom, addRoomAlongWalls, addWall, setWallLength } from '@/domain/plan';
+import { acceptEdit } from '@/domain/plan/editResult';
+import type { EditResult } from '@/domain/plan/editResult';
+import type { WallFace } from '@/domain/plan/measurementTypes';
+import { alignClosedOutline, alignOpenOutline } from '@/domain/plan/snapping/alignOutline';
+import type { Outline } from '@/domain/plan/snapping/alignOutline';
+import { pickFace, pickWall } from '@/domain/plan/snapping/picking';
+import type { Floor } from '@/domain/plan/types';
+
+/** The points of a `freeRoom` draft are inside corners; those of a `wall` draft are on the centreline. */
+export type DraftKind = 'freeRoom' | 'wall';
+
+export const MIN_ROOM_POINT_COUNT = 3;
+
+/** Metres. Absorbs the rounding of a point snapped to a wall side. */
+const WALL_CONTACT_TOLERANCE = 0.001;
+
+export function getDraftEdges(points: Point[]): Segment[] {
+  return points.slice(1).map((end, index) => ({ start: points[index], end }));
+}
+
+/** Returns the part of `edge` that a tape measures: a wall's length starts at the face of the wall it leaves. */
+export function getMeasuredEdge(floor: Floor, kind: DraftKind, edge: Segment): Segment {
+  if (kind === 'freeRoom') return edge;
+  const [start, end] = alignOpenOutline(floor, { points: [edge.start, edge.end], lockedEdgeIndices: [] });
+  return { start, end };
+}
+
+/** Returns the first point where two edges that are not consecutive meet. */
+export function findDraftCrossing(points: Point[]): Point | null {
+  const edges = getDraftEdges(points);
+  for (let index = 2; index < edges.length; index++) {
+    for (const earlierEdge of edges.slice(0, index - 1)) {
+      const crossing = intersectSegments(edges[index], earlierEdge);
+      if (crossing) return crossing;
+    }
+  }
+  return null;
+}
+
+export function isOnWall(floor: Floor, point: Point): boolean {
+  return pickWall(floor, point, WALL_CONTACT_TOLERANCE) !== null;
+}
+
+function alignDraft(floor: Floor, kind: DraftKind, outline: Outline): Outline {
+  return kind === 'freeRoom' ? { ...outline, points: alignOpenOutline(floor, outline) } : outline;
+}
+
+export function appendDraftPoint(floor: Floor, kind: DraftKind, outline: Outline, point: Point): Outline {
+  return alignDraft(floor, kind, { ...outline, points: [...outline.points, point] });
+}
+
+/** The two edges at the moved point lose their typed lengths. */
+export function moveDraftPoint(
+  { points, lockedEdgeIndices }: Outline,
+  pointIndex: number,
+  point: Point,
+): Outline {
+  return {
+    points: points.map((other, index) => (index === pointIndex ? point : other)),
+    lockedEdgeIndices: lockedEdgeIndices.filter((index) => index !== pointIndex && index !== pointIndex - 1),
+  };
+}
+
+/** Moves the last point along the last edge, and locks that edge. `outline` needs two points. */
+export function setLastEdgeLength(floor: Floor, kind: DraftKind, outline: Outline, length: number): Outline {
+  const edgeIndex = outline.points.length - 2;
+  const edge = getDraftEdges(outline.points)[edgeIndex];
+  const end = offsetPoint(
+    getMeasuredEdge(floor, kind, edge).start,
+    getDirection(edge.start, edge.end),
+    length,
+  );
+  return {
+    points: [...outline.points.slice(0, -1), end],
+    lockedEdgeIndices: [...outline.lockedEdgeIndices.filter((index) => index !== edgeIndex), edgeIndex],
+  };
+}
+
+export function addClosedRoom(floor: Floor, outline: Outline): EditResult {
+  return addRoom(floor, alignClosedOutline(floor, outline), { lockedEdgeIndices: outline.lockedEdgeIndices });
+}
+
+/** Returns null unless the draft runs from a wall to a wall and encloses a new room with them. */
+export function tryAddRoomAlongWalls(
+  floor: Floor,
+  { points, lockedEdgeIndices }: Outline,
+): EditResult | null {
+  const isBetweenWalls =
+    points.length > 1 && isOnWall(floor, points[0]) && isOnWall(floor, points[points.length - 1]);
+  if (!isBetweenWalls || findDraftCrossing(points)) return null;
+  const result = addRoomAlongWalls(floor, points, { lockedEdgeIndices });
+  return result.ok && result.floor.rooms.length > floor.rooms.length ? result : null;
+}
+
+export function findFaceAlong(floor: Floor, { start, end }: Segment): WallFace | null {
+  const midpoint = getMidpoint(start, end);
+  const pick = pickWall(floor, midpoint, WALL_CONTACT_TOLERANCE);
+  return pick && pickFace(floor, pick, midpoint);
+}
+
+/** Types the length of `edge` on the face that it became, so that the face reads and holds that value. */
+function lockWallLength(floor: Floor, edge: Segment): EditResult {
+  const face = findFaceAlong(floor, edge);
+  if (!face) return acceptEdit(floor);
+  const isForward = getDotProduct(getDirection(face.start, face.end), getDirection(edge.start, edge.end)) > 0;
+  const length = getDistance(edge.start, edge.end);
+  return setWallLength(floor, { faceId: face.id, length, movingEnd: isForward ? 'end' : 'start' });
+}
+
+export function addWallChain(floor: Floor, { points, lockedEdgeIndices }: Outline): EditResult {
+  const edges = getDraftEdges(points);
+  const edits = [
+    ...edges.map(
+      (edge) => (current: Floor) => addWall(current, { ...edge, thickness: DEFAULT_WALL_THICKNESS }),
+    ),
+    ...lockedEdgeIndices.map(
+      (index) => (current: Floor) => lockWallLength(current, getMeasuredEdge(floor, 'wall', edges[index])),
+    ),
+  ];
+  return edits.reduce((result: EditResult, edit) => {
+    if (!result.ok) return result;
+    const nextResult = edit(result.floor);
+    return nextResult.ok
+      ? acceptEdit(nextResult.floor, [...result.notices, ...nextResult.notices])
+      : nextResult;
+  }, acceptEdit(floor));
+}

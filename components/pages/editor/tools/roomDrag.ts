@@ -1,0 +1,48 @@
+import { addVectors, arePointsEqual, subtractVectors } from '@/domain/geometry/vector';
+import type { Point } from '@/domain/geometry/vector';
+import { moveRoom } from '@/domain/plan';
+import type { EditResult } from '@/domain/plan/editResult';
+import type { RoomMeasurement } from '@/domain/plan/measurementTypes';
+import { snapRoomDisplacement } from '@/domain/plan/snapping/snapDrag';
+import { getWallSideLines } from '@/domain/plan/snapping/snapLines';
+import { createStroke } from '../canvas/annotations/measurements';
+import { createSnapOptions } from './planToolContext';
+import type { PlanToolContext } from './planToolContext';
+import type { CanvasPointer, DragHandler } from './types';
+import { createWallPreviewer } from './wallPreview';
+
+const NO_DISPLACEMENT: Point = { x: 0, y: 0 };
+
+/** Where the plan refuses the room, a red outline follows the finger and the room stays at its last valid position. */
+export function startRoomDrag(
+  context: PlanToolContext,
+  room: RoomMeasurement,
+  start: CanvasPointer,
+): DragHandler {
+  const ownWallIds = new Set<string | null>(room.faces.flatMap((face) => face.wallIds));
+  const lines = getWallSideLines(context.snapFloors).filter(({ wallId }) => !ownWallIds.has(wallId));
+  const options = createSnapOptions(lines, context);
+  const showWallPreview = createWallPreviewer(context);
+  let lastDisplacement = NO_DISPLACEMENT;
+  let lastResult: EditResult | null = null;
+  return {
+    onMove(pointer) {
+      const { displacement, guides } = snapRoomDisplacement(
+        room.faces,
+        subtractVectors(pointer.plan, start.plan),
+        options,
+      );
+      if (arePointsEqual(displacement, lastDisplacement)) return;
+      lastDisplacement = displacement;
+      const result = moveRoom(context.floor, { roomId: room.id, displacement });
+      if (result.ok) lastResult = arePointsEqual(displacement, NO_DISPLACEMENT) ? null : result;
+      const outline = room.outline.map((corner) => addVectors(corner, displacement));
+      const strokes = [createStroke(result.ok ? 'outline' : 'error', outline, context.transform, true)];
+      const floor = lastResult?.ok ? lastResult.floor : context.floor;
+      showWallPreview({ floor, guides, highlight: { strokes } }, pointer);
+    },
+    onRelease() {
+      if (lastResult) context.commitEdit(lastResult, 'editRoom');
+    },
+  };
+}

@@ -1,0 +1,107 @@
+import { SIZES } from '@/constants/theme';
+import { getDistance } from '@/domain/geometry/vector';
+import type { Point } from '@/domain/geometry/vector';
+import { releaseLengthConstraint } from '@/domain/plan';
+import type { WallFace } from '@/domain/plan/measurementTypes';
+import { pickCornerVertexId } from '@/domain/plan/snapping/picking';
+import type { SegmentEnd } from '@/domain/plan/types';
+import { lengthEditRequested, movingEndChosen } from '@/services/redux/editorSlice';
+import {
+  findFaceConstraintId,
+  findMovingFace,
+  getFacePill,
+  getOppositeEnd,
+} from '../canvas/annotations/faceAnnotations';
+import { findFace, findRoomMeasurement } from '../canvas/annotations/selectionAnnotations';
+import { getPillWidth, PILL_HEIGHT, PILL_LOCK_WIDTH, toPillPoint } from '../canvas/pillLayout';
+import { startCornerDrag } from './cornerDrag';
+import { startFaceDrag } from './faceDrag';
+import type { PlanToolContext } from './planToolContext';
+import type { CanvasPointer, PressHandler } from './types';
+
+/** Points. */
+const HANDLE_HIT_RADIUS = SIZES.touchTarget / 2;
+const PILL_HIT_MARGIN = (SIZES.touchTarget - PILL_HEIGHT) / 2;
+const PILL_LOCK_HIT_WIDTH = PILL_LOCK_WIDTH + 6;
+
+/** The handles of a short face leave its middle third free. */
+function isOnHandle(
+  { transform }: PlanToolContext,
+  face: WallFace,
+  corner: Point,
+  pointer: CanvasPointer,
+): boolean {
+  return getDistance(corner, pointer.plan) <= Math.min(HANDLE_HIT_RADIUS / transform.scale, face.length / 3);
+}
+
+function createCornerDrag(context: PlanToolContext, face: WallFace, end: SegmentEnd, pointer: CanvasPointer) {
+  const vertexId = pickCornerVertexId(context.floor, face, face[end]);
+  const vertex = context.floor.vertices.find(({ id }) => id === vertexId);
+  return vertex && (() => startCornerDrag(context, vertex, pointer));
+}
+
+export function releaseLock(context: PlanToolContext, constraintId: string): void {
+  context.commitEdit(releaseLengthConstraint(context.floor, { constraintId }), 'editWall');
+}
+
+/** Selecting the face again resets its moving end, so the user's choice is restored. */
+function editSelectedLength({ dispatch, movingEnd }: PlanToolContext, face: WallFace): void {
+  dispatch(lengthEditRequested({ faceId: face.id }));
+  if (movingEnd) dispatch(movingEndChosen(movingEnd));
+}
+
+function pressFacePill(
+  context: PlanToolContext,
+  face: WallFace,
+  pointer: CanvasPointer,
+): PressHandler | null {
+  const pill = getFacePill(context.floor, face, context);
+  const { x, y } = toPillPoint(pointer.screen, pill);
+  const halfWidth = getPillWidth(pill) / 2;
+  if (Math.abs(x) > halfWidth + PILL_HIT_MARGIN || Math.abs(y) > PILL_HEIGHT / 2 + PILL_HIT_MARGIN)
+    return null;
+  const constraintId = findFaceConstraintId(context.floor, face);
+  const isOnLock = constraintId !== null && x > halfWidth - PILL_LOCK_HIT_WIDTH;
+  return {
+    onTap: () => (isOnLock ? releaseLock(context, constraintId) : editSelectedLength(context, face)),
+    startDrag: () => startFaceDrag(context, { face }, pointer),
+  };
+}
+
+/** A tap on either handle switches the moving end. The arrow drags the dashed wall; the dot drags its corner. */
+function pressFaceHandle(
+  context: PlanToolContext,
+  face: WallFace,
+  pointer: CanvasPointer,
+): PressHandler | null {
+  const { movingEnd } = context;
+  if (!movingEnd) return null;
+  const fixedEnd = getOppositeEnd(movingEnd);
+  const end = [movingEnd, fixedEnd].find((candidate) => isOnHandle(context, face, face[candidate], pointer));
+  if (!end) return null;
+  const movingFace = end === movingEnd ? findMovingFace(context.floor, face, end) : null;
+  return {
+    onTap: () => context.dispatch(movingEndChosen(fixedEnd)),
+    startDrag: movingFace
+      ? () => startFaceDrag(context, { face: movingFace, selectedFaceId: face.id }, pointer)
+      : createCornerDrag(context, face, end, pointer),
+  };
+}
+
+function pressRoomCorner(
+  context: PlanToolContext,
+  roomId: string,
+  pointer: CanvasPointer,
+): PressHandler | null {
+  const faces = findRoomMeasurement(context.floor, roomId)?.faces ?? [];
+  const face = faces.find((candidate) => isOnHandle(context, candidate, candidate.start, pointer));
+  return face ? { startDrag: createCornerDrag(context, face, 'start', pointer) } : null;
+}
+
+/** The handles and the pill of the selected face or room. */
+export function pressSelectionControl(context: PlanToolContext, pointer: CanvasPointer): PressHandler | null {
+  const { floor, selection } = context;
+  if (selection?.kind === 'room') return pressRoomCorner(context, selection.roomId, pointer);
+  const face = selection?.kind === 'face' ? findFace(floor, selection.faceId) : null;
+  return face && (pressFaceHandle(context, face, pointer) ?? pressFacePill(context, face, pointer));
+}

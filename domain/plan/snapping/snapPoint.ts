@@ -1,0 +1,130 @@
+import { roundToStep } from '@/utils/numbers';
+import { getAngleDeg, rotateVector, toRadians } from '../../geometry/angle';
+import { intersectLines } from '../../geometry/segment';
+import type { Line, Segment } from '../../geometry/segment';
+import {
+  getCrossProduct,
+  getDirection,
+  getDistance,
+  getDotProduct,
+  offsetPoint,
+  subtractVectors,
+} from '../../geometry/vector';
+import type { Point } from '../../geometry/vector';
+import { createAxisLines, findSnapMatch, getGuide, getOffsetAlong } from './snapLines';
+import type { SnapLine, SnapMatch, SnapOptions } from './snapLines';
+
+export type SnappedPoint = { point: Point; guides: Segment[] };
+
+export type ChainSnapOptions = SnapOptions & {
+  /** True when `lines` are wall sides: a segment then stops only at a side that faces it. */
+  hasOrientedLines: boolean;
+};
+
+export const X_AXIS: Point = { x: 1, y: 0 };
+
+const ANGLE_STEP_DEG = 45;
+const ANGLE_TOLERANCE_DEG = 6;
+
+/** Lines that cross at less than about 17° give an intersection far from the finger. */
+const MIN_CROSSING_SINE = 0.3;
+
+function isCrossing(a: Point, b: Point): boolean {
+  return Math.abs(getCrossProduct(a, b)) > MIN_CROSSING_SINE;
+}
+
+function toLine({ start, direction }: SnapLine): Line {
+  return { origin: start, direction };
+}
+
+function findMatchAt(point: Point, options: SnapOptions, isCandidate: (line: SnapLine) => boolean) {
+  return findSnapMatch({ start: point, end: point }, options, isCandidate);
+}
+
+/** The lines that attract `point`: none, one, or two that cross. */
+function findMatches(point: Point, options: SnapOptions): SnapMatch[] {
+  const first = findMatchAt(point, options, () => true);
+  if (!first) return [];
+  const second = findMatchAt(point, options, (line) => isCrossing(line.direction, first.line.direction));
+  return second ? [first, second] : [first];
+}
+
+function snapToMatches(point: Point, matches: SnapMatch[], lengthStep: number): SnappedPoint {
+  const [{ line }, second] = matches;
+  const snappedPoint =
+    (second && intersectLines(toLine(line), toLine(second.line))) ??
+    offsetPoint(line.start, line.direction, roundToStep(getOffsetAlong(line, point), lengthStep));
+  return { point: snappedPoint, guides: matches.map((match) => getGuide(match.line, snappedPoint)) };
+}
+
+/** Snaps to the crossing of two lines, to one line, or to a round displacement from `gridOrigin`. */
+export function snapPoint(
+  point: Point,
+  options: SnapOptions,
+  gridOrigin: Point = { x: 0, y: 0 },
+): SnappedPoint {
+  const { lengthStep } = options.resolution;
+  const matches = findMatches(point, options);
+  if (matches.length > 0) return snapToMatches(point, matches, lengthStep);
+  const x = gridOrigin.x + roundToStep(point.x - gridOrigin.x, lengthStep);
+  const y = gridOrigin.y + roundToStep(point.y - gridOrigin.y, lengthStep);
+  return { point: { x, y }, guides: [] };
+}
+
+/** Angles are measured from the plan's axes, and from the previous segment or the wall that the chain leaves. */
+function getReferenceAxes(chain: Point[], options: SnapOptions): Point[] {
+  const lastPoint = chain[chain.length - 1];
+  if (chain.length > 1) return [X_AXIS, getDirection(chain[chain.length - 2], lastPoint)];
+  const match = findMatchAt(lastPoint, options, () => true);
+  return match?.isContact ? [X_AXIS, match.line.direction] : [X_AXIS];
+}
+
+function getDistanceToRay({ origin, direction }: Line, point: Point): number {
+  return Math.abs(getCrossProduct(direction, subtractVectors(point, origin)));
+}
+
+/** Returns the ray from `origin` at the 45° step from one of `axes` that passes within range of `point`. */
+export function findAngleStepRay(origin: Point, point: Point, axes: Point[], tolerance: number): Line | null {
+  const angleDeg = getAngleDeg(subtractVectors(point, origin));
+  const range = Math.max(tolerance, getDistance(origin, point) * Math.sin(toRadians(ANGLE_TOLERANCE_DEG)));
+  const rays = axes
+    .map((axis) => rotateVector(axis, roundToStep(angleDeg - getAngleDeg(axis), ANGLE_STEP_DEG)))
+    .map((direction) => ({ origin, direction }))
+    .sort((a, b) => getDistanceToRay(a, point) - getDistanceToRay(b, point));
+  return getDistanceToRay(rays[0], point) <= range ? rays[0] : null;
+}
+
+function snapAlongRay(ray: Line, point: Point, options: ChainSnapOptions): SnappedPoint {
+  const length = getDotProduct(subtractVectors(point, ray.origin), ray.direction);
+  const match = findMatchAt(offsetPoint(ray.origin, ray.direction, length), options, (line) => {
+    const isOriented = options.hasOrientedLines && line.wallId !== null;
+    const isFacingAway = isOriented && getDotProduct(line.normal, ray.direction) > 0;
+    return !isFacingAway && isCrossing(line.direction, ray.direction);
+  });
+  const crossing = match && intersectLines(ray, toLine(match.line));
+  if (crossing && getDistance(ray.origin, crossing) > length / 2) {
+    return { point: crossing, guides: [getGuide(match.line, crossing)] };
+  }
+  const roundLength = roundToStep(length, options.resolution.lengthStep);
+  return { point: offsetPoint(ray.origin, ray.direction, roundLength), guides: [] };
+}
+
+/** Snaps the point that follows `chain`: to a 45° step, to walls, to earlier points, or to a round length. */
+export function snapChainPoint(chain: Point[], point: Point, wallOptions: ChainSnapOptions): SnappedPoint {
+  if (chain.length === 0) return snapPoint(point, wallOptions);
+  const { contactTolerance, lengthStep } = wallOptions.resolution;
+  const origin = chain[chain.length - 1];
+  const chainAxis = chain.length > 1 ? getDirection(chain[0], chain[1]) : X_AXIS;
+  const pointLines = chain.slice(0, -1).flatMap((earlierPoint) => createAxisLines(earlierPoint, chainAxis));
+  const options = { ...wallOptions, lines: [...wallOptions.lines, ...pointLines] };
+
+  const ray = findAngleStepRay(origin, point, getReferenceAxes(chain, wallOptions), contactTolerance);
+  const matches = findMatches(point, options);
+  const snapped = matches.length > 0 ? snapToMatches(point, matches, lengthStep) : null;
+  const isWallCorner = matches.length === 2 && matches.every((match) => match.isContact);
+
+  if (snapped && (!ray || (isWallCorner && getDistanceToRay(ray, snapped.point) > contactTolerance))) {
+    return snapped;
+  }
+  return snapAlongRay(ray ?? { origin, direction: getDirection(origin, point) }, point, options);
+}
