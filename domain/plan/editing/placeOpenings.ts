@@ -1,0 +1,124 @@
+import { sumValues } from '@/utils/numbers';
+import { getDistanceAcross, getDistanceAlong } from '../../geometry/direction';
+import type { Segment } from '../../geometry/segment';
+import { areSegmentBoundsApart } from '../../geometry/segmentContact';
+import { EPSILON, getMidpoint } from '../../geometry/vector';
+import type { FloorLayout } from '../graph/floorLayout';
+import type { HalfEdge } from '../graph/wallGraph';
+import { getClearSpan } from '../queries/openingShapes';
+import type { Span } from '../queries/openingShapes';
+import type { Opening, SegmentEnd, WallSide } from '../types';
+import { WELD_DISTANCE } from './insertSegment';
+import { reuseArray, updateRecord } from './records';
+
+/** `movedCount` openings had to slide. `squeezedOpening` fits nowhere. */
+export type OpeningPlacement = { openings: Opening[]; movedCount: number } | { squeezedOpening: Opening };
+
+/** A weld can bend a wall by up to `WELD_DISTANCE` at each end. */
+const ON_WALL_DISTANCE = 2 * WELD_DISTANCE;
+/** An offset that changes by less keeps its value, so that rounding does not replace the record. */
+const OFFSET_TOLERANCE = 1e-10;
+
+/**
+ * Slides each opening into the clear span of its wall. An opening in `segmentByOpening` first moves to the
+ * wall of `layout` under that segment, because its own wall was split, merged or moved.
+ */
+export function placeOpenings(
+  layout: FloorLayout,
+  openings: Opening[],
+  segmentByOpening: Map<Opening, Segment>,
+): OpeningPlacement {
+  const openingsByEdge = new Map<HalfEdge, Opening[]>();
+  for (const opening of openings) {
+    const segment = segmentByOpening.get(opening);
+    const edges = segment ? findEdgesUnder(layout, segment) : [layout.edgeByWallId.get(opening.wallId)!];
+    const edge = edges.find((candidate) =>
+      hasSpace(layout, candidate, openingsByEdge.get(candidate) ?? [], opening),
+    );
+    if (!edge) return { squeezedOpening: opening };
+    const attached = segment ? attachOpening(opening, edge, segment) : opening;
+    openingsByEdge.set(edge, (openingsByEdge.get(edge) ?? []).concat(attached));
+  }
+
+  const placedById = new Map<string, Opening>();
+  let movedCount = 0;
+  openingsByEdge.forEach((wallOpenings, edge) => {
+    const offsets = packOpenings(wallOpenings, getClearSpan(layout, edge));
+    wallOpenings.forEach((opening, index) => {
+      if (Math.abs(offsets[index] - opening.offset) > EPSILON) movedCount++;
+      placedById.set(opening.id, setOffset(opening, offsets[index]));
+    });
+  });
+  return {
+    openings: reuseArray(
+      openings,
+      openings.map(({ id }) => placedById.get(id)!),
+    ),
+    movedCount,
+  };
+}
+
+/** Returns the offsets nearest to those of `intervals` that keep their order, apart and within `span`. */
+export function packOpenings(intervals: Pick<Opening, 'offset' | 'width'>[], span: Span): number[] {
+  const order = intervals.map((_, index) => index).sort((a, b) => intervals[a].offset - intervals[b].offset);
+  const offsets = new Array<number>(intervals.length);
+  let limit = span.start;
+  order.forEach((index) => {
+    offsets[index] = Math.max(intervals[index].offset, limit);
+    limit = offsets[index] + intervals[index].width;
+  });
+  limit = span.end;
+  order.reverse().forEach((index) => {
+    limit = offsets[index] = Math.min(offsets[index], limit - intervals[index].width);
+  });
+  return offsets;
+}
+
+export function getOppositeEnd(end: SegmentEnd): SegmentEnd {
+  return end === 'start' ? 'end' : 'start';
+}
+
+export function getOppositeSide(side: WallSide): WallSide {
+  return side === 'inside' ? 'outside' : 'inside';
+}
+
+function hasSpace(layout: FloorLayout, edge: HalfEdge, wallOpenings: Opening[], opening: Opening): boolean {
+  const span = getClearSpan(layout, edge);
+  return sumValues(wallOpenings.map(({ width }) => width)) + opening.width <= span.end - span.start + EPSILON;
+}
+
+/** Returns the walls that `segment` lies along, the one with the longest overlap first. */
+function findEdgesUnder(layout: FloorLayout, segment: Segment): HalfEdge[] {
+  return layout.edges
+    .filter(
+      (edge) =>
+        !areSegmentBoundsApart(edge, segment, ON_WALL_DISTANCE) && getOverlap(edge, segment) > EPSILON,
+    )
+    .sort((a, b) => getOverlap(b, segment) - getOverlap(a, segment));
+}
+
+function getOverlap({ start, direction, length }: HalfEdge, segment: Segment): number {
+  const points = [segment.start, segment.end];
+  if (points.some((point) => Math.abs(getDistanceAcross(start, direction, point)) > ON_WALL_DISTANCE))
+    return 0;
+  const distances = points.map((point) => getDistanceAlong(start, direction, point));
+  return Math.min(length, Math.max(...distances)) - Math.max(0, Math.min(...distances));
+}
+
+/** Keeps the hinge, the swing and the anchor in the same place when the new wall runs the other way. */
+function attachOpening(opening: Opening, { wall, start, direction }: HalfEdge, segment: Segment): Opening {
+  const offset =
+    getDistanceAlong(start, direction, getMidpoint(segment.start, segment.end)) - opening.width / 2;
+  const attached = setOffset(updateRecord(opening, { wallId: wall.id }), offset);
+  if (getDistanceAlong(segment.start, direction, segment.end) > 0) return attached;
+  return {
+    ...attached,
+    hingeSide: getOppositeEnd(opening.hingeSide),
+    swingSide: getOppositeSide(opening.swingSide),
+    anchorEnd: getOppositeEnd(opening.anchorEnd),
+  };
+}
+
+function setOffset(opening: Opening, offset: number): Opening {
+  return Math.abs(offset - opening.offset) < OFFSET_TOLERANCE ? opening : { ...opening, offset };
+}

@@ -1,0 +1,54 @@
+export { addRoom } from './editing/addRoom';
+export { addRoomAlongWalls } from './editing/addRoomAlongWalls';
+export { addWall } from './editing/addWall';
+export { deleteRoom, deleteWallFace, getMergeCandidates } from './editing/deletion';
+export {
+  MIN_OPENING_SIZE,
+  addOpening,
+  deleteOpening,
+  flipOpeningHinge,
+  flipOpeningSwing,
+  moveOpening,
+  setOpeningDistance,
+  setOpeningSize,
+  setOpeningStyle,
+} from './editing/openings';
+export type { OpeningStyle } from './editing/openings';
+export {
+  releaseLengthConstraint,
+  renameRoom,
+  setFloorMaterial,
+  setRoomType,
+  setWallHeight,
+  setWallMaterial,
+} from './editing/properties';
+export { splitWallFace } from './editing/splitWallFace';
+export type { EditError, EditNotice, EditResult, LengthConflict } from './editResult';
+export { findFloorDefect } from './floorDefects';
+export {
+  addFloor,
+  copyPlan,
+  createFloor,
+  createPlan,
+  deleteFloor,
+  duplicateFloor,
+  renameFloor,
+  reorderFloor,
+  replaceFloor,
+} from './floors';
+export type {
+  ConstraintSpan,
+  DoorSwing,
+  OpeningMeasurement,
+  OpeningShape,
+  RoomMeasurement,
+  WallFace,
+  WallShape,
+  WallSideShape,
+} from './measurementTypes';
+export { getConstraintSpans } from './queries/constraintSpans';
+export { getOpeningShapes, measureOpening } from './queries/openingShapes';
+export { findRoomAt, getFloorArea, getRoomSize, isOutdoorRoom, measureRooms } from './queries/rooms';
+export { findWallFace, getDefaultMovingEnd, getWallFaces } from './queries/wallFaces';
+export { getFloorBounds, getWallShapes, getWallSilhouette } from './queries/wallShapes';
+export * from './types';
