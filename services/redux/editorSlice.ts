@@ -1,5 +1,6 @@
 import { createSlice } from '@reduxjs/toolkit';
 import type { PayloadAction } from '@reduxjs/toolkit';
+import type { Bounds } from '@/domain/geometry/bounds';
 import type { Point } from '@/domain/geometry/vector';
 import type { SegmentEnd } from '@/domain/plan/types';
 import { planOpened } from './planSlice';
@@ -11,7 +12,8 @@ export type Selection =
   /** `position` is the tapped point, where "Split" divides the face. */
   | { kind: 'face'; faceId: string; position?: Point }
   | { kind: 'opening'; openingId: string }
-  | { kind: 'furniture'; itemId: string };
+  /** `position` is the tapped point, where another tap selects the item beneath. */
+  | { kind: 'furniture'; itemId: string; position?: Point };
 
 export type EditorState = {
   /** Null, or the id of a deleted floor, selects the ground floor. Read it through `selectActiveFloor`. */
@@ -27,8 +29,8 @@ export type EditorState = {
   isLengthFocusRequested: boolean;
   /** Incremented to make the canvas frame the selection. */
   frameRequestCount: number;
-  /** Centre of the unobscured canvas after the last pan, pinch or framing. */
-  viewCenter: Point;
+  /** The part of the plan, in metres, in the unobscured canvas after the last pan, pinch or framing. */
+  visibleBounds: Bounds;
 };
 
 const initialState: EditorState = {
@@ -39,7 +41,7 @@ const initialState: EditorState = {
   movingEnd: null,
   isLengthFocusRequested: false,
   frameRequestCount: 0,
-  viewCenter: { x: 0, y: 0 },
+  visibleBounds: { minX: 0, minY: 0, maxX: 0, maxY: 0 },
 };
 
 function setSelection(state: EditorState, selection: Selection | null): void {
@@ -85,8 +87,8 @@ export const editorSlice = createSlice({
     movingEndChosen(state, action: PayloadAction<SegmentEnd>) {
       state.movingEnd = action.payload;
     },
-    viewCenterChanged(state, action: PayloadAction<Point>) {
-      state.viewCenter = action.payload;
+    visibleBoundsChanged(state, action: PayloadAction<Bounds>) {
+      state.visibleBounds = action.payload;
     },
   },
   extraReducers: (builder) => builder.addCase(planOpened, () => initialState),
@@ -101,5 +103,5 @@ export const {
   lengthEditRequested,
   lengthFieldFocused,
   movingEndChosen,
-  viewCenterChanged,
+  visibleBoundsChanged,
 } = editorSlice.actions;

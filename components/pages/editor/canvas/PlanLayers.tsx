@@ -7,6 +7,7 @@ import type { Size } from '@/rendering/drawing/viewTransform';
 import { selectDraftError, selectDraftOutline } from '@/services/redux/draftSlice';
 import { useAppSelector } from '@/services/redux/hooks';
 import { selectActiveFloor, selectMovingEnd } from '@/services/redux/selectors';
+import { FurnitureOverlay } from '../furniture/FurnitureOverlay';
 import { AnnotationLayer } from './annotations/AnnotationLayer';
 import { annotateDraft } from './annotations/draftAnnotations';
 import { annotateSelection } from './annotations/selectionAnnotations';
@@ -27,6 +28,7 @@ export function PlanLayers({ baseDrawing, size, channels, ...overlayProps }: Pro
       <View testID="plan-drawing" style={[styles.overscanned, baseDrawing.options.size]}>
         <DrawingSvg drawing={baseDrawing.drawing} {...baseDrawing.options.size} />
       </View>
+      {!isPreviewing && <FurnitureOverlay {...overlayProps} previewChannel={channels.furniturePreview} />}
       {isPreviewing && (
         <PreviewLayer channel={channels.toolPreview} options={baseDrawing.options} size={size} />
       )}

@@ -22,7 +22,9 @@ export function useBaseDrawing(canvasTransform: ViewTransform, canvasSize: Size,
     (preview) => floor.openings.find(({ id }) => id === preview?.openingShape?.opening.id)?.id,
   );
   const showsLabels = usePreviewValue(channels.toolPreview, (preview) => preview?.floor === undefined);
-  const hiddenItemId = draggedItemId ?? (selection?.kind === 'furniture' ? selection.itemId : undefined);
+  const isToolPreviewing = usePreviewValue(channels.toolPreview, (preview) => preview !== null);
+  const selectedItemId = selection?.kind === 'furniture' && !isToolPreviewing ? selection.itemId : undefined;
+  const hiddenItemId = draggedItemId ?? selectedItemId;
   const hiddenFaceId = selection?.kind === 'face' ? selection.faceId : undefined;
   const selectedRoomId = selection?.kind === 'room' ? selection.roomId : undefined;
 

@@ -1,12 +1,11 @@
 import { getDotProduct, subtractVectors } from '@/domain/geometry/vector';
-import { moveWallFace } from '@/domain/plan';
+import { findWallFace, moveWallFace } from '@/domain/plan';
 import type { EditNotice } from '@/domain/plan/editResult';
 import type { WallFace } from '@/domain/plan/measurementTypes';
 import { snapFaceDistance } from '@/domain/plan/snapping/snapDrag';
 import { getWallSideLines, isSameDirection } from '@/domain/plan/snapping/snapLines';
 import type { Floor } from '@/domain/plan/types';
 import { annotateFaceHighlight, findAdjoiningFace } from '../canvas/annotations/faceAnnotations';
-import { findFace } from '../canvas/annotations/selectionAnnotations';
 import { createSnapOptions } from './planToolContext';
 import type { PlanToolContext } from './planToolContext';
 import type { CanvasPointer, DragHandler } from './types';
@@ -69,7 +68,7 @@ export function startFaceDrag(
       if (move === lastMove) return;
       lastMove = move;
       const { floor } = move.result;
-      const movedFace = findFace(floor, face.id);
+      const movedFace = findWallFace(floor, face.id);
       const highlight = movedFace ? annotateFaceHighlight(movedFace, context) : {};
       showWallPreview(
         { floor, highlight, guides: move.distance === snapped.distance ? snapped.guides : [] },

@@ -1,11 +1,13 @@
-import { expandBounds, isPointInBounds } from '@/domain/geometry/bounds';
-import { addVectors } from '@/domain/geometry/vector';
+import { expandBounds, getBoundsCenter, isPointInBounds } from '@/domain/geometry/bounds';
+import { addVectors, getDistance } from '@/domain/geometry/vector';
 import { findRoomAt, getRoomSize, isRoomFreeStanding } from '@/domain/plan';
 import type { OpeningShape, WallFace } from '@/domain/plan/measurementTypes';
 import { pickDoorSwing, pickFace, pickOpening, pickWall } from '@/domain/plan/snapping/picking';
-import { findDimensionLabelAt } from '@/rendering/drawing';
+import type { DrawingLabel } from '@/rendering/drawing';
+import type { ScreenPoint } from '@/rendering/drawing/viewTransform';
 import { lengthEditRequested } from '@/services/redux/editorSlice';
 import { OVERSCAN } from '../canvas/overscan';
+import { pressFurniture, pressFurnitureControl } from '../furniture/furnitureTool';
 import { startFaceDrag } from './faceDrag';
 import { startOpeningDrag } from './openingDrag';
 import type { PlanToolContext } from './planToolContext';
@@ -22,6 +24,7 @@ const WALL_DRAG_DISTANCE = 10;
 
 /** Points. */
 const OPENING_END_MARGIN = 4;
+const LABEL_HIT_MARGIN = 14;
 const LOCK_HIT_MARGIN = 4;
 
 /** A wall takes at most this share of a room's width, so that a narrow room can still be selected. */
@@ -71,9 +74,17 @@ function pressWall(
     : { onTap };
 }
 
+function findDimensionLabel(labels: DrawingLabel[], point: ScreenPoint): DrawingLabel | undefined {
+  const getLabelDistance = ({ hitBox }: DrawingLabel) => getDistance(getBoundsCenter(hitBox), point);
+  return labels
+    .filter(({ faceId, constraintId }) => faceId !== undefined || constraintId !== undefined)
+    .filter(({ hitBox }) => isPointInBounds(point, expandBounds(hitBox, LABEL_HIT_MARGIN)))
+    .sort((a, b) => getLabelDistance(a) - getLabelDistance(b))[0];
+}
+
 function pressDimensionLabel(context: PlanToolContext, pointer: CanvasPointer): PressHandler | null {
   const point = addVectors(pointer.screen, { x: OVERSCAN, y: OVERSCAN });
-  const { faceId, constraintId, lockBox } = findDimensionLabelAt(context.drawing, point) ?? {};
+  const { faceId, constraintId, lockBox } = findDimensionLabel(context.drawing.labels, point) ?? {};
   if (constraintId && lockBox && isPointInBounds(point, expandBounds(lockBox, LOCK_HIT_MARGIN))) {
     return { onTap: () => releaseLock(context, constraintId) };
   }
@@ -105,9 +116,11 @@ function pressRoom(context: PlanToolContext, pointer: CanvasPointer): PressHandl
 /** Targets are tried from the smallest to the largest. */
 export function pressSelectTool(context: PlanToolContext, pointer: CanvasPointer): PressHandler {
   return (
+    pressFurnitureControl(context, pointer) ??
     pressSelectionControl(context, pointer) ??
     pressWall(context, pointer, DIRECT_HIT_DISTANCE) ??
     pressDimensionLabel(context, pointer) ??
+    pressFurniture(context, pointer) ??
     pressWall(context, pointer, NEAR_MISS_DISTANCE) ??
     pressDoorSwing(context, pointer) ??
     pressRoom(context, pointer) ?? { onTap: () => context.select(null) }

@@ -1,7 +1,7 @@
 import { SIZES } from '@/constants/theme';
 import { getDistance } from '@/domain/geometry/vector';
 import type { Point } from '@/domain/geometry/vector';
-import { releaseLengthConstraint } from '@/domain/plan';
+import { findWallFace, releaseLengthConstraint } from '@/domain/plan';
 import type { WallFace } from '@/domain/plan/measurementTypes';
 import { pickCornerVertexId } from '@/domain/plan/snapping/picking';
 import type { SegmentEnd } from '@/domain/plan/types';
@@ -12,7 +12,7 @@ import {
   getFacePill,
   getOppositeEnd,
 } from '../canvas/annotations/faceAnnotations';
-import { findFace, findRoomMeasurement } from '../canvas/annotations/selectionAnnotations';
+import { findRoomMeasurement } from '../canvas/annotations/selectionAnnotations';
 import { getPillWidth, PILL_HEIGHT, PILL_LOCK_WIDTH, toPillPoint } from '../canvas/pillLayout';
 import { startCornerDrag } from './cornerDrag';
 import { startFaceDrag } from './faceDrag';
@@ -102,6 +102,6 @@ function pressRoomCorner(
 export function pressSelectionControl(context: PlanToolContext, pointer: CanvasPointer): PressHandler | null {
   const { floor, selection } = context;
   if (selection?.kind === 'room') return pressRoomCorner(context, selection.roomId, pointer);
-  const face = selection?.kind === 'face' ? findFace(floor, selection.faceId) : null;
+  const face = selection?.kind === 'face' ? findWallFace(floor, selection.faceId) : null;
   return face && (pressFaceHandle(context, face, pointer) ?? pressFacePill(context, face, pointer));
 }

@@ -1,5 +1,5 @@
-import { getWallFaces, measureRooms } from '@/domain/plan';
-import type { RoomMeasurement, WallFace } from '@/domain/plan/measurementTypes';
+import { findWallFace, measureRooms } from '@/domain/plan';
+import type { RoomMeasurement } from '@/domain/plan/measurementTypes';
 import type { Floor, SegmentEnd } from '@/domain/plan/types';
 import { toScreenPoint } from '@/rendering/drawing/viewTransform';
 import type { Selection } from '@/services/redux/editorSlice';
@@ -7,10 +7,6 @@ import { annotateFaceControls, annotateFaceHighlight } from './faceAnnotations';
 import { annotateOpening, findOpeningShape } from './openingAnnotations';
 import { mergeAnnotations } from './types';
 import type { Annotations, AnnotationView } from './types';
-
-export function findFace(floor: Floor, faceId: string): WallFace | null {
-  return getWallFaces(floor).find(({ id }) => id === faceId) ?? null;
-}
 
 export function findRoomMeasurement(floor: Floor, roomId: string): RoomMeasurement | null {
   return measureRooms(floor).find(({ id }) => id === roomId) ?? null;
@@ -24,7 +20,7 @@ export function annotateSelection(
 ): Annotations | null {
   switch (selection.kind) {
     case 'face': {
-      const face = findFace(floor, selection.faceId);
+      const face = findWallFace(floor, selection.faceId);
       if (!face || !movingEnd) return null;
       return mergeAnnotations([
         annotateFaceHighlight(face, view),

@@ -1,4 +1,4 @@
-import { getBoundsCenter } from '@/domain/geometry/bounds';
+import { getBounds, getBoundsCenter } from '@/domain/geometry/bounds';
 import type { Bounds } from '@/domain/geometry/bounds';
 import type { Point } from '@/domain/geometry/vector';
 import { toPlanPoint, toScreenPoint } from '@/rendering/drawing/viewTransform';
@@ -47,6 +47,13 @@ export function insetBounds(bounds: Bounds, { top, right, bottom, left }: Insets
   const [minX, maxX] = insetRange(bounds.minX, bounds.maxX, left, right);
   const [minY, maxY] = insetRange(bounds.minY, bounds.maxY, top, bottom);
   return { minX, minY, maxX, maxY };
+}
+
+export function toPlanBounds({ minX, minY, maxX, maxY }: Bounds, transform: ViewTransform): Bounds {
+  return getBounds([
+    toPlanPoint({ x: minX, y: minY }, transform),
+    toPlanPoint({ x: maxX, y: maxY }, transform),
+  ]);
 }
 
 export function getSizeBounds({ width, height }: Size): Bounds {

@@ -69,15 +69,11 @@ function applyAnchor({ bounds, center, zoomRatio }: CameraAnchor, scene: CameraS
   return createTransform(center, getBoundsCenter(scene.visibleBounds), scale);
 }
 
-export function getViewCenter(transform: ViewTransform, { visibleBounds }: CameraScene): Point {
-  return toPlanPoint(getBoundsCenter(visibleBounds), transform);
-}
-
 /** Records the view that `transform` gives of `scene`, to restore it after a resize. */
 export function createViewAnchor(transform: ViewTransform, scene: CameraScene): CameraAnchor {
   const bounds = getFloorFitBounds(scene);
   const zoomRatio = transform.scale / getFitScale(bounds, scene, MAX_FRAMED_SCALE);
-  return { bounds, center: getViewCenter(transform, scene), zoomRatio };
+  return { bounds, center: toPlanPoint(getBoundsCenter(scene.visibleBounds), transform), zoomRatio };
 }
 
 export function createFrameAnchor({ bounds }: CameraFocus): CameraAnchor {

@@ -4,12 +4,12 @@ import type { SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { DURATIONS } from '@/constants/theme';
 import type { ViewTransform } from '@/rendering/drawing/viewTransform';
-import { viewCenterChanged } from '@/services/redux/editorSlice';
+import { visibleBoundsChanged } from '@/services/redux/editorSlice';
 import { useAppDispatch, useAppSelector } from '@/services/redux/hooks';
 import { createCameraController } from './cameraController';
 import type { CameraController, CameraMove } from './cameraController';
-import { areTransformsEqual } from './cameraMath';
-import { getInitialTransform, getViewCenter } from './cameraTarget';
+import { areTransformsEqual, toPlanBounds } from './cameraMath';
+import { getInitialTransform } from './cameraTarget';
 import type { CameraScene } from './cameraTarget';
 
 export type Camera = {
@@ -48,8 +48,9 @@ export function useCamera(scene: CameraScene): { camera: Camera; drawnTransform:
   useFrameRequests(camera.controller);
 
   const dispatch = useAppDispatch();
-  const { x, y } = getViewCenter(drawnTransform, scene);
-  useEffect(() => void dispatch(viewCenterChanged({ x, y })), [dispatch, x, y]);
+  useEffect(() => {
+    dispatch(visibleBoundsChanged(toPlanBounds(scene.visibleBounds, drawnTransform)));
+  }, [dispatch, drawnTransform, scene.visibleBounds]);
 
   return { camera, drawnTransform };
 }

@@ -3,7 +3,7 @@ import { getFootprint } from '@/domain/furniture';
 import { getBounds, mergeBounds } from '@/domain/geometry/bounds';
 import type { Bounds } from '@/domain/geometry/bounds';
 import type { Point } from '@/domain/geometry/vector';
-import { measureOpening } from '@/domain/plan';
+import { findWallFace, measureOpening } from '@/domain/plan';
 import type { Floor } from '@/domain/plan/types';
 import { getDrawnBounds } from '@/rendering/drawing';
 import type { Insets, Size } from '@/rendering/drawing/viewTransform';
@@ -11,7 +11,7 @@ import { selectDraftOutline } from '@/services/redux/draftSlice';
 import type { Selection } from '@/services/redux/editorSlice';
 import { useAppSelector } from '@/services/redux/hooks';
 import { selectActiveFloor, selectFloorBelow, selectSelection } from '@/services/redux/selectors';
-import { findFace, findRoomMeasurement } from '../annotations/selectionAnnotations';
+import { findRoomMeasurement } from '../annotations/selectionAnnotations';
 import { HINT_INSET } from '../ToolHint';
 import { ZOOM_CONTROLS_INSET } from '../ZoomControls';
 import { getSizeBounds, insetBounds } from './cameraMath';
@@ -25,7 +25,7 @@ function getSelectionPoints(floor: Floor, selection: Selection): Point[] {
     case 'room':
       return findRoomMeasurement(floor, selection.roomId)?.outline ?? [];
     case 'face': {
-      const face = findFace(floor, selection.faceId);
+      const face = findWallFace(floor, selection.faceId);
       return face ? [face.start, face.end] : [];
     }
     case 'opening': {
