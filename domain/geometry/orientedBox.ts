@@ -1,6 +1,9 @@
+import { expandBounds } from './bounds';
 import type { Bounds } from './bounds';
+import { clipSegment } from './clipSegment';
+import { getRingEdges } from './polygon';
 import type { Segment } from './segment';
-import { getDirection, getDistance, getMidpoint } from './vector';
+import { EPSILON, addVectors, getDirection, getDistance, getMidpoint, scaleVector } from './vector';
 import type { Point } from './vector';
 
 /** A rectangle. Its width runs along the unit vector `axis`, and its depth along `getNormal(axis)`. */
@@ -77,4 +80,24 @@ function getHalfExtentAlong({ axis, halfWidth, halfDepth }: OrientedBox, x: numb
 function getOverlapAlong(a: OrientedBox, b: OrientedBox, x: number, y: number): number {
   const centerDistance = Math.abs((b.center.x - a.center.x) * x + (b.center.y - a.center.y) * y);
   return getHalfExtentAlong(a, x, y) + getHalfExtentAlong(b, x, y) - centerDistance;
+}
+
+/** Returns the convex ring that both boxes cover, in which a corner may repeat. Empty for disjoint boxes. */
+export function intersectBoxes(a: OrientedBox, b: OrientedBox): Point[] {
+  const corners = [...clipEdgesToBox(a, b), ...clipEdgesToBox(b, a)];
+  const center = scaleVector(corners.reduce(addVectors, { x: 0, y: 0 }), 1 / corners.length);
+  const getBearing = ({ x, y }: Point) => Math.atan2(y - center.y, x - center.x);
+  return corners.sort((first, second) => getBearing(first) - getBearing(second));
+}
+
+function clipEdgesToBox(source: OrientedBox, clip: OrientedBox): Point[] {
+  const { halfWidth, halfDepth } = clip;
+  const bounds = expandBounds(
+    { minX: -halfWidth, minY: -halfDepth, maxX: halfWidth, maxY: halfDepth },
+    EPSILON,
+  );
+  return getRingEdges(getBoxCorners(source).map((corner) => toBoxPoint(clip, corner))).flatMap((edge) => {
+    const clipped = clipSegment(edge, bounds);
+    return clipped ? [fromBoxPoint(clip, clipped.start), fromBoxPoint(clip, clipped.end)] : [];
+  });
 }
