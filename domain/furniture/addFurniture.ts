@@ -14,7 +14,8 @@ import { measureRooms } from '../plan/queries/rooms';
 import type { Floor } from '../plan/types';
 import { editItem, storeItem } from './editFurniture';
 import { fitItem, getFitNotices } from './fitItem';
-import { setItemPosition } from './footprint';
+import { getFootprintBox, setItemPosition } from './footprint';
+import { findFreePosition } from './freePosition';
 import { findCopyPlacement, findPlacement } from './placement';
 import { findRoomIdNear, findRoomMeasurement, getRegion, getRegionAt } from './region';
 import type { Region } from './region';
@@ -64,6 +65,18 @@ export function moveFurnitureToRoom(
       fit.shortfall ? getFitNotices(placedItem, fit, region) : [],
     );
   });
+}
+
+/** Returns how much too small the room is for the item, or null when `moveFurnitureToRoom` finds space. */
+export function measureRoomShortfall(
+  floor: Floor,
+  item: FurnitureItem,
+  room: RoomMeasurement,
+): number | null {
+  const region = getRegion(floor, room.id);
+  const centeredItem = setItemPosition(item, getRoomCenter(room));
+  if (findFreePosition(region, getFootprintBox(centeredItem))) return null;
+  return fitItem(floor, findPlacement(floor, region, centeredItem), region).shortfall?.shortfall ?? null;
 }
 
 function addItemToRegion(floor: Floor, item: FurnitureItem, region: Region): EditResult {

@@ -1,4 +1,10 @@
-export { addFurniture, duplicateFurniture, moveFurnitureToRoom, placeFurniture } from './addFurniture';
+export {
+  addFurniture,
+  duplicateFurniture,
+  measureRoomShortfall,
+  moveFurnitureToRoom,
+  placeFurniture,
+} from './addFurniture';
 export { measureClearances } from './clearances';
 export { getSwingPoint } from './doorSwing';
 export { dragItem } from './dragItem';

@@ -13,6 +13,7 @@ import { getFootprintBox, getSideDirection, setItemPosition } from './footprint'
 import { findFreePosition, findFreePositionAlongWidth } from './freePosition';
 import { getEdgeSegment } from './gap';
 import type { Region } from './region';
+import { getLargestFit } from './shortfall';
 import { findCollidableItems, findItemsInBounds, getBaseElevation } from './stacking';
 import type { FurnitureItem } from './types';
 import {
@@ -46,7 +47,7 @@ export function findPlacement(floor: Floor, region: Region, item: FurnitureItem)
     placeNearby(region, turnedItem, avoidedBoxes) ??
     placeNearby(region, item, []) ??
     placeAgainstWall(region, item, item, []) ??
-    item
+    selectBetterFit(region, item, turnedItem)
   );
 }
 
@@ -67,6 +68,11 @@ export function findCopyPlacement(floor: Floor, region: Region, copy: FurnitureI
     placeNearby(region, copy, [getFootprintBox(copy)]) ??
     copy
   );
+}
+
+function selectBetterFit(region: Region, a: FurnitureItem, b: FurnitureItem): FurnitureItem {
+  const getScale = (item: FurnitureItem) => getLargestFit(region, getFootprintBox(item)).scale;
+  return getScale(b) > getScale(a) ? b : a;
 }
 
 function isWallItem(item: FurnitureItem): boolean {

@@ -36,6 +36,7 @@ export const furniture: typeof en = {
     empty: 'Nichts zu messen. Zieh das Möbelstück vor eine Wand oder ein anderes Möbelstück.',
   },
   rooms: {
+    title: 'In einen anderen Raum',
     current: 'Steht hier',
     tooSmall: '{{shortfall}} zu klein',
     empty: 'Zeichne zuerst einen Raum und stell das Möbelstück dann hinein.',

@@ -34,6 +34,7 @@ export const furniture = {
     empty: 'Nothing to measure to. Drag the piece in line with a wall or another piece.',
   },
   rooms: {
+    title: 'Move to room',
     current: 'Here now',
     tooSmall: '{{shortfall}} too small',
     empty: 'Draw a room first, then move the piece into it.',

@@ -36,6 +36,7 @@ export const furniture: typeof en = {
     empty: 'No hay nada que medir. Arrastra el mueble frente a una pared u otro mueble.',
   },
   rooms: {
+    title: 'Mover a otra habitación',
     current: 'Está aquí',
     tooSmall: 'Faltan {{shortfall}}',
     empty: 'Dibuja primero una habitación y luego lleva el mueble a ella.',

@@ -36,6 +36,7 @@ export const furniture: typeof en = {
     empty: 'Rien à mesurer. Faites glisser le meuble face à un mur ou à un autre meuble.',
   },
   rooms: {
+    title: 'Changer de pièce',
     current: 'Pièce actuelle',
     tooSmall: 'Il manque {{shortfall}}',
     empty: 'Dessinez d’abord une pièce, puis placez-y le meuble.',

@@ -36,6 +36,7 @@ export const furniture: typeof en = {
     empty: 'Niente da misurare. Trascina l’arredo di fronte a una parete o a un altro arredo.',
   },
   rooms: {
+    title: 'Sposta in un’altra stanza',
     current: 'È qui',
     tooSmall: 'Mancano {{shortfall}}',
     empty: 'Disegna prima una stanza, poi spostaci l’arredo.',

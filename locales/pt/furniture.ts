@@ -36,6 +36,7 @@ export const furniture: typeof en = {
     empty: 'Nada para medir. Arraste o móvel para a frente de uma parede ou de outro móvel.',
   },
   rooms: {
+    title: 'Mover para outra divisão',
     current: 'Está aqui',
     tooSmall: 'Faltam {{shortfall}}',
     empty: 'Desenhe primeiro uma divisão e depois mova o móvel para lá.',

@@ -1,0 +1,24 @@
+import { findFurnitureItem } from '@/domain/furniture';
+import type { OverlayProps } from '../canvas/overlayTypes';
+import { usePreviewValue } from '../canvas/previewChannel';
+import type { PreviewChannel } from '../canvas/previewChannel';
+import type { FurniturePreview } from './furniturePreview';
+import { ActiveItemLayer } from './overlay/ActiveItemLayer';
+import { FloorWarnings } from './overlay/FloorWarnings';
+
+type Props = OverlayProps & { previewChannel: PreviewChannel<FurniturePreview> };
+
+export function FurnitureOverlay({ selection, previewChannel, ...viewProps }: Props) {
+  const draggedItemId = usePreviewValue(previewChannel, (preview) => preview?.itemId);
+  const activeItemId = draggedItemId ?? (selection?.kind === 'furniture' ? selection.itemId : undefined);
+  const activeItem =
+    activeItemId === undefined ? undefined : findFurnitureItem(viewProps.floor, activeItemId);
+  return (
+    <>
+      <FloorWarnings {...viewProps} activeItemId={activeItemId} />
+      {activeItem && (
+        <ActiveItemLayer {...viewProps} storedItem={activeItem} previewChannel={previewChannel} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,111 @@
+import { StyleSheet, View } from 'react-native';
+import { useFormatters } from '@/components/hooks/useFormatters';
+import { getItemWarnings, measureClearances } from '@/domain/furniture';
+import type { FurnitureItem } from '@/domain/furniture/types';
+import { getAngleDeg } from '@/domain/geometry/angle';
+import { doBoundsOverlap } from '@/domain/geometry/bounds';
+import type { Bounds } from '@/domain/geometry/bounds';
+import { getBoxBounds } from '@/domain/geometry/orientedBox';
+import { toScreenBounds } from '@/rendering/drawing/viewTransform';
+import { MeasurementPill } from '../../canvas/MeasurementPill';
+import type { OverlayProps } from '../../canvas/overlayTypes';
+import { getPillBounds, placeReadout } from '../../canvas/pillLayout';
+import type { Pill } from '../../canvas/pillLayout';
+import { usePreview } from '../../canvas/previewChannel';
+import type { PreviewChannel } from '../../canvas/previewChannel';
+import type { FurniturePreview } from '../furniturePreview';
+import { getFrameBox, getRotationHandleBounds, getScreenBox, layOutClearances } from '../selectionLayout';
+import { formatAngle, useFurnitureTexts } from '../useFurnitureTexts';
+import { layOutBadge } from './badgeLayout';
+import { ClearanceLine } from './ClearanceLine';
+import { LiftedSymbol } from './LiftedSymbol';
+import { SelectionFrame } from './SelectionFrame';
+import { WarningAreas } from './WarningAreas';
+import { WarningBadge } from './WarningBadge';
+import { createWarningMark, isErrorWarning } from './warningMarks';
+
+type Props = Omit<OverlayProps, 'selection'> & {
+  storedItem: FurnitureItem;
+  previewChannel: PreviewChannel<FurniturePreview>;
+};
+
+/** The selected or dragged item with its handles, clearances and warnings. Only this layer renders in a drag. */
+export function ActiveItemLayer({ floor, transform, visibleBounds, storedItem, previewChannel }: Props) {
+  const { formatLength, formatSize } = useFormatters();
+  const { getBadgeText } = useFurnitureTexts();
+  const preview = usePreview(previewChannel);
+  const item = preview?.item ?? storedItem;
+  const box = getScreenBox(item, transform);
+  const frame = getFrameBox(item, transform);
+
+  const clearances = preview?.clearances ?? measureClearances(floor, item);
+  const clearanceLayouts = layOutClearances(item, clearances, { transform, visibleBounds, formatLength });
+  const pills: (Pill & { key: string })[] = clearanceLayouts.map(({ side, pill }) => ({
+    ...pill,
+    key: side,
+  }));
+  if (preview && preview.gesture !== 'move') {
+    const text =
+      preview.gesture === 'resize' ? formatSize(item.width, item.depth) : formatAngle(item.rotationDeg);
+    pills.push({
+      ...placeReadout({ center: box.center, text, variant: 'solid' }, null, visibleBounds),
+      key: 'readout',
+    });
+  }
+
+  const warnings = getItemWarnings(floor, item);
+  if (preview?.refusedShortfall) {
+    warnings.unshift({ kind: 'doesNotFit', itemId: item.id, shortfall: preview.refusedShortfall });
+  }
+  const marks = warnings.map((warning) => createWarningMark(floor, warning, item));
+  const occupiedBounds: Bounds[] =
+    marks.length === 0
+      ? []
+      : [getBoxBounds(frame), getRotationHandleBounds(frame), ...pills.map(getPillBounds)];
+  const badges = marks
+    .filter(({ warning }, index) => index === 0 || warning.kind !== marks[index - 1].warning.kind)
+    .map(({ warning, bounds }) => ({ warning, anchor: toScreenBounds(bounds, transform) }))
+    .filter(({ anchor }) => doBoundsOverlap(anchor, visibleBounds))
+    .map(({ warning, anchor }) => (
+      <WarningBadge
+        key={warning.kind}
+        {...layOutBadge(getBadgeText(warning), anchor, visibleBounds, occupiedBounds)}
+        isError={isErrorWarning(warning)}
+      />
+    ));
+
+  const centerStyle = [
+    styles.origin,
+    { transform: [{ translateX: box.center.x }, { translateY: box.center.y }] },
+  ];
+  const { width, depth, rotationDeg } = item;
+  return (
+    <>
+      {preview && (
+        <View style={centerStyle}>
+          <LiftedSymbol {...{ storedItem, width, depth, rotationDeg }} scale={transform.scale} />
+        </View>
+      )}
+      {marks.length > 0 && <WarningAreas marks={marks} transform={transform} visibleBounds={visibleBounds} />}
+      {clearanceLayouts.map(({ side, start, direction, length }) => (
+        <ClearanceLine key={side} x={start.x} y={start.y} angleDeg={getAngleDeg(direction)} length={length} />
+      ))}
+      <View style={centerStyle}>
+        <SelectionFrame
+          halfWidth={box.halfWidth}
+          halfDepth={box.halfDepth}
+          rotationDeg={rotationDeg}
+          showsHandles={preview?.gesture !== 'move'}
+        />
+      </View>
+      {pills.map(({ key, ...pill }) => (
+        <MeasurementPill key={key} {...pill} />
+      ))}
+      {badges}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  origin: { position: 'absolute', left: 0, top: 0, width: 0, height: 0 },
+});

@@ -1,0 +1,49 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+import { PLAN_COLORS, PLAN_STROKES } from '@/rendering/drawing/planStyle';
+
+type Props = { x: number; y: number; angleDeg: number; length: number };
+
+const TICK_LENGTH = 10;
+/** Longer than the diagonal of a tablet. */
+const MAX_LENGTH = 1800;
+const DASHES = [4, 3];
+
+/** Drawn once: a drag changes only the view that clips it, so no Svg is repainted. */
+const Dashes = memo(function Dashes() {
+  return (
+    <Svg width={MAX_LENGTH} height={TICK_LENGTH} style={styles.dashes}>
+      <Path
+        d={`M0 ${TICK_LENGTH / 2}H${MAX_LENGTH}`}
+        stroke={PLAN_COLORS.selection}
+        strokeWidth={PLAN_STROKES.clearance}
+        strokeDasharray={DASHES}
+      />
+    </Svg>
+  );
+});
+
+/** A dashed line from (`x`, `y`) that ends in a tick. Sizes are in screen points. */
+export const ClearanceLine = memo(function ClearanceLine({ x, y, angleDeg, length }: Props) {
+  const transform = [{ translateX: x }, { translateY: y }, { rotate: `${angleDeg}deg` }];
+  return (
+    <View style={[styles.line, { width: length, transform }]}>
+      <Dashes />
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  line: {
+    position: 'absolute',
+    left: 0,
+    top: -TICK_LENGTH / 2,
+    height: TICK_LENGTH,
+    overflow: 'hidden',
+    transformOrigin: 'left center',
+    borderRightWidth: PLAN_STROKES.clearance,
+    borderColor: PLAN_COLORS.selection,
+  },
+  dashes: { position: 'absolute', left: 0, top: 0 },
+});

@@ -1,0 +1,56 @@
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/common/Button';
+import { ButtonRow } from '@/components/common/ButtonRow';
+import { useFloorEdit } from '@/components/hooks/useFloorEdit';
+import { deleteFurniture, duplicateFurniture } from '@/domain/furniture';
+import type { FurnitureItem } from '@/domain/furniture/types';
+import { selectionChanged } from '@/services/redux/editorSlice';
+import { useAppDispatch } from '@/services/redux/hooks';
+import { sheetOpened } from '@/services/redux/sheetSlice';
+import { useFurnitureTexts } from '../useFurnitureTexts';
+
+export function FurnitureActions({ item }: { item: FurnitureItem }) {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const { applyEdit } = useFloorEdit();
+  const { getItemName } = useFurnitureTexts();
+  const itemId = item.id;
+
+  function duplicateItem(): void {
+    const result = applyEdit('addFurniture', (floor) => duplicateFurniture(floor, { itemId }));
+    if (!result?.ok) return;
+    const { furniture } = result.floor;
+    dispatch(selectionChanged({ kind: 'furniture', itemId: furniture[furniture.length - 1].id }));
+  }
+
+  function deleteItem(): void {
+    const message = t('furniture.deleted', { name: getItemName(item) });
+    applyEdit('editFurniture', (floor) => deleteFurniture(floor, { itemId }), { message });
+  }
+
+  return (
+    <ButtonRow>
+      <Button
+        isSmall
+        variant="secondary"
+        icon="content-copy"
+        label={t('furniture.duplicate')}
+        onPress={duplicateItem}
+      />
+      <Button
+        isSmall
+        variant="secondary"
+        icon="location-enter"
+        label={t('furniture.moveToRoom')}
+        onPress={() => dispatch(sheetOpened({ key: 'moveToRoom', itemId }))}
+      />
+      <Button
+        isSmall
+        variant="danger"
+        icon="trash-can-outline"
+        label={t('furniture.delete')}
+        onPress={deleteItem}
+      />
+    </ButtonRow>
+  );
+}

@@ -1,0 +1,78 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { MeasurementField } from '@/components/common/MeasurementField';
+import { MeasurementRow } from '@/components/common/MeasurementRow';
+import { Text } from '@/components/common/Text';
+import { useFloorEdit } from '@/components/hooks/useFloorEdit';
+import { SPACING } from '@/constants/theme';
+import { getBaseElevation, resizeFurniture, setFurnitureElevation } from '@/domain/furniture';
+import type { FurnitureItem } from '@/domain/furniture/types';
+import type { Floor } from '@/domain/plan/types';
+import { TintPicker } from './TintPicker';
+import { useAngleFieldProps } from './useAngleFieldProps';
+
+type Props = { floor: Floor; item: FurnitureItem };
+
+const DIMENSIONS = ['width', 'depth', 'height'] as const;
+const ANGLE_FIELD_WIDTH = 72;
+
+export function FurnitureProperties({ floor, item }: Props) {
+  const { t } = useTranslation();
+  const { applyFieldEdit } = useFloorEdit();
+  const angleField = useAngleFieldProps(item);
+  const [angleError, setAngleError] = useState<string | null>(null);
+  const itemId = item.id;
+
+  const sizeFields = DIMENSIONS.map((dimension) => ({
+    label: t(`furniture.${dimension}`),
+    value: item[dimension],
+    subjectId: itemId,
+    onCommit: (size: number) =>
+      applyFieldEdit('resizeFurniture', (currentFloor) =>
+        resizeFurniture(currentFloor, { itemId, [dimension]: size }),
+      ),
+  }));
+  const elevationField = {
+    label: t('furniture.elevation'),
+    value: getBaseElevation(floor, item),
+    subjectId: itemId,
+    onCommit: (elevation: number) =>
+      applyFieldEdit('editFurniture', (currentFloor) =>
+        setFurnitureElevation(currentFloor, { itemId, elevation }),
+      ),
+  };
+
+  return (
+    <>
+      <MeasurementRow fields={sizeFields} />
+      {item.mount === 'wall' ? (
+        <>
+          <MeasurementRow fields={[angleField, elevationField]} />
+          <TintPicker item={item} isLabelInline />
+        </>
+      ) : (
+        <View style={styles.group}>
+          <View style={styles.row}>
+            <MeasurementField {...angleField} style={styles.angle} onErrorChange={setAngleError} />
+            <View style={styles.tints}>
+              <TintPicker item={item} />
+            </View>
+          </View>
+          {angleError && (
+            <Text role="alert" variant="caption" color="error">
+              {angleError}
+            </Text>
+          )}
+        </View>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  group: { gap: SPACING.xs },
+  row: { flexDirection: 'row', gap: SPACING.sm },
+  angle: { width: ANGLE_FIELD_WIDTH },
+  tints: { flex: 1 },
+});

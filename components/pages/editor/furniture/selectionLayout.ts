@@ -1,0 +1,138 @@
+import { SIZES } from '@/constants/theme';
+import { getFootprintBox, getSideDirection } from '@/domain/furniture';
+import type { Clearance, FurnitureItem, FurnitureSide } from '@/domain/furniture/types';
+import { doBoundsOverlap, expandBounds, getBounds } from '@/domain/geometry/bounds';
+import type { Bounds } from '@/domain/geometry/bounds';
+import { clipSegment } from '@/domain/geometry/clipSegment';
+import { fromBoxPoint, getBoxBounds } from '@/domain/geometry/orientedBox';
+import type { OrientedBox } from '@/domain/geometry/orientedBox';
+import { EPSILON, getDistance, getMidpoint, getNormal, offsetPoint } from '@/domain/geometry/vector';
+import type { Point } from '@/domain/geometry/vector';
+import { toScreenPoint } from '@/rendering/drawing/viewTransform';
+import type { ScreenPoint, ViewTransform } from '@/rendering/drawing/viewTransform';
+import type { AnnotationView } from '../canvas/annotations/types';
+import { getPillBounds, getPillWidth, PILL_HEIGHT, placeReadout } from '../canvas/pillLayout';
+import type { Pill } from '../canvas/pillLayout';
+
+export type ResizeHandle = { center: ScreenPoint; widthSide: FurnitureSide; depthSide: FurnitureSide };
+
+export type ClearanceLayout = {
+  side: FurnitureSide;
+  start: ScreenPoint;
+  direction: Point;
+  length: number;
+  pill: Pill;
+};
+
+/** Sizes are in screen points. */
+export const TOUCH_RADIUS = SIZES.touchTarget / 2;
+export const RESIZE_HANDLE_SIZE = 12;
+export const ROTATION_HANDLE_SIZE = 28;
+/** From the frame's front side to the centre of the rotation handle. */
+export const ROTATION_HANDLE_OFFSET = 30;
+
+/** The frame is at least this large, so that the handles of a small item leave its body free to drag. */
+const MIN_FRAME_HALF_SIZE = 18;
+const PILL_MARGIN = 6;
+
+export function getScreenBox(item: FurnitureItem, transform: ViewTransform): OrientedBox {
+  const { center, axis, halfWidth, halfDepth } = getFootprintBox(item);
+  const { scale } = transform;
+  return {
+    center: toScreenPoint(center, transform),
+    axis,
+    halfWidth: halfWidth * scale,
+    halfDepth: halfDepth * scale,
+  };
+}
+
+export function getFrameHalfSize(halfSize: number): number {
+  return Math.max(halfSize, MIN_FRAME_HALF_SIZE);
+}
+
+/** Returns the rectangle whose corners carry the resize handles. */
+export function getFrameBox(item: FurnitureItem, transform: ViewTransform): OrientedBox {
+  const box = getScreenBox(item, transform);
+  return { ...box, halfWidth: getFrameHalfSize(box.halfWidth), halfDepth: getFrameHalfSize(box.halfDepth) };
+}
+
+export function getResizeHandles(frame: OrientedBox): ResizeHandle[] {
+  return [-1, 1].flatMap((signX) =>
+    [-1, 1].map((signY): ResizeHandle => ({
+      center: fromBoxPoint(frame, { x: signX * frame.halfWidth, y: signY * frame.halfDepth }),
+      widthSide: signX < 0 ? 'left' : 'right',
+      depthSide: signY < 0 ? 'back' : 'front',
+    })),
+  );
+}
+
+export function getRotationHandleCenter(frame: OrientedBox): ScreenPoint {
+  return fromBoxPoint(frame, { x: 0, y: frame.halfDepth + ROTATION_HANDLE_OFFSET });
+}
+
+export function getRotationHandleBounds(frame: OrientedBox): Bounds {
+  return expandBounds(getBounds([getRotationHandleCenter(frame)]), ROTATION_HANDLE_SIZE / 2);
+}
+
+/** Omits the sides that are inside a wall, and those whose clearance is out of view. */
+export function layOutClearances(
+  item: FurnitureItem,
+  clearances: Clearance[],
+  view: AnnotationView,
+): ClearanceLayout[] {
+  const frame = getFrameBox(item, view.transform);
+  const occupiedBounds = [getRotationHandleBounds(frame)];
+  const layouts: ClearanceLayout[] = [];
+  if (!doBoundsOverlap(getBoxBounds(frame), view.visibleBounds)) return layouts;
+  for (const { side, start, end, distance } of clearances) {
+    if (distance < -EPSILON) continue;
+    const line = {
+      side,
+      start: toScreenPoint(start, view.transform),
+      direction: getSideDirection(item, side),
+      length: Math.max(distance, 0) * view.transform.scale,
+    };
+    const visiblePart = clipSegment(
+      { start: line.start, end: toScreenPoint(end, view.transform) },
+      view.visibleBounds,
+    );
+    if (!visiblePart) continue;
+    const candidates = getPillCandidates(visiblePart, line.direction, view.formatLength(distance));
+    const pill = selectFreePill(candidates, occupiedBounds, view.visibleBounds);
+    occupiedBounds.push(getPillBounds(pill));
+    layouts.push({ ...line, pill });
+  }
+  return layouts;
+}
+
+/** A pill sits on its line when the line is long enough, and otherwise past the line's far end. */
+function getPillCandidates(
+  line: { start: ScreenPoint; end: ScreenPoint },
+  direction: Point,
+  text: string,
+): Pill[] {
+  const normal = getNormal(direction);
+  const pillWidth = getPillWidth({ text });
+  const getReach = ({ x, y }: Point) =>
+    (Math.abs(x) * pillWidth + Math.abs(y) * PILL_HEIGHT) / 2 + PILL_MARGIN;
+  const fitsOnLine = getDistance(line.start, line.end) >= 2 * getReach(direction);
+  const center = fitsOnLine
+    ? getMidpoint(line.start, line.end)
+    : offsetPoint(line.end, direction, getReach(direction) + PILL_MARGIN);
+  const sideOffset = getReach(normal) + ROTATION_HANDLE_SIZE / 2;
+  return [
+    center,
+    offsetPoint(center, normal, -sideOffset),
+    offsetPoint(center, normal, sideOffset),
+    offsetPoint(center, direction, 2 * getReach(direction)),
+  ].map((candidate) => ({ center: candidate, text, variant: 'outlined' }));
+}
+
+function selectFreePill(candidates: Pill[], occupiedBounds: Bounds[], visibleBounds: Bounds): Pill {
+  for (const candidate of candidates) {
+    const pill = placeReadout(candidate, null, visibleBounds);
+    const bounds = getPillBounds(pill);
+    if (!occupiedBounds.some((occupied) => doBoundsOverlap(occupied, bounds))) return pill;
+  }
+  return placeReadout(candidates[0], null, visibleBounds);
+}
