@@ -1,10 +1,7 @@
 import { getDarkening, type Finish, type MeshBuilder } from './meshBuilder';
 import type { Box } from './range';
 
-const FACE_COUNT = 6;
-
-/** Adds a sharp-edged box of 12 triangles. */
-export function addBox(mesh: MeshBuilder, part: Box & Finish): void {
+function addBoxFaces(mesh: MeshBuilder, part: Box & Finish, isClosed: boolean): void {
   const buffer = mesh.beginPart(part);
   const first = buffer.vertexCount;
   const left = part.x[0];
@@ -19,11 +16,6 @@ export function addBox(mesh: MeshBuilder, part: Box & Finish): void {
   buffer.addVertex(right, bottom, front, 0, 0, 1, dim);
   buffer.addVertex(right, top, front, 0, 0, 1, 1);
   buffer.addVertex(left, top, front, 0, 0, 1, 1);
-
-  buffer.addVertex(right, bottom, back, 0, 0, -1, dim);
-  buffer.addVertex(left, bottom, back, 0, 0, -1, dim);
-  buffer.addVertex(left, top, back, 0, 0, -1, 1);
-  buffer.addVertex(right, top, back, 0, 0, -1, 1);
 
   buffer.addVertex(right, bottom, front, 1, 0, 0, dim);
   buffer.addVertex(right, bottom, back, 1, 0, 0, dim);
@@ -40,12 +32,29 @@ export function addBox(mesh: MeshBuilder, part: Box & Finish): void {
   buffer.addVertex(right, top, back, 0, 1, 0, 1);
   buffer.addVertex(left, top, back, 0, 1, 0, 1);
 
-  buffer.addVertex(left, bottom, back, 0, -1, 0, dim);
-  buffer.addVertex(right, bottom, back, 0, -1, 0, dim);
-  buffer.addVertex(right, bottom, front, 0, -1, 0, dim);
-  buffer.addVertex(left, bottom, front, 0, -1, 0, dim);
+  if (isClosed) {
+    buffer.addVertex(right, bottom, back, 0, 0, -1, dim);
+    buffer.addVertex(left, bottom, back, 0, 0, -1, dim);
+    buffer.addVertex(left, top, back, 0, 0, -1, 1);
+    buffer.addVertex(right, top, back, 0, 0, -1, 1);
 
-  for (let corner = first; corner < first + FACE_COUNT * 4; corner += 4) {
+    buffer.addVertex(left, bottom, back, 0, -1, 0, dim);
+    buffer.addVertex(right, bottom, back, 0, -1, 0, dim);
+    buffer.addVertex(right, bottom, front, 0, -1, 0, dim);
+    buffer.addVertex(left, bottom, front, 0, -1, 0, dim);
+  }
+
+  for (let corner = first; corner < buffer.vertexCount; corner += 4) {
     buffer.addQuad(corner, corner + 1, corner + 2, corner + 3);
   }
+}
+
+/** Adds a sharp-edged box of 12 triangles. */
+export function addBox(mesh: MeshBuilder, part: Box & Finish): void {
+  addBoxFaces(mesh, part, true);
+}
+
+/** Adds a box without its back and bottom faces, for parts that hide them: fronts, handles and books. */
+export function addOpenBox(mesh: MeshBuilder, part: Box & Finish): void {
+  addBoxFaces(mesh, part, false);
 }

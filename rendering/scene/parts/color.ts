@@ -1,3 +1,5 @@
+import { mixColors } from '@/utils/mixColors';
+
 type LinearColor = readonly [red: number, green: number, blue: number];
 
 const linearColors = new Map<string, LinearColor>();
@@ -21,16 +23,6 @@ export function toLinearColor(color: string): LinearColor {
     linearColors.set(color, linearColor);
   }
   return linearColor;
-}
-
-/** Interpolates between two `#RRGGBB` colours; `amount` 0 gives `from`. */
-export function mixColors(from: string, to: string, amount: number): string {
-  const toChannels = parseChannels(to);
-  const value = parseChannels(from).reduce(
-    (packed, channel, index) => packed * 256 + Math.round(channel + (toChannels[index] - channel) * amount),
-    0,
-  );
-  return `#${value.toString(16).padStart(6, '0')}`;
 }
 
 export function darkenColor(color: string, amount: number): string {

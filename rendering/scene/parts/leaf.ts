@@ -1,3 +1,5 @@
+import { toRadians } from '@/domain/geometry/angle';
+
 import type { MeshBuilder } from './meshBuilder';
 import type { Point3 } from './range';
 
@@ -24,15 +26,15 @@ const BOTH_SIDES_INDICES = UPPER_INDICES.concat(UPPER_INDICES.slice().reverse())
 export function addLeaf(mesh: MeshBuilder, leaf: Leaf): void {
   const buffer = mesh.beginPart(leaf);
   buffer.addTriangles(BOTH_SIDES_INDICES, buffer.vertexCount);
-  const outX = Math.sin((leaf.azimuth * Math.PI) / 180);
-  const outZ = Math.cos((leaf.azimuth * Math.PI) / 180);
+  const outX = Math.sin(toRadians(leaf.azimuth));
+  const outZ = Math.cos(toRadians(leaf.azimuth));
   const stepLength = leaf.length / 3;
   let x = leaf.base[0];
   let y = leaf.base[1];
   let z = leaf.base[2];
   buffer.addVertex(x, y, z, 0, 1, 0, 0.55);
   for (let step = 0; step < 3; step++) {
-    const angle = ((leaf.elevation - (leaf.droop * step) / 2) * Math.PI) / 180;
+    const angle = toRadians(leaf.elevation - (leaf.droop * step) / 2);
     const rise = Math.sin(angle);
     const run = Math.cos(angle);
     x += outX * run * stepLength;

@@ -64,6 +64,20 @@ export class MeshBuffer {
     }
   }
 
+  /** Reflects the vertices from `firstVertex` on, and their triangles, in the plane x = 0. */
+  mirrorFrom(firstVertex: number): void {
+    const { positions, normals, indices } = this;
+    for (let index = firstVertex * 3; index < this.vertexCount * 3; index += 3) {
+      positions[index] *= -1;
+      normals[index] *= -1;
+    }
+    for (let index = indices.length - 3; index >= 0 && indices[index] >= firstVertex; index -= 3) {
+      const swapped = indices[index];
+      indices[index] = indices[index + 1];
+      indices[index + 1] = swapped;
+    }
+  }
+
   toMeshData(): MeshData {
     const length = this.vertexCount * 3;
     return {

@@ -22,6 +22,7 @@ export class MeshBuilder {
   readonly solid = new MeshBuffer();
   readonly unlit = new MeshBuffer();
   readonly glass = new MeshBuffer();
+  readonly buffers = [this.solid, this.unlit, this.glass];
 
   /** Returns the buffer of the finish's material, set to its colour. */
   beginPart(finish: Finish): MeshBuffer {
@@ -33,13 +34,18 @@ export class MeshBuilder {
 
   /** Applies `transform` to the parts that `addParts` adds. Calls may nest. */
   addTransformed(transform: Transform, addParts: () => void): void {
-    const firstSolidVertex = this.solid.vertexCount;
-    const firstUnlitVertex = this.unlit.vertexCount;
-    const firstGlassVertex = this.glass.vertexCount;
+    this.addEdited(addParts, (buffer, firstVertex) => transformVertices(buffer, firstVertex, transform));
+  }
+
+  /** Reflects the parts that `addParts` adds in the plane x = 0. */
+  addMirrored(addParts: () => void): void {
+    this.addEdited(addParts, (buffer, firstVertex) => buffer.mirrorFrom(firstVertex));
+  }
+
+  /** Adds the parts of `addParts` and their reflection in the plane x = 0. */
+  addSymmetric(addParts: () => void): void {
     addParts();
-    transformVertices(this.solid, firstSolidVertex, transform);
-    transformVertices(this.unlit, firstUnlitVertex, transform);
-    transformVertices(this.glass, firstGlassVertex, transform);
+    this.addMirrored(addParts);
   }
 
   toModelMesh(shadowOpacity = 0): ModelMesh {
@@ -49,5 +55,14 @@ export class MeshBuilder {
       glass: this.glass.toMeshData(),
       shadowOpacity,
     };
+  }
+
+  private addEdited(
+    addParts: () => void,
+    editVertices: (buffer: MeshBuffer, firstVertex: number) => void,
+  ): void {
+    const firstVertices = this.buffers.map((buffer) => buffer.vertexCount);
+    addParts();
+    this.buffers.forEach((buffer, index) => editVertices(buffer, firstVertices[index]));
   }
 }

@@ -1,3 +1,5 @@
+import { toRadians } from '@/domain/geometry/angle';
+
 import { getCenter, getLength, type Point2, type Range } from './range';
 
 /** A closed 2D polygon. The functions here return it with a positive signed area. */
@@ -16,7 +18,7 @@ export type Arc = {
 export function traceArc({ center, radius, radiusV = radius, angles, segmentCount = 6 }: Arc): Point2[] {
   const points: Point2[] = [];
   for (let index = 0; index <= segmentCount; index++) {
-    const angle = ((angles[0] + ((angles[1] - angles[0]) * index) / segmentCount) * Math.PI) / 180;
+    const angle = toRadians(angles[0] + ((angles[1] - angles[0]) * index) / segmentCount);
     points.push([center[0] + radius * Math.cos(angle), center[1] + radiusV * Math.sin(angle)]);
   }
   return points;
@@ -56,7 +58,23 @@ export function traceRoundedRectangle(u: Range, v: Range, cornerRadius: number, 
   );
 }
 
-export function hasPositiveArea(outline: Outline): boolean {
+/** Returns the outline of a band of `thickness` that is centred on the open polyline `path`. */
+export function traceRibbon(path: readonly Point2[], thickness: number): Point2[] {
+  const right: Point2[] = [];
+  const left: Point2[] = [];
+  path.forEach(([u, v], index) => {
+    const before = path[Math.max(index - 1, 0)];
+    const after = path[Math.min(index + 1, path.length - 1)];
+    const scale = thickness / 2 / Math.hypot(after[0] - before[0], after[1] - before[1]);
+    const offsetU = (after[1] - before[1]) * scale;
+    const offsetV = (before[0] - after[0]) * scale;
+    right.push([u + offsetU, v + offsetV]);
+    left.push([u - offsetU, v - offsetV]);
+  });
+  return right.concat(left.reverse());
+}
+
+function hasPositiveArea(outline: Outline): boolean {
   let doubleArea = 0;
   for (let index = 0, previous = outline.length - 1; index < outline.length; previous = index++) {
     doubleArea += outline[previous][0] * outline[index][1] - outline[index][0] * outline[previous][1];

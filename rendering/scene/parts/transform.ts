@@ -1,3 +1,5 @@
+import { toRadians } from '@/domain/geometry/angle';
+
 import type { MeshBuffer } from './meshBuffer';
 import type { Point3 } from './range';
 
@@ -14,14 +16,14 @@ export type Transform = {
   position?: Point3;
 };
 
-const RADIANS_PER_DEGREE = Math.PI / 180;
-
-function scaleVertices(buffer: MeshBuffer, firstVertex: number, [scaleX, scaleY, scaleZ]: Point3): void {
-  const { positions, normals } = buffer;
+/** Adjusts the normals from `firstVertex` on to a scaling of their positions. */
+export function scaleNormals(
+  buffer: MeshBuffer,
+  firstVertex: number,
+  [scaleX, scaleY, scaleZ]: Point3,
+): void {
+  const { normals } = buffer;
   for (let index = firstVertex * 3, end = buffer.vertexCount * 3; index < end; index += 3) {
-    positions[index] *= scaleX;
-    positions[index + 1] *= scaleY;
-    positions[index + 2] *= scaleZ;
     const nx = normals[index] / scaleX;
     const ny = normals[index + 1] / scaleY;
     const nz = normals[index + 2] / scaleZ;
@@ -30,6 +32,16 @@ function scaleVertices(buffer: MeshBuffer, firstVertex: number, [scaleX, scaleY,
     normals[index + 1] = ny / length;
     normals[index + 2] = nz / length;
   }
+}
+
+function scaleVertices(buffer: MeshBuffer, firstVertex: number, scale: Point3): void {
+  const { positions } = buffer;
+  const end = buffer.vertexCount * 3;
+  for (let axis = 0; axis < 3; axis++) {
+    const factor = scale[axis];
+    for (let index = firstVertex * 3 + axis; index < end; index += 3) positions[index] *= factor;
+  }
+  scaleNormals(buffer, firstVertex, scale);
 }
 
 /** Rotates component `fromAxis` towards component `toAxis`. */
@@ -41,8 +53,8 @@ function rotateVertices(
   degrees: number,
 ): void {
   const { positions, normals } = buffer;
-  const cosine = Math.cos(degrees * RADIANS_PER_DEGREE);
-  const sine = Math.sin(degrees * RADIANS_PER_DEGREE);
+  const cosine = Math.cos(toRadians(degrees));
+  const sine = Math.sin(toRadians(degrees));
   const end = buffer.vertexCount * 3;
   for (let from = firstVertex * 3 + fromAxis, to = firstVertex * 3 + toAxis; from < end; from += 3, to += 3) {
     const positionU = positions[from];
