@@ -1,4 +1,4 @@
-import { DirectionalLight, Group, HemisphereLight } from 'three';
+import { Color, DirectionalLight, Group, HemisphereLight, Vector3 } from 'three';
 
 export type SceneMode = 'dollhouse' | 'walk';
 
@@ -10,9 +10,21 @@ const HEMISPHERES: Record<SceneMode, { groundColor: string; intensity: number }>
 };
 const SUN = { color: '#FFF8EE', intensity: 1, x: 0.3, y: 0.75, z: 0.6 };
 
+/** The lights for three's own materials. */
 export function createLights(mode: SceneMode): Group {
   const { groundColor, intensity } = HEMISPHERES[mode];
   const sun = new DirectionalLight(SUN.color, SUN.intensity);
   sun.position.set(SUN.x, SUN.y, SUN.z);
   return new Group().add(new HemisphereLight(SKY_COLOR, groundColor, intensity), sun);
+}
+
+/** The same lights as shader uniforms. Dividing by π is the Lambert term. */
+export function getLightValues(mode: SceneMode) {
+  const { groundColor, intensity } = HEMISPHERES[mode];
+  return {
+    skyLight: new Color(SKY_COLOR).multiplyScalar(intensity / Math.PI),
+    groundLight: new Color(groundColor).multiplyScalar(intensity / Math.PI),
+    sunLight: new Color(SUN.color).multiplyScalar(SUN.intensity / Math.PI),
+    sunDirection: new Vector3(SUN.x, SUN.y, SUN.z).normalize(),
+  };
 }
