@@ -6,6 +6,7 @@ import { planSlice } from './planSlice';
 import { settingsSlice } from './settingsSlice';
 import { sheetSlice } from './sheetSlice';
 import { storageSlice } from './storageSlice';
+import { viewerSlice } from './viewerSlice';
 
 export const rootReducer = combineSlices(
   planSlice,
@@ -15,6 +16,7 @@ export const rootReducer = combineSlices(
   settingsSlice,
   sheetSlice,
   storageSlice,
+  viewerSlice,
 );
 
 export type RootState = ReturnType<typeof rootReducer>;

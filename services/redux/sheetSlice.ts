@@ -10,6 +10,7 @@ export type Sheet =
   | { key: 'renameRoom'; roomId: string }
   | { key: 'mergeRoom'; roomId: string }
   | { key: 'floorMenu' }
+  | { key: 'viewerFloor' }
   | { key: 'deleteFloor'; floorId: string }
   | { key: 'planMenu'; planId: string }
   | { key: 'renamePlan'; planId: string }

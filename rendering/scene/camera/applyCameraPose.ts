@@ -9,8 +9,6 @@ import { getHalfAngleTangent, getOrbitAxes, getOrbitPosition } from './orbit';
 const NEAR_CORNER_DISTANCE = WALKER_RADIUS - 0.03;
 /** Metres around the building that hold its ground shadow and outward door leaves. */
 const BUILDING_MARGIN = 3;
-/** Metres beyond the building that hold the sky and ground of walk mode. */
-const SURROUNDINGS_DEPTH = 400;
 
 /** Sets `camera` to `pose`, with clip planes fitted to `buildingBounds` for Android's 16-bit depth buffer. */
 export function applyCameraPose(
@@ -24,10 +22,8 @@ export function applyCameraPose(
   camera.fov = pose.fieldOfViewDeg;
 
   const depthRange = getDepthRange(buildingBounds, camera.position, getOrbitAxes(pose).forward);
-  const minNear = getMinNear(pose, aspect);
-  camera.near = Math.max(minNear, depthRange.min - BUILDING_MARGIN);
-  // Precision depends on far / near only while the two are close, so a camera at the building can see far.
-  camera.far = Math.max(depthRange.max, 0) + (camera.near > minNear ? BUILDING_MARGIN : SURROUNDINGS_DEPTH);
+  camera.near = Math.max(getMinNear(pose, aspect), depthRange.min - BUILDING_MARGIN);
+  camera.far = Math.max(depthRange.max, 0) + BUILDING_MARGIN;
 
   // Also sets the aspect and updates the projection matrix.
   camera.setViewOffset(aspect, 1, -pose.shiftX * aspect, -pose.shiftY, aspect, 1);

@@ -1,0 +1,5 @@
+import { ViewerPage } from '@/components/pages/viewer/ViewerPage';
+
+export function ViewerScreen() {
+  return <ViewerPage />;
+}

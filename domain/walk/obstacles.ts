@@ -1,0 +1,106 @@
+import Flatbush from 'flatbush';
+import { memoizeByIdentity } from '@/utils/memoize';
+import { expandBounds, getBounds } from '../geometry/bounds';
+import type { Bounds } from '../geometry/bounds';
+import { getRingEdges } from '../geometry/polygon';
+import type { Segment } from '../geometry/segment';
+import { getDotProduct, getMidpoint, interpolatePoints, subtractVectors } from '../geometry/vector';
+import type { Point } from '../geometry/vector';
+import { getFloorBounds, getOpeningShapes, getWallShapes } from '../plan';
+import type { OpeningShape, WallShape } from '../plan/measurementTypes';
+import type { Floor, Opening } from '../plan/types';
+
+/** An opening that the walker can pass through. */
+export type Passage = {
+  center: Point;
+  direction: Point;
+  normal: Point;
+  halfWidth: number;
+  halfThickness: number;
+  topHeight: number;
+};
+
+export type Obstacles = {
+  /** The outlines of the wall bodies, with the passages cut out. */
+  findEdgesNear(point: Point, distance: number): Segment[];
+  findPassagesNear(point: Point, distance: number): Passage[];
+  walkableBounds: Bounds;
+};
+
+/** Metres. An opening with a higher sill or a lower top is a hatch. */
+const MAX_PASSAGE_SILL_HEIGHT = 0.6;
+const MIN_PASSAGE_TOP_HEIGHT = 1.2;
+/** Metres that the walker may go beyond the outer walls. */
+const OUTDOOR_MARGIN = 4;
+
+export const getObstacles = memoizeByIdentity((floor: Floor): Obstacles => {
+  const passableShapes = getOpeningShapes(floor).filter(({ opening }) => isPassable(opening));
+  const edges = getWallShapes(floor).flatMap((wallShape) => {
+    const openings = passableShapes
+      .filter(({ opening }) => opening.wallId === wallShape.wall.id)
+      .map(({ opening }) => opening);
+    return cutWallOutline(wallShape, openings).flatMap(getRingEdges);
+  });
+  return {
+    findEdgesNear: createProximitySearch(edges, ({ start, end }) => getBounds([start, end])),
+    findPassagesNear: createProximitySearch(
+      passableShapes.map(createPassage),
+      ({ center, halfWidth, halfThickness }) => expandBounds(getBounds([center]), halfWidth + halfThickness),
+    ),
+    walkableBounds: expandBounds(getFloorBounds(floor) ?? getBounds([{ x: 0, y: 0 }]), OUTDOOR_MARGIN),
+  };
+});
+
+function isPassable({ kind, sillHeight, height }: Opening): boolean {
+  return (
+    kind !== 'window' &&
+    sillHeight <= MAX_PASSAGE_SILL_HEIGHT &&
+    sillHeight + height >= MIN_PASSAGE_TOP_HEIGHT
+  );
+}
+
+function createPassage({ opening, wallShape, start, end }: OpeningShape): Passage {
+  return {
+    center: getMidpoint(start, end),
+    direction: wallShape.direction,
+    normal: wallShape.normal,
+    halfWidth: opening.width / 2,
+    halfThickness: wallShape.wall.thickness / 2,
+    topHeight: opening.sillHeight + opening.height,
+  };
+}
+
+/** Returns the rings of the wall's body that remain between `openings`. */
+function cutWallOutline({ outline, start, direction }: WallShape, openings: Opening[]): Point[][] {
+  const getOffset = (point: Point) => getDotProduct(subtractVectors(point, start), direction);
+  const rings: Point[][] = [];
+  let remainder = outline;
+  for (const { offset, width } of [...openings].sort((a, b) => a.offset - b.offset)) {
+    rings.push(clipRing(remainder, (point) => offset - getOffset(point)));
+    remainder = clipRing(remainder, (point) => getOffset(point) - offset - width);
+  }
+  return [...rings, remainder];
+}
+
+/** Returns the part of `ring` where the linear function `getSignedDistance` is not negative. */
+function clipRing(ring: Point[], getSignedDistance: (point: Point) => number): Point[] {
+  return getRingEdges(ring).flatMap(({ start, end }) => {
+    const startDistance = getSignedDistance(start);
+    const endDistance = getSignedDistance(end);
+    const points = startDistance >= 0 ? [start] : [];
+    if (startDistance * endDistance < 0) {
+      points.push(interpolatePoints(start, end, startDistance / (startDistance - endDistance)));
+    }
+    return points;
+  });
+}
+
+function createProximitySearch<Item>(items: Item[], getItemBounds: (item: Item) => Bounds) {
+  // Flatbush rejects an item count of 0.
+  if (items.length === 0) return (): Item[] => [];
+  const index = new Flatbush(items.length);
+  items.map(getItemBounds).forEach(({ minX, minY, maxX, maxY }) => index.add(minX, minY, maxX, maxY));
+  index.finish();
+  return ({ x, y }: Point, distance: number): Item[] =>
+    index.search(x - distance, y - distance, x + distance, y + distance).map((itemIndex) => items[itemIndex]);
+}
