@@ -1,3 +1,4 @@
+import { areParallel, getDistanceAlong } from '../../geometry/direction';
 import { getSignedArea } from '../../geometry/polygon';
 import { intersectLines } from '../../geometry/segment';
 import type { Line, Segment } from '../../geometry/segment';
@@ -9,13 +10,12 @@ import {
   getNormal,
   offsetPoint,
   scaleVector,
-  subtractVectors,
 } from '../../geometry/vector';
 import type { Point } from '../../geometry/vector';
-import { getWallShapes } from '..';
+import { getWallShapes } from '../queries/wallShapes';
 import type { WallShape } from '../measurementTypes';
 import type { Floor } from '../types';
-import { getGapAlong, getOffsetAcross, isParallel } from './snapLines';
+import { getGapAlong, getOffsetAcross } from './snapLines';
 import { findAngleStepRay } from './snapPoint';
 
 /** A chain of points being drawn. Edge `index` runs from point `index` to the next one. */
@@ -35,7 +35,7 @@ function getEdgeLine(shapes: WallShape[], edge: Segment, windingSign: number): L
   const direction = getDirection(edge.start, edge.end);
   const [shape] = shapes
     .filter(
-      (candidate) => isParallel(candidate.direction, direction) && isWithinThickness(candidate, edge.start),
+      (candidate) => areParallel(candidate.direction, direction) && isWithinThickness(candidate, edge.start),
     )
     .sort((a, b) => getGapAlong(a, edge) - getGapAlong(b, edge));
   if (!shape || windingSign === 0) return { origin: edge.start, direction };
@@ -43,7 +43,7 @@ function getEdgeLine(shapes: WallShape[], edge: Segment, windingSign: number): L
 }
 
 function projectOnLine(point: Point, { origin, direction }: Line): Point {
-  return offsetPoint(origin, direction, getDotProduct(subtractVectors(point, origin), direction));
+  return offsetPoint(origin, direction, getDistanceAlong(origin, direction, point));
 }
 
 /** Moves a chain's end that lies in a wall to the side of that wall from which the chain leaves. */
@@ -51,7 +51,7 @@ function trimEnd(shapes: WallShape[], point: Point, { origin, direction }: Line)
   const probe = { start: point, end: point };
   const shape = shapes.find(
     (candidate) =>
-      !isParallel(candidate.direction, direction) &&
+      !areParallel(candidate.direction, direction) &&
       isWithinThickness(candidate, point) &&
       getGapAlong(candidate, probe) <= candidate.wall.thickness,
   );

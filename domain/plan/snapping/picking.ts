@@ -2,8 +2,11 @@ import { getDistanceToSegment } from '../../geometry/segment';
 import type { Segment } from '../../geometry/segment';
 import { getDistance, getDotProduct, subtractVectors } from '../../geometry/vector';
 import type { Point } from '../../geometry/vector';
-import { getOpeningShapes, getWallFaces, getWallShapes } from '..';
+
 import type { OpeningShape, WallFace, WallShape } from '../measurementTypes';
+import { getOpeningShapes } from '../queries/openingShapes';
+import { getWallFaces } from '../queries/wallFaces';
+import { getWallShapes } from '../queries/wallShapes';
 import type { Floor, WallSide } from '../types';
 import { getGapAlong, getOffsetAcross } from './snapLines';
 

@@ -1,4 +1,5 @@
 import { roundToStep } from '@/utils/numbers';
+import { areDirectionsEqual } from '../../geometry/direction';
 import type { Segment } from '../../geometry/segment';
 import {
   addVectors,
@@ -11,7 +12,7 @@ import {
 } from '../../geometry/vector';
 import type { Point } from '../../geometry/vector';
 import type { WallFace } from '../measurementTypes';
-import { findSnapMatch, getGuide, getOffsetAcross, isSameDirection } from './snapLines';
+import { findSnapMatch, getGuide, getOffsetAcross } from './snapLines';
 import type { SnapMatch, SnapOptions } from './snapLines';
 import type { SnapResolution } from './snapResolution';
 
@@ -40,7 +41,7 @@ export function snapFaceDistance(
     movedFace,
     { lines, resolution: { ...resolution, contactTolerance: resolution.alignmentTolerance } },
     (line) =>
-      isSameDirection(line.normal, face.normal) && Math.abs(getOffsetAcross(line, face.start)) > EPSILON,
+      areDirectionsEqual(line.normal, face.normal) && Math.abs(getOffsetAcross(line, face.start)) > EPSILON,
   );
   if (match) {
     const guide = getGuide(match.line, getMidpoint(movedFace.start, movedFace.end));
@@ -57,7 +58,7 @@ function findFaceMatches(faces: WallFace[], displacement: Point, options: SnapOp
   return faces
     .flatMap((face) => {
       const movedFace = translateFace(face, displacement);
-      const match = findSnapMatch(movedFace, options, (line) => isSameDirection(line.normal, face.normal));
+      const match = findSnapMatch(movedFace, options, (line) => areDirectionsEqual(line.normal, face.normal));
       return match ? [{ ...match, face: movedFace }] : [];
     })
     .sort((a, b) => Number(b.isContact) - Number(a.isContact) || Math.abs(a.distance) - Math.abs(b.distance));

@@ -1,8 +1,9 @@
 import { memoizeByIdentity } from '@/utils/memoize';
+import { getDistanceAlong } from '../../geometry/direction';
 import type { Segment } from '../../geometry/segment';
-import { getDistance, getDotProduct, getNormal, offsetPoint, scaleVector } from '../../geometry/vector';
+import { getDistance, getNormal, offsetPoint, scaleVector } from '../../geometry/vector';
 import type { Point } from '../../geometry/vector';
-import { getWallShapes } from '..';
+import { getWallShapes } from '../queries/wallShapes';
 import type { WallShape } from '../measurementTypes';
 import type { Floor } from '../types';
 import type { SnapResolution } from './snapResolution';
@@ -22,19 +23,8 @@ export type SnapOptions = { lines: SnapLine[]; resolution: SnapResolution };
 /** `distance` is the signed displacement along `line.normal` that brings the probe onto `line`. */
 export type SnapMatch = { line: SnapLine; distance: number; isContact: boolean };
 
-/** The dot product above which two unit vectors count as the same direction. */
-const SAME_DIRECTION_DOT_PRODUCT = 0.999999;
-
 /** Among equally distant lines, the one whose segment is nearest wins. */
 const GAP_WEIGHT = 1e-4;
-
-export function isSameDirection(a: Point, b: Point): boolean {
-  return getDotProduct(a, b) > SAME_DIRECTION_DOT_PRODUCT;
-}
-
-export function isParallel(a: Point, b: Point): boolean {
-  return Math.abs(getDotProduct(a, b)) > SAME_DIRECTION_DOT_PRODUCT;
-}
 
 const getSideLinesOfShapes = memoizeByIdentity((shapes: WallShape[]): SnapLine[] =>
   shapes.flatMap(({ wall, direction, normal, inside, outside }) => [
@@ -73,11 +63,6 @@ export function createAxisLines(point: Point, axis: Point): SnapLine[] {
   }));
 }
 
-/** Returns the signed distance of `point`'s projection from the start of `line`. */
-export function getOffsetAlong(line: Pick<SnapLine, 'start' | 'direction'>, point: Point): number {
-  return (point.x - line.start.x) * line.direction.x + (point.y - line.start.y) * line.direction.y;
-}
-
 /** Returns the signed distance from `line` to `point`, along `line.normal`. */
 export function getOffsetAcross(line: Pick<SnapLine, 'start' | 'normal'>, point: Point): number {
   return (point.x - line.start.x) * line.normal.x + (point.y - line.start.y) * line.normal.y;
@@ -85,8 +70,8 @@ export function getOffsetAcross(line: Pick<SnapLine, 'start' | 'normal'>, point:
 
 /** Returns the distance along `line` between its segment and `probe`; 0 when they overlap. */
 export function getGapAlong(line: Pick<SnapLine, 'start' | 'direction' | 'length'>, probe: Segment): number {
-  const startOffset = getOffsetAlong(line, probe.start);
-  const endOffset = getOffsetAlong(line, probe.end);
+  const startOffset = getDistanceAlong(line.start, line.direction, probe.start);
+  const endOffset = getDistanceAlong(line.start, line.direction, probe.end);
   return Math.max(Math.min(startOffset, endOffset) - line.length, -Math.max(startOffset, endOffset), 0);
 }
 
@@ -120,7 +105,7 @@ export function findSnapMatch(
 
 /** Returns the guide line that covers the segment of `line` and its extension to `point`. */
 export function getGuide(line: SnapLine, point: Point): Segment {
-  const offset = getOffsetAlong(line, point);
+  const offset = getDistanceAlong(line.start, line.direction, point);
   return {
     start: offsetPoint(line.start, line.direction, Math.min(offset, 0)),
     end: offsetPoint(line.start, line.direction, Math.max(offset, line.length)),

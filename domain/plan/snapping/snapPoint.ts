@@ -1,5 +1,6 @@
 import { roundToStep } from '@/utils/numbers';
 import { getAngleDeg, rotateVector, toRadians } from '../../geometry/angle';
+import { getDistanceAlong } from '../../geometry/direction';
 import { intersectLines } from '../../geometry/segment';
 import type { Line, Segment } from '../../geometry/segment';
 import {
@@ -11,7 +12,7 @@ import {
   subtractVectors,
 } from '../../geometry/vector';
 import type { Point } from '../../geometry/vector';
-import { createAxisLines, findSnapMatch, getGuide, getOffsetAlong } from './snapLines';
+import { createAxisLines, findSnapMatch, getGuide } from './snapLines';
 import type { SnapLine, SnapMatch, SnapOptions } from './snapLines';
 
 export type SnappedPoint = { point: Point; guides: Segment[] };
@@ -53,7 +54,11 @@ function snapToMatches(point: Point, matches: SnapMatch[], lengthStep: number): 
   const [{ line }, second] = matches;
   const snappedPoint =
     (second && intersectLines(toLine(line), toLine(second.line))) ??
-    offsetPoint(line.start, line.direction, roundToStep(getOffsetAlong(line, point), lengthStep));
+    offsetPoint(
+      line.start,
+      line.direction,
+      roundToStep(getDistanceAlong(line.start, line.direction, point), lengthStep),
+    );
   return { point: snappedPoint, guides: matches.map((match) => getGuide(match.line, snappedPoint)) };
 }
 
@@ -95,7 +100,7 @@ export function findAngleStepRay(origin: Point, point: Point, axes: Point[], tol
 }
 
 function snapAlongRay(ray: Line, point: Point, options: ChainSnapOptions): SnappedPoint {
-  const length = getDotProduct(subtractVectors(point, ray.origin), ray.direction);
+  const length = getDistanceAlong(ray.origin, ray.direction, point);
   const match = findMatchAt(offsetPoint(ray.origin, ray.direction, length), options, (line) => {
     const isOriented = options.hasOrientedLines && line.wallId !== null;
     const isFacingAway = isOriented && getDotProduct(line.normal, ray.direction) > 0;

@@ -1,7 +1,8 @@
 import { roundToStep } from '@/utils/numbers';
+import { areDirectionsEqual } from '../../geometry/direction';
 import type { Segment } from '../../geometry/segment';
 import type { Point } from '../../geometry/vector';
-import { findSnapMatch, getGuide, isSameDirection } from './snapLines';
+import { findSnapMatch, getGuide } from './snapLines';
 import type { SnapLine, SnapOptions } from './snapLines';
 
 export type SnappedRectangle = {
@@ -19,7 +20,7 @@ type SnappedRange = { min: number; max: number; lines: SnapLine[] };
 function findEdgeLine(corner: Point, opposite: Point, axis: Axis, options: SnapOptions): SnapLine | null {
   const inwardNormal = { x: 0, y: 0, [axis]: opposite[axis] < corner[axis] ? -1 : 1 };
   const edge = { start: corner, end: { ...opposite, [axis]: corner[axis] } };
-  return findSnapMatch(edge, options, (line) => isSameDirection(line.normal, inwardNormal))?.line ?? null;
+  return findSnapMatch(edge, options, (line) => areDirectionsEqual(line.normal, inwardNormal))?.line ?? null;
 }
 
 function snapRange(start: Point, end: Point, axis: Axis, options: SnapOptions): SnappedRange {

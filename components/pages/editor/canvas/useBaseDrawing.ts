@@ -16,15 +16,12 @@ export function useBaseDrawing(canvasTransform: ViewTransform, canvasSize: Size,
   const floorBelow = useAppSelector(selectFloorBelow) ?? undefined;
   const selection = useAppSelector(selectSelection);
   const text = useDrawingText();
-  const draggedItemId = usePreviewValue(channels.furniturePreview, (preview) => preview?.itemId);
+  const hiddenItemId = usePreviewValue(channels.furniturePreview, (preview) => preview?.itemId);
   const hiddenOpeningId = usePreviewValue(
     channels.toolPreview,
     (preview) => floor.openings.find(({ id }) => id === preview?.openingShape?.opening.id)?.id,
   );
   const showsLabels = usePreviewValue(channels.toolPreview, (preview) => preview?.floor === undefined);
-  const isToolPreviewing = usePreviewValue(channels.toolPreview, (preview) => preview !== null);
-  const selectedItemId = selection?.kind === 'furniture' && !isToolPreviewing ? selection.itemId : undefined;
-  const hiddenItemId = draggedItemId ?? selectedItemId;
   const hiddenFaceId = selection?.kind === 'face' ? selection.faceId : undefined;
   const selectedRoomId = selection?.kind === 'room' ? selection.roomId : undefined;
 

@@ -3,15 +3,10 @@ import { useServices } from '@/components/hooks/useServices';
 import type { Bounds } from '@/domain/geometry/bounds';
 import type { Drawing } from '@/rendering/drawing/drawingTypes';
 import type { ViewTransform } from '@/rendering/drawing/viewTransform';
-import { selectDraftOutline } from '@/services/redux/draftSlice';
+import { furniturePanelViewChanged } from '@/services/redux/furnitureEditorSlice';
 import { useAppStore } from '@/services/redux/hooks';
-import {
-  selectActiveFloor,
-  selectFloorBelow,
-  selectMovingEnd,
-  selectSelection,
-} from '@/services/redux/selectors';
 import type { FurniturePreview } from '../furniture/furniturePreview';
+import { selectToolState } from '../tools/planToolContext';
 import type { PlanToolContext, ToolPreview } from '../tools/planToolContext';
 import type { PreviewChannel } from './previewChannel';
 import { useEditCommands } from './useEditCommands';
@@ -30,26 +25,18 @@ export function useToolContext({ channels, visibleBounds, drawing }: Options) {
   const { formatLength, formatArea } = useFormatters();
   const { haptics } = useServices();
 
-  return (transform: ViewTransform): PlanToolContext => {
-    const state = store.getState();
-    const floor = selectActiveFloor(state);
-    const floorBelow = selectFloorBelow(state);
-    return {
-      ...commands,
-      floor,
-      snapFloors: floorBelow ? [floor, floorBelow] : [floor],
-      selection: selectSelection(state),
-      movingEnd: selectMovingEnd(state),
-      joineryStyleId: state.editor.joineryStyleId,
-      draft: selectDraftOutline(state),
-      transform,
-      visibleBounds,
-      drawing,
-      formatLength,
-      formatArea,
-      furniturePreview: channels.furniturePreview,
-      showPreview: channels.toolPreview.setPreview,
-      playSnapHaptic: haptics.playSnap,
-    };
-  };
+  return (transform: ViewTransform): PlanToolContext => ({
+    ...selectToolState(store.getState()),
+    ...commands,
+    transform,
+    visibleBounds,
+    drawing,
+    formatLength,
+    formatArea,
+    furniturePreview: channels.furniturePreview,
+    showPreview: channels.toolPreview.setPreview,
+    playSnapHaptic: haptics.playSnap,
+    playContactHaptic: haptics.playContact,
+    showFurniturePanelView: (view) => store.dispatch(furniturePanelViewChanged(view)),
+  });
 }

@@ -1,7 +1,7 @@
 import { addVectors, arePointsEqual, subtractVectors } from '@/domain/geometry/vector';
 import type { Point } from '@/domain/geometry/vector';
 import { getWallShapes, moveCorner } from '@/domain/plan';
-import type { EditResult } from '@/domain/plan/editResult';
+
 import { createAxisLines, getWallCentrelines } from '@/domain/plan/snapping/snapLines';
 import type { SnapLine } from '@/domain/plan/snapping/snapLines';
 import { snapPoint, X_AXIS } from '@/domain/plan/snapping/snapPoint';
@@ -33,16 +33,16 @@ export function startCornerDrag(context: PlanToolContext, vertex: Vertex, start:
   const options = createSnapOptions(getCornerSnapLines(context, vertex), context);
   const showWallPreview = createWallPreviewer(context);
   let lastPosition: Point = vertex;
-  let lastResult: EditResult | null = null;
+  let validPosition: Point = vertex;
   return {
     onMove(pointer) {
       const target = addVectors(vertex, subtractVectors(pointer.plan, start.plan));
       const { point: position, guides } = snapPoint(target, options, vertex);
       if (arePointsEqual(position, lastPosition)) return;
       lastPosition = position;
-      const result = moveCorner(context.floor, { vertexId: vertex.id, position });
+      const result = moveCorner(context.floor, { vertexId: vertex.id, position }, { isPreview: true });
       if (!result.ok) return;
-      lastResult = arePointsEqual(position, vertex) ? null : result;
+      validPosition = position;
       const center = toScreenPoint(position, context.transform);
       showWallPreview(
         { floor: result.floor, guides, highlight: { handles: [{ kind: 'active', center }] } },
@@ -50,7 +50,11 @@ export function startCornerDrag(context: PlanToolContext, vertex: Vertex, start:
       );
     },
     onRelease() {
-      if (lastResult) context.commitEdit(lastResult, 'editWall');
+      if (arePointsEqual(validPosition, vertex)) return;
+      context.commitEdit(
+        moveCorner(context.floor, { vertexId: vertex.id, position: validPosition }),
+        'editWall',
+      );
     },
   };
 }

@@ -1,9 +1,9 @@
-import { getDotProduct, subtractVectors } from '@/domain/geometry/vector';
+import { areDirectionsEqual, getDistanceAlong } from '@/domain/geometry/direction';
 import { findWallFace, moveWallFace } from '@/domain/plan';
-import type { EditNotice } from '@/domain/plan/editResult';
+
 import type { WallFace } from '@/domain/plan/measurementTypes';
 import { snapFaceDistance } from '@/domain/plan/snapping/snapDrag';
-import { getWallSideLines, isSameDirection } from '@/domain/plan/snapping/snapLines';
+import { getWallSideLines } from '@/domain/plan/snapping/snapLines';
 import type { Floor } from '@/domain/plan/types';
 import { annotateFaceHighlight, findAdjoiningFace } from '../canvas/annotations/faceAnnotations';
 import { createSnapOptions } from './planToolContext';
@@ -11,19 +11,19 @@ import type { PlanToolContext } from './planToolContext';
 import type { CanvasPointer, DragHandler } from './types';
 import { createWallPreviewer } from './wallPreview';
 
-type FaceMove = { distance: number; result: { ok: true; floor: Floor; notices: EditNotice[] } };
+type FaceMove = { distance: number; floor: Floor };
 
 /**
  * Returns a function that moves `face` towards a distance as far as the plan allows. It bisects down to
  * `step` once, and remembers the refused distance, so a finger that stays past the limit costs nothing.
  */
 function createLimitedMover(floor: Floor, face: WallFace, step: number): (distance: number) => FaceMove {
-  let move: FaceMove = { distance: 0, result: { ok: true, floor, notices: [] } };
+  let move: FaceMove = { distance: 0, floor };
   let refusedDistance: number | null = null;
 
   function tryDistance(distance: number): boolean {
-    const result = moveWallFace(floor, { faceId: face.id, distance });
-    if (result.ok) move = { distance, result };
+    const result = moveWallFace(floor, { faceId: face.id, distance }, { isPreview: true });
+    if (result.ok) move = { distance, floor: result.floor };
     else refusedDistance = distance;
     return result.ok;
   }
@@ -53,7 +53,7 @@ export function startFaceDrag(
   start: CanvasPointer,
 ): DragHandler {
   const lines = getWallSideLines(context.snapFloors).filter((line) =>
-    isSameDirection(line.normal, face.normal),
+    areDirectionsEqual(line.normal, face.normal),
   );
   const options = createSnapOptions(lines, context);
   const referencePoint = findAdjoiningFace(context.floor, face, 'end')?.end ?? face.start;
@@ -62,12 +62,12 @@ export function startFaceDrag(
   let lastMove: FaceMove | null = null;
   return {
     onMove(pointer) {
-      const distance = getDotProduct(subtractVectors(pointer.plan, start.plan), face.normal);
+      const distance = getDistanceAlong(start.plan, face.normal, pointer.plan);
       const snapped = snapFaceDistance(face, { distance, referencePoint }, options);
       const move = moveFace(snapped.distance);
       if (move === lastMove) return;
       lastMove = move;
-      const { floor } = move.result;
+      const { floor } = move;
       const movedFace = findWallFace(floor, face.id);
       const highlight = movedFace ? annotateFaceHighlight(movedFace, context) : {};
       showWallPreview(
@@ -76,7 +76,9 @@ export function startFaceDrag(
       );
     },
     onRelease() {
-      if (lastMove && lastMove.distance !== 0) context.commitEdit(lastMove.result, 'editWall');
+      const distance = lastMove?.distance ?? 0;
+      if (distance !== 0)
+        context.commitEdit(moveWallFace(context.floor, { faceId: face.id, distance }), 'editWall');
       context.select({ kind: 'face', faceId: selectedFaceId });
     },
   };

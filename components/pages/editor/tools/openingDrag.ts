@@ -1,4 +1,5 @@
-import { getDotProduct, getMidpoint, offsetPoint, subtractVectors } from '@/domain/geometry/vector';
+import { getDistanceAlong } from '@/domain/geometry/direction';
+import { getMidpoint, offsetPoint } from '@/domain/geometry/vector';
 import { measureOpening, moveOpening } from '@/domain/plan';
 import { acceptEdit } from '@/domain/plan/editResult';
 import type { EditResult } from '@/domain/plan/editResult';
@@ -52,7 +53,7 @@ export function startOpeningDrag(
   let lastResult = acceptEdit(context.floor);
   return {
     onMove(pointer) {
-      const distance = getDotProduct(subtractVectors(pointer.plan, start.plan), shape.wallShape.direction);
+      const distance = getDistanceAlong(start.plan, shape.wallShape.direction, pointer.plan);
       const { result, isCentered } = slideOpening(context.floor, { openingId, distance }, context.transform);
       if (!result.ok) return;
       lastResult = result;

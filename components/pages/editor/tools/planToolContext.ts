@@ -4,7 +4,14 @@ import type { SnapLine, SnapOptions } from '@/domain/plan/snapping/snapLines';
 import { getSnapResolution } from '@/domain/plan/snapping/snapResolution';
 import type { Floor, SegmentEnd } from '@/domain/plan/types';
 import type { Drawing } from '@/rendering/drawing/drawingTypes';
-import type { AppDispatch } from '@/services/redux/types';
+import { selectDraftOutline } from '@/services/redux/draftSlice';
+import {
+  selectActiveFloor,
+  selectFloorBelow,
+  selectMovingEnd,
+  selectSelection,
+} from '@/services/redux/selectors';
+import type { AppDispatch, RootState } from '@/services/redux/types';
 import type { Annotations, AnnotationView } from '../canvas/annotations/types';
 import type { ToolContext } from './types';
 
@@ -31,6 +38,20 @@ export type PlanToolContext = ToolContext &
     showPreview: (preview: ToolPreview | null) => void;
     dispatch: AppDispatch;
   };
+
+/** The part of a tool's context that the store holds. */
+export function selectToolState(state: RootState) {
+  const floor = selectActiveFloor(state);
+  const floorBelow = selectFloorBelow(state);
+  return {
+    floor,
+    snapFloors: floorBelow ? [floor, floorBelow] : [floor],
+    selection: selectSelection(state),
+    movingEnd: selectMovingEnd(state),
+    joineryStyleId: state.editor.joineryStyleId,
+    draft: selectDraftOutline(state),
+  };
+}
 
 export function createSnapOptions(
   lines: SnapLine[],

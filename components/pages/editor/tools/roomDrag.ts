@@ -1,7 +1,7 @@
 import { addVectors, arePointsEqual, subtractVectors } from '@/domain/geometry/vector';
 import type { Point } from '@/domain/geometry/vector';
 import { moveRoom } from '@/domain/plan';
-import type { EditResult } from '@/domain/plan/editResult';
+
 import type { RoomMeasurement } from '@/domain/plan/measurementTypes';
 import { snapRoomDisplacement } from '@/domain/plan/snapping/snapDrag';
 import { getWallSideLines } from '@/domain/plan/snapping/snapLines';
@@ -24,7 +24,7 @@ export function startRoomDrag(
   const options = createSnapOptions(lines, context);
   const showWallPreview = createWallPreviewer(context);
   let lastDisplacement = NO_DISPLACEMENT;
-  let lastResult: EditResult | null = null;
+  let validMove = { displacement: NO_DISPLACEMENT, floor: context.floor };
   return {
     onMove(pointer) {
       const { displacement, guides } = snapRoomDisplacement(
@@ -34,15 +34,17 @@ export function startRoomDrag(
       );
       if (arePointsEqual(displacement, lastDisplacement)) return;
       lastDisplacement = displacement;
-      const result = moveRoom(context.floor, { roomId: room.id, displacement });
-      if (result.ok) lastResult = arePointsEqual(displacement, NO_DISPLACEMENT) ? null : result;
+      const result = moveRoom(context.floor, { roomId: room.id, displacement }, { isPreview: true });
+      if (result.ok) validMove = { displacement, floor: result.floor };
       const outline = room.outline.map((corner) => addVectors(corner, displacement));
       const strokes = [createStroke(result.ok ? 'outline' : 'error', outline, context.transform, true)];
-      const floor = lastResult?.ok ? lastResult.floor : context.floor;
-      showWallPreview({ floor, guides, highlight: { strokes } }, pointer);
+
+      showWallPreview({ floor: validMove.floor, guides, highlight: { strokes } }, pointer);
     },
     onRelease() {
-      if (lastResult) context.commitEdit(lastResult, 'editRoom');
+      const { displacement } = validMove;
+      if (arePointsEqual(displacement, NO_DISPLACEMENT)) return;
+      context.commitEdit(moveRoom(context.floor, { roomId: room.id, displacement }), 'editRoom');
     },
   };
 }

@@ -1,7 +1,7 @@
 import { expandBounds, getBoundsCenter } from '@/domain/geometry/bounds';
 import type { Bounds } from '@/domain/geometry/bounds';
 import type { Point } from '@/domain/geometry/vector';
-import { DIMENSION_MARGIN } from '@/rendering/drawing/planStyle';
+
 import { createUniformInsets, toPlanPoint } from '@/rendering/drawing/viewTransform';
 import type { Size, ViewTransform } from '@/rendering/drawing/viewTransform';
 import {
@@ -20,7 +20,7 @@ export type CameraScene = {
   size: Size;
   /** The part of the canvas that no panel covers. */
   visibleBounds: Bounds;
-  /** The part of `visibleBounds` that is clear of the hint and the zoom controls. */
+  /** The part of `visibleBounds` that leaves space for the dimensions, the hint and the zoom controls. */
   fitArea: Bounds;
   /** Null for an empty floor. */
   floorBounds: Bounds | null;
@@ -47,15 +47,13 @@ const FRAME_MARGIN = 0.4;
 const MAX_FITTED_SCALE = 80;
 const MAX_FRAMED_SCALE = 140;
 
-const FIT_INSETS = createUniformInsets(DIMENSION_MARGIN + 2);
-
 function getFloorFitBounds({ floorBounds, needsDrawingSpace }: CameraScene): Bounds {
   if (!floorBounds) return EMPTY_FLOOR_BOUNDS;
   return needsDrawingSpace ? expandBounds(floorBounds, DRAWING_SPACE) : floorBounds;
 }
 
 function getFitScale(bounds: Bounds, scene: CameraScene, maxScale: number): number {
-  return Math.min(getFittingScale(bounds, insetBounds(scene.fitArea, FIT_INSETS)), maxScale);
+  return Math.min(getFittingScale(bounds, scene.fitArea), maxScale);
 }
 
 function fitFloor(scene: CameraScene): ViewTransform {

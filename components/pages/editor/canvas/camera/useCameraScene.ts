@@ -6,9 +6,11 @@ import type { Point } from '@/domain/geometry/vector';
 import { findWallFace, measureOpening } from '@/domain/plan';
 import type { Floor } from '@/domain/plan/types';
 import { getDrawnBounds } from '@/rendering/drawing';
+import { DIMENSION_MARGIN } from '@/rendering/drawing/planStyle';
+import { createUniformInsets } from '@/rendering/drawing/viewTransform';
 import type { Insets, Size } from '@/rendering/drawing/viewTransform';
 import { selectDraftOutline } from '@/services/redux/draftSlice';
-import type { Selection } from '@/services/redux/editorSlice';
+import type { EditorTool, Selection } from '@/services/redux/editorSlice';
 import { useAppSelector } from '@/services/redux/hooks';
 import { selectActiveFloor, selectFloorBelow, selectSelection } from '@/services/redux/selectors';
 import { findRoomMeasurement } from '../annotations/selectionAnnotations';
@@ -51,6 +53,14 @@ function getFloorBounds(floor: Floor, floorBelow: Floor | null): Bounds | null {
   return bounds && boundsBelow ? mergeBounds(bounds, boundsBelow) : (bounds ?? boundsBelow);
 }
 
+function getFitInsets(tool: EditorTool): Insets {
+  return {
+    ...createUniformInsets(DIMENSION_MARGIN),
+    top: DIMENSION_MARGIN + (tool === 'select' ? 0 : HINT_INSET),
+    bottom: DIMENSION_MARGIN + ZOOM_CONTROLS_INSET,
+  };
+}
+
 export function useCameraScene(size: Size, { top, right, bottom, left }: Insets): CameraScene {
   const floor = useAppSelector(selectActiveFloor);
   const floorBelow = useAppSelector(selectFloorBelow);
@@ -63,16 +73,10 @@ export function useCameraScene(size: Size, { top, right, bottom, left }: Insets)
     [size, top, right, bottom, left],
   );
   return useMemo(() => {
-    const controlInsets = {
-      top: tool === 'select' ? 0 : HINT_INSET,
-      right: 0,
-      bottom: ZOOM_CONTROLS_INSET,
-      left: 0,
-    };
     return {
       size,
       visibleBounds,
-      fitArea: insetBounds(visibleBounds, controlInsets),
+      fitArea: insetBounds(visibleBounds, getFitInsets(tool)),
       floorBounds: getFloorBounds(floor, floorBelow),
       needsDrawingSpace: tool === 'rectangleRoom' || tool === 'freeRoom',
       focus: getFocus(floor, selection, draftPoints),
