@@ -14,7 +14,7 @@ export const floorMaterials: FloorMaterial[] = [
     },
     pattern: { layout: 'planks', unitLength: 1.2, unitWidth: 0.15, jointWidth: 0.003 },
     grain: 'wood',
-    color: '#DDB98C',
+    color: '#DBBB93',
     jointColor: '#A9835A',
     toneVariation: 0.16,
     planFill: '#F4E9D8',

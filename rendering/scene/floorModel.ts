@@ -16,7 +16,6 @@ import type { SurfaceGeometry } from './building/surfaceBuilder';
 import { createWallLayout } from './building/wallLayout';
 import type { WallLayout } from './building/wallLayout';
 import { placeJoinery } from './joinery/placeJoinery';
-import type { JoineryMeshCache } from './joinery/placeJoinery';
 import { DataTable } from './meshes/dataTable';
 import { createDecalMesh } from './meshes/decalMesh';
 import { createModelMeshes, createPlacementTable, writePlacementHeights } from './meshes/modelMeshes';
@@ -29,10 +28,7 @@ import { SLAB_THICKNESS } from './sceneStyle';
 import { getSurfaceKey } from './surface';
 
 function placeModels(stackedFloor: StackedFloor, layout: WallLayout): Placement[] {
-  const cache: JoineryMeshCache = new Map();
-  const joinery = layout.walls.flatMap((wall) =>
-    wall.openings.flatMap((shape) => placeJoinery(shape, wall, cache)),
-  );
+  const joinery = layout.walls.flatMap((wall) => wall.openings.flatMap((shape) => placeJoinery(shape, wall)));
   const arrivingStairs = findArrivingStairs(stackedFloor).map((stairs) =>
     placeItem(stairs, -stairs.height, { kind: 'arrivingStairs' }),
   );

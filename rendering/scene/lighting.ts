@@ -9,13 +9,17 @@ const HEMISPHERES: Record<SceneMode, { groundColor: string; intensity: number }>
   walk: { groundColor: '#F3EEE7', intensity: 2.6 },
 };
 const SUN = { color: '#FFF8EE', intensity: 1, x: 0.3, y: 0.75, z: 0.6 };
+/** A weaker light from the opposite side, so that the faces turned from the sun differ from each other. */
+export const FILL_LIGHT_RATIO = 0.7;
 
 /** The lights for three's own materials. */
 export function createLights(mode: SceneMode): Group {
   const { groundColor, intensity } = HEMISPHERES[mode];
   const sun = new DirectionalLight(SUN.color, SUN.intensity);
   sun.position.set(SUN.x, SUN.y, SUN.z);
-  return new Group().add(new HemisphereLight(SKY_COLOR, groundColor, intensity), sun);
+  const fill = new DirectionalLight(SUN.color, SUN.intensity * FILL_LIGHT_RATIO * Math.hypot(SUN.x, SUN.z));
+  fill.position.set(-SUN.x, 0, -SUN.z);
+  return new Group().add(new HemisphereLight(SKY_COLOR, groundColor, intensity), sun, fill);
 }
 
 /** The same lights as shader uniforms. Dividing by π is the Lambert term. */

@@ -10,8 +10,6 @@ export const SCENE_COLORS = {
   ceiling: '#FDFCFA',
   skirting: '#FFFEFC',
   slab: '#DDD8D0',
-  contactShadow: '#6B5A4A',
-  groundShadow: '#BCC2D0',
 } as const;
 
 /** Metres. A slab hangs below its floor's elevation. */

@@ -26,7 +26,11 @@ const renderer = new WebGLRenderer({ preserveDrawingBuffer: true });
 configureRenderer(renderer);
 
 /** Renders `home` larger than `size`, for supersampling, and disposes it. The next call reuses the canvas. */
-export function renderHome(home: HomeScene, camera: Camera, size: PictureSize): HTMLCanvasElement {
+export function renderHome(
+  home: Pick<HomeScene, 'scene' | 'dispose'>,
+  camera: Camera,
+  size: PictureSize,
+): HTMLCanvasElement {
   renderer.setSize(size.width * SUPERSAMPLING, size.height * SUPERSAMPLING);
   renderer.render(home.scene, camera);
   home.dispose();

@@ -51,11 +51,13 @@ function getWallCutHeight(wall: WallNode, layout: WallLayout, view: CutawayView)
   if (view.areWallsHidden) return 0;
   const fullHeight = getFullHeight(wall, layout, view);
   if (view.mode === 'walk') return fullHeight;
-  if (!wall.outwardNormal) return view.isCovered ? fullHeight : Math.min(fullHeight, CUT_HEIGHTS.partition);
+  const partitionHeight = view.isCovered ? fullHeight : Math.min(fullHeight, CUT_HEIGHTS.partition);
+  if (!wall.outwardNormal) return partitionHeight;
+  const farHeight = wall.screensRoom ? partitionHeight : fullHeight;
   const facing = getDotProduct(wall.outwardNormal, view.cameraDirection);
   const ratio = clamp((facing - LOWERING_RANGE.start) / (LOWERING_RANGE.end - LOWERING_RANGE.start), 0, 1);
   const easedRatio = ratio * ratio * (3 - 2 * ratio);
-  return fullHeight * (1 - easedRatio) + CUT_HEIGHTS.nearWall * easedRatio;
+  return farHeight * (1 - easedRatio) + CUT_HEIGHTS.nearWall * easedRatio;
 }
 
 /** Returns the height for each cut index. A junction is as high as its highest wall. */

@@ -47,8 +47,14 @@ const DAYLIGHT: Exposure = [0.85, 1, 1.25];
 
 const CONTACT_SHADOW = { blur: 0.3, spread: 0.02, strength: 3.6, offset: { x: -0.015, y: -0.02 } };
 const WALL_SHADOW = { blur: 0.6, halfDepth: 0.15, floorStrength: 1.5, ceilingStrength: 0.75 };
-const WINDOW_LIGHT = { blur: 0.7, halfDepth: 0.6, distance: 0.95, strength: 0.42 };
-const GROUND_SHADOW = { blur: 0.9, halfDepth: 0.5, inset: 0.25, strength: 0.95 };
+const WINDOW_LIGHT = { blur: 0.7, halfDepth: 0.6, distance: 0.95, strength: 0.32 };
+const GROUND_SHADOW = {
+  blur: 0.9,
+  halfDepth: 0.5,
+  inset: 0.25,
+  strength: 0.9,
+  height: -SLAB_THICKNESS - 0.05,
+};
 /** Clears the top of a rug. */
 const RUG_DECAL_HEIGHT = 0.024;
 
@@ -171,10 +177,11 @@ export function createDecalLayers(floor: Floor, layout: WallLayout): DecalLayers
 
 /** Returns a band of shade under each outer wall. The blurred bands add up to the building's shadow. */
 export function createGroundShadow(layout: WallLayout): Decal[] {
-  const { blur, halfDepth, inset, strength } = GROUND_SHADOW;
+  const { blur, halfDepth, inset, strength, height } = GROUND_SHADOW;
   return layout.walls.flatMap(({ shape, outwardNormal, rooms }) => {
-    if (!outwardNormal || (rooms.inside && rooms.outside)) return [];
-    const center = offsetPoint(getMidpoint(shape.start, shape.end), outwardNormal, -inset);
+    if (rooms.inside && rooms.outside) return [];
+    const middle = getMidpoint(shape.start, shape.end);
+    const center = outwardNormal ? offsetPoint(middle, outwardNormal, -inset) : middle;
     const box = { center, axis: shape.direction, halfWidth: shape.length / 2, halfDepth };
     return [
       {
@@ -182,7 +189,7 @@ export function createGroundShadow(layout: WallLayout): Decal[] {
         blur,
         exposure: COOL_SHADE,
         strength,
-        height: -SLAB_THICKNESS,
+        height,
         facing: 'up',
         outline: undefined,
       },

@@ -1,7 +1,13 @@
 import { getBounds, getBoundsCenter } from '@/domain/geometry/bounds';
-import { getDotProduct, getMidpoint, scaleVector, subtractVectors } from '@/domain/geometry/vector';
+import {
+  getDotProduct,
+  getMidpoint,
+  offsetPoint,
+  scaleVector,
+  subtractVectors,
+} from '@/domain/geometry/vector';
 import type { Point } from '@/domain/geometry/vector';
-import { getOpeningShapes, getWallShapes, isOutdoorRoom } from '@/domain/plan';
+import { findRoomAt, getOpeningShapes, getWallShapes, isOutdoorRoom } from '@/domain/plan';
 import type { OpeningShape, WallShape } from '@/domain/plan/measurementTypes';
 import type { Floor, Room, SegmentEnd, WallSide } from '@/domain/plan/types';
 import { CUT_INDICES } from './cutaway';
@@ -20,6 +26,8 @@ export type WallNode = {
   outwardNormal: Point | null;
   /** True when the wall bounds an outdoor room and no indoor room. */
   isParapet: boolean;
+  /** True for an outer wall with another wing of the home close behind it. */
+  screensRoom: boolean;
 };
 
 export type WallLayout = {
@@ -28,6 +36,9 @@ export type WallLayout = {
   wallHeight: number;
   cutCount: number;
 };
+
+/** Metres behind a wall at which it hides the floor from the dollhouse camera. */
+const SCREENED_DISTANCES = [0.8, 1.8];
 
 export function isIndoorRoom(room: Room | undefined): boolean {
   return room !== undefined && !isOutdoorRoom(room);
@@ -38,20 +49,30 @@ function getEnclosureRank(room: Room | undefined): number {
   return room ? (isOutdoorRoom(room) ? 1 : 2) : 0;
 }
 
-function getOutwardNormal(shape: WallShape, rooms: WallNode['rooms'], floorCenter: Point): Point | null {
+/** `openPlanCenter` is the centre of a floor that has no room yet, whose walls all count as outer walls. */
+function getOutwardNormal(
+  shape: WallShape,
+  rooms: WallNode['rooms'],
+  openPlanCenter: Point | null,
+): Point | null {
   const { normal, start, end } = shape;
-  if (!rooms.inside && !rooms.outside) {
-    const pointsOutwards = getDotProduct(normal, subtractVectors(getMidpoint(start, end), floorCenter)) > 0;
+  if (openPlanCenter) {
+    const pointsOutwards =
+      getDotProduct(normal, subtractVectors(getMidpoint(start, end), openPlanCenter)) > 0;
     return pointsOutwards ? normal : scaleVector(normal, -1);
   }
   const rankDifference = getEnclosureRank(rooms.outside) - getEnclosureRank(rooms.inside);
   return rankDifference === 0 ? null : scaleVector(normal, Math.sign(rankDifference));
 }
 
+function getProbesBehind({ start, end }: WallShape, outwardNormal: Point): Point[] {
+  return SCREENED_DISTANCES.map((distance) => offsetPoint(getMidpoint(start, end), outwardNormal, distance));
+}
+
 export function createWallLayout(floor: Floor): WallLayout {
   const shapes = getWallShapes(floor);
   const roomsById = new Map<string | null, Room>(floor.rooms.map((room) => [room.id, room]));
-  const floorCenter = getBoundsCenter(getBounds(floor.vertices));
+  const openPlanCenter = floor.rooms.length === 0 ? getBoundsCenter(getBounds(floor.vertices)) : null;
   const junctionsByVertexId = new Map<string, Junction>();
   const firstJunctionCutIndex = CUT_INDICES.firstWall + shapes.length;
 
@@ -70,6 +91,8 @@ export function createWallLayout(floor: Floor): WallLayout {
       inside: roomsById.get(shape.inside.roomId),
       outside: roomsById.get(shape.outside.roomId),
     };
+    const outwardNormal = getOutwardNormal(shape, rooms, openPlanCenter);
+    const isIndoorsAt = (point: Point) => isIndoorRoom(roomsById.get(findRoomAt(floor, point)?.id ?? null));
     return {
       shape,
       cutIndex: CUT_INDICES.firstWall + index,
@@ -79,7 +102,8 @@ export function createWallLayout(floor: Floor): WallLayout {
       },
       rooms,
       openings: [],
-      outwardNormal: getOutwardNormal(shape, rooms, floorCenter),
+      outwardNormal,
+      screensRoom: outwardNormal !== null && getProbesBehind(shape, outwardNormal).some(isIndoorsAt),
       isParapet: Math.max(getEnclosureRank(rooms.inside), getEnclosureRank(rooms.outside)) === 1,
     };
   });

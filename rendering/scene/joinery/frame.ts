@@ -1,6 +1,6 @@
 import type { JoineryStyle } from '@/content/joinery';
 import type { CuttableMesh } from '../building/placements';
-import { insetRange, spanAround, spanBetween, takeEnd, takeEnds, takeStart } from '../parts';
+import { darkenColor, insetRange, spanAround, spanBetween, takeEnd, takeEnds, takeStart } from '../parts';
 import type { Box, Point2, Range } from '../parts';
 import { getSpringHeight, traceArch } from './arch';
 import { FINISHES, FRAME_WIDTH, GLASS_DEPTH, PANEL_THICKNESS } from './constants';
@@ -21,6 +21,8 @@ export type JoinerySpec = {
   slideDistance: number;
 };
 
+/** The occlusion inside a reveal, which also sets a frame apart from its panels. */
+const RECESS_DARKENING = 0.055;
 const WINDOW_FRAME_DEPTH = 0.1;
 const CASING = { width: 0.075, thickness: 0.016 };
 const SILL = { overhang: 0.04, y: [-0.03, 0.012] } as const;
@@ -109,11 +111,12 @@ export function buildFrameMesh(spec: JoinerySpec): CuttableMesh {
   const { style, width, height, wallThickness } = spec;
   const builder = new JoineryBuilder();
   const finish = { color: style.frameColor };
-  if (hasWindowFrame(style)) addWindowFrame(builder, spec, finish);
-  if (hasWindowFrame(style) && style.isArched) addFanlight(builder, spec, finish);
+  const recessFinish = { color: darkenColor(style.frameColor, RECESS_DARKENING) };
+  if (hasWindowFrame(style)) addWindowFrame(builder, spec, recessFinish);
+  if (hasWindowFrame(style) && style.isArched) addFanlight(builder, spec, recessFinish);
   if (hasLining(style)) {
     const box: Box = { x: spanAround(0, width), y: [0, height], z: spanAround(0, wallThickness) };
-    addPortal(builder, box, FRAME_WIDTH, finish);
+    addPortal(builder, box, FRAME_WIDTH, recessFinish);
   }
   if (style.operation === 'barn') addBarnRail(builder, spec, finish);
   if (style.trim === 'casing') addCasings(builder, spec, finish);

@@ -72,7 +72,7 @@ function addBars(builder: JoineryBuilder, region: Region, panel: Panel, barWidth
 function addRaisedField(builder: JoineryBuilder, region: Region, color: string): void {
   const inset = limitBorder(region, MOULDING_WIDTH);
   const field = { x: insetRange(region.x, inset), y: insetRange(region.y, inset) };
-  const groove = { color: darkenColor(color, 0.09) };
+  const groove = { color: darkenColor(color, 0.11) };
   takeEnds(region.x, inset).forEach((x) => builder.addBox({ x, y: region.y, z: RECESS_DEPTH }, groove));
   takeEnds(region.y, inset).forEach((y) => builder.addBox({ x: field.x, y, z: RECESS_DEPTH }, groove));
   builder.addBox({ ...field, z: RAISED_DEPTH }, { color: darkenColor(color, 0.015) });

@@ -2,6 +2,7 @@ import { getJoineryStyle } from '@/content/joinery';
 import { rotateVector } from '@/domain/geometry/angle';
 import { getDotProduct, getMidpoint, offsetPoint, subtractVectors } from '@/domain/geometry/vector';
 import type { OpeningShape } from '@/domain/plan/measurementTypes';
+import { createBoundedCache } from '@/utils/createBoundedCache';
 import { clamp } from '@/utils/numbers';
 import type { CuttableMesh, Placement } from '../building/placements';
 import type { WallNode } from '../building/wallLayout';
@@ -10,16 +11,10 @@ import type { JoinerySpec } from './frame';
 import { buildPanelMesh } from './panel';
 import { layOutPanels } from './panelLayout';
 
-/** Shares meshes between the equal frames and panels of one build. */
-export type JoineryMeshCache = Map<string, CuttableMesh>;
-
 const BARN_OPEN_SHARE = 0.8;
+const MAX_CACHED_MESH_COUNT = 200;
 
-function getCachedMesh(cache: JoineryMeshCache, key: string, buildMesh: () => CuttableMesh): CuttableMesh {
-  const mesh = cache.get(key) ?? buildMesh();
-  cache.set(key, mesh);
-  return mesh;
-}
+const getCachedMesh = createBoundedCache<CuttableMesh>(MAX_CACHED_MESH_COUNT);
 
 /** A barn leaf stops at the end of the wall side on which it hangs. */
 function getSlideDistance(shape: OpeningShape): number {
@@ -45,21 +40,21 @@ function createSpec(shape: OpeningShape, wall: WallNode): JoinerySpec {
 }
 
 /** Returns the frame, then each leaf or sash. */
-export function placeJoinery(shape: OpeningShape, wall: WallNode, cache: JoineryMeshCache): Placement[] {
+export function placeJoinery(shape: OpeningShape, wall: WallNode): Placement[] {
   const { direction, normal } = shape.wallShape;
   const { sillHeight } = shape.opening;
   const spec = createSpec(shape, wall);
   const center = getMidpoint(shape.start, shape.end);
   const frameKey = JSON.stringify({ ...spec, style: spec.style.id });
   const frame: Placement = {
-    mesh: getCachedMesh(cache, frameKey, () => buildFrameMesh(spec)),
+    mesh: getCachedMesh(frameKey, () => buildFrameMesh(spec)),
     position: center,
     axis: direction,
     elevation: sillHeight,
     cutRule: { kind: 'joinery', wall, isDoorLeaf: false },
   };
   const panels = layOutPanels(spec).map(({ panel, x, y, z, angleDeg }): Placement => ({
-    mesh: getCachedMesh(cache, JSON.stringify(panel), () => buildPanelMesh(panel)),
+    mesh: getCachedMesh(JSON.stringify(panel), () => buildPanelMesh(panel)),
     position: offsetPoint(offsetPoint(center, direction, x), normal, z),
     axis: rotateVector(direction, angleDeg),
     elevation: sillHeight + y,

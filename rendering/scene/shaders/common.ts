@@ -1,3 +1,5 @@
+import { FILL_LIGHT_RATIO } from '../lighting';
+
 /** Texels in each line of a `DataTable` texture. */
 export const TABLE_WIDTH = 256;
 
@@ -17,7 +19,8 @@ vec4 readTexel(highp sampler2D table, int index) {
 // Lambert shading for each vertex, which costs a phone far less than for each pixel.
 vec3 getLight(vec3 worldNormal) {
   vec3 ambient = mix(groundLight, skyLight, 0.5 + 0.5 * worldNormal.y);
-  return ambient + sunLight * max(dot(worldNormal, sunDirection), 0.0);
+  float fill = ${FILL_LIGHT_RATIO} * max(-dot(worldNormal.xz, sunDirection.xz), 0.0);
+  return ambient + sunLight * (max(dot(worldNormal, sunDirection), 0.0) + fill);
 }
 `;
 

@@ -119,6 +119,17 @@ vec4 getScaledNoise(vec2 point, vec2 pixelSize, vec2 frequency) {
   return getNoise(point * frequency, max(footprint.x, footprint.y));
 }
 
+// One stone chip of random size, position and colour in each grid cell, as a factor for the linear colour.
+vec3 getChips(vec2 point, float pixel, float cellSize) {
+  vec2 cell = floor(point / cellSize);
+  vec4 random = getCellRandom(cell);
+  float radius = 0.08 + 0.26 * random.z * random.z;
+  vec2 offset = point / cellSize - cell - mix(vec2(radius), vec2(1.0 - radius), random.xy);
+  float coverage = clamp((radius - length(offset)) * cellSize / pixel, 0.0, 1.0);
+  vec3 color = random.w < 0.35 ? vec3(0.42, 0.46, 0.5) : random.w < 0.65 ? vec3(0.85, 0.56, 0.46) : vec3(1.18);
+  return mix(vec3(1.0), color, coverage);
+}
+
 // Returns a factor for the linear colour.
 vec3 getGrain(vec2 point, vec2 pixelSize, int grainId) {
   if (grainId == GRAIN_NONE) return vec3(1.0);
@@ -131,20 +142,21 @@ vec3 getGrain(vec2 point, vec2 pixelSize, int grainId) {
   }
   vec4 coarse = getScaledNoise(point, pixelSize, vec2(1.9));
   vec4 medium = getScaledNoise(point + 0.15 * coarse.yz, pixelSize, vec2(8.0));
-  vec4 fine = getScaledNoise(point + 0.02 * medium.yz, pixelSize, vec2(grainId == GRAIN_FIBROUS ? 170.0 : 60.0));
+  vec4 fine = getScaledNoise(point + 0.02 * medium.yz, pixelSize, vec2(60.0));
   if (grainId == GRAIN_VEINED) {
     float ridge = abs(fract(dot(point, vec2(0.9, 1.3)) + 0.9 * coarse.x + 0.14 * medium.x + 0.02 * fine.x) - 0.5);
     float vein = 0.26 * exp(-ridge / (0.012 + pixelSize.x)) + 0.14 * exp(-ridge / 0.09);
     return vec3(1.0 - vein * (0.75 + 1.4 * coarse.w) + 0.05 * medium.w);
   }
   if (grainId == GRAIN_SPECKLED) {
-    vec4 chips = getScaledNoise(point + 0.008 * fine.yz, pixelSize * 0.6, vec2(27.0));
-    vec3 weights = smoothstep(0.27, 0.31, chips.xyz);
-    return 1.0 - weights.x * vec3(0.55, 0.53, 0.5) - weights.y * vec3(0.12, 0.38, 0.46) + 0.14 * weights.z + 0.08 * fine.x;
+    float pixel = max(pixelSize.x, pixelSize.y);
+    vec2 warped = point + 0.008 * fine.yz;
+    return getChips(warped, pixel, 0.06) * getChips(warped.yx + 3.0, pixel, 0.023) * (1.0 + 0.06 * fine.x);
   }
-  if (grainId == GRAIN_FIBROUS) return vec3(1.0 + 0.04 * coarse.x + 0.05 * medium.x + 0.34 * fine.x);
-  if (grainId == GRAIN_GRASS) return 1.0 + 0.2 * coarse.x * vec3(1.4, 0.8, 0.6) + 0.18 * medium.x + 0.6 * fine.x;
-  return vec3(1.0 + 0.1 * coarse.x + 0.07 * medium.x + 0.07 * fine.x);
+  if (grainId == GRAIN_MOTTLED) return vec3(1.0 + 0.1 * coarse.x + 0.07 * medium.x + 0.07 * fine.x);
+  float fibers = getScaledNoise(point + 0.012 * fine.yz, pixelSize, vec2(190.0, 140.0)).x;
+  if (grainId == GRAIN_FIBROUS) return vec3(1.0 + 0.04 * coarse.x + 0.05 * medium.x + 0.08 * fine.x + 0.3 * fibers);
+  return 1.0 + 0.16 * coarse.x * vec3(1.4, 0.8, 0.6) + 0.14 * medium.x + 0.28 * fine.x + 0.7 * fibers;
 }
 
 // Each argument from base on is one texel of the style table.

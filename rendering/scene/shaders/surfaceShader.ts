@@ -28,6 +28,9 @@ attribute float styleIndex;
 attribute float cutIndex;
 attribute float base;
 
+// Stands in for the daylight that the floor and the walls bounce upwards.
+const vec3 CEILING_LIGHT = vec3(0.92, 0.905, 0.875);
+
 void main() {
   float cutHeight = readTexel(cutTable, int(cutIndex)).x;
   vec3 point = vec3(position.x, min(position.y, cutHeight), position.z);
@@ -39,7 +42,7 @@ void main() {
   vPattern = readTexel(styleTable, style + ${STYLE_TEXELS.pattern});
   vec4 frame = readTexel(styleTable, style + ${STYLE_TEXELS.frame});
   vec4 flags = readTexel(styleTable, style + ${STYLE_TEXELS.flags});
-  vLight = getLight(normal);
+  vLight = normal.y < -0.5 ? CEILING_LIGHT : getLight(normal);
   vIsUpright = normal.y == 0.0 ? 1.0 : 0.0;
 
   float along = point.x * normal.z - point.z * normal.x;

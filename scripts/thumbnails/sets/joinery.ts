@@ -18,9 +18,9 @@ const WALL_THICKNESS = 0.15;
 const OPENING_POSITION = { x: ROOM_SIZE / 2, y: -WALL_THICKNESS / 2 };
 
 const FIELD_OF_VIEW_DEG = 26;
-const VIEW_DIRECTION = new Vector3().setFromSphericalCoords(1, toRadians(85), toRadians(27));
+const VIEW_DIRECTION = new Vector3().setFromSphericalCoords(1, toRadians(85), toRadians(34));
 /** Metres shown around the opening. */
-const MARGIN = 0.27;
+const MARGIN = 0.29;
 const OUTER_DOOR_IDS = ['door-entrance', 'door-french', 'door-garage'];
 
 function opensToOutdoors({ id, kind }: JoineryStyle): boolean {
