@@ -19,14 +19,16 @@ type DrawingSvgProps = {
 /** A drawing with `clipBounds` covers only that rectangle of its parent, so that a redraw stays small. */
 export const DrawingSvg = memo(function DrawingSvg({ drawing, width, height, viewBox }: DrawingSvgProps) {
   const { paths, labels, clipBounds } = drawing;
-  const frameProps = clipBounds ? getPatchProps(clipBounds) : { width, height, viewBox: viewBox && formatViewBox(viewBox) };
+  const frameProps = clipBounds
+    ? getPatchProps(clipBounds)
+    : { width, height, viewBox: viewBox && formatViewBox(viewBox) };
   return (
     <Svg {...frameProps} pointerEvents="none">
       {paths.map(({ key, data, style, transform }) => (
         <MemoizedPath key={key} d={data} transform={transform} {...style} fill={style.fill ?? 'none'} />
       ))}
       {labels.map(({ key, text, x, y, anchor, angleDeg, style }) => (
-        <LabelText key={key} text={text} x={x} y={y} anchor={anchor} angleDeg={angleDeg} {{...style} fill={style.fill ?? 'none'} />
+        <LabelText key={key} text={text} x={x} y={y} anchor={anchor} angleDeg={angleDeg} {...style} />
       ))}
     </Svg>
   );

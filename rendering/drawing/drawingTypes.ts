@@ -1,4 +1,6 @@
 import type { Bounds } from '@/domain/geometry/bounds';
+import type { Room } from '@/domain/plan/types';
+import type { ViewTransform } from './viewTransform';
 
 /** The field names are SVG presentation attributes. An omitted `fill` or `stroke` paints nothing. */
 export type PathStyle = {
@@ -19,6 +21,8 @@ export type DrawingPath = {
   /** SVG path data, in screen points. */
   data: string;
   style: PathStyle;
+  /** An SVG transform, for artwork that has its own coordinates. */
+  transform?: string;
 };
 
 export type FontWeight = 'regular' | 'medium';
@@ -30,9 +34,10 @@ export type DrawingLabel = {
   /** Unique within a drawing, and stable between redraws. */
   key: string;
   text: string;
-  /** The centre of the text, in screen points. */
+  /** The centre of the text in screen points, or the middle of the edge that `anchor` names. */
   x: number;
   y: number;
+  anchor?: 'start' | 'end';
   /** Clockwise rotation about the centre, in [-90, 90) so that the text is never upside down. */
   angleDeg: number;
   style: LabelStyle;
@@ -42,9 +47,33 @@ export type DrawingLabel = {
   faceId?: string;
   /** The `LengthConstraint` of a dimension label that shows a lock glyph. */
   constraintId?: string;
+  lockBox?: Bounds;
   /** The room that a name or area label describes. */
   roomId?: string;
 };
 
 /** Paths are painted in order, then labels. */
-export type Drawing = { paths: DrawingPath[]; labels: DrawingLabel[] };
+export type Drawing = {
+  paths: DrawingPath[];
+  labels: DrawingLabel[];
+  /** The screen rectangle that a patch repaints. Nothing shows outside it. */
+  clipBounds?: Bounds;
+};
+
+/** The translated text of a drawing. Lengths are in metres. */
+export type DrawingText = {
+  /** `4.20` */
+  formatDecimal(length: number): string;
+  /** `4.20 m` */
+  formatLength(length: number): string;
+  /** `4.20 m overall` */
+  formatOverallLength(length: number): string;
+  formatArea(area: number): string;
+  getRoomName(room: Room): string;
+};
+
+export type Viewport = {
+  transform: ViewTransform;
+  /** In plan coordinates. Shapes outside these bounds are culled. */
+  bounds: Bounds;
+};

@@ -1,3 +1,5 @@
+import { clamp } from '@/utils/numbers';
+
 export const PLAN_COLORS = {
   canvas: '#F8FAFC',
   paper: '#FFFFFF',
@@ -48,6 +50,8 @@ export const PLAN_STROKES = {
   furnitureDetail: 0.5,
   dimensionLine: 0.5,
   dimensionTick: 0.9,
+  lockShackle: 1.1,
+  marker: 0.7,
   selectedFace: 5,
   selectionOutline: 1.75,
   clearance: 1.25,
@@ -59,5 +63,20 @@ export const PLAN_OPACITIES = { warningFill: 0.4, swingFill: 0.4, labelBackdrop:
 /** Points from a wall to its dimension line. */
 export const DIMENSION_OFFSET = 14;
 
+/** Points between a wall and its extension lines. */
+export const EXTENSION_GAP = 2.5;
+
 /** Points that the outside dimensions need on each side of the floor's bounds; use it as the inset of `fitBounds`. */
-export const DIMENSION_MARGIN = 28;
+export const DIMENSION_MARGIN = 36;
+
+const SYMBOL_STROKE_FACTOR_RANGE = { min: 0.8, max: 1.2 };
+/** Points per metre at which symbol strokes have their nominal width. */
+const SYMBOL_STROKE_NOMINAL_SCALE = 48;
+
+export function getSymbolStrokeFactor(scale: number): number {
+  const factor = Math.sqrt(scale / SYMBOL_STROKE_NOMINAL_SCALE);
+  return clamp(factor, SYMBOL_STROKE_FACTOR_RANGE.min, SYMBOL_STROKE_FACTOR_RANGE.max);
+}
+
+/** For what lies above the plan's cut: lintels, wall cabinets and ceiling lights. */
+export const OVERHEAD_DASHES = [2.5, 2];

@@ -56,3 +56,16 @@ export function fitBounds(bounds: Bounds, size: Size, insets: Insets, maxScale =
     offsetY: insets.top + availableHeight / 2 - center.y * scale,
   };
 }
+
+export function toScreenBounds(bounds: Bounds, { scale, offsetX, offsetY }: ViewTransform): Bounds {
+  return {
+    minX: bounds.minX * scale + offsetX,
+    minY: bounds.minY * scale + offsetY,
+    maxX: bounds.maxX * scale + offsetX,
+    maxY: bounds.maxY * scale + offsetY,
+  };
+}
+
+export function areTransformsEqual(a: ViewTransform, b: ViewTransform): boolean {
+  return a.scale === b.scale && a.offsetX === b.offsetX && a.offsetY === b.offsetY;
+}

@@ -1,0 +1,69 @@
+import { memo, useMemo, useState } from 'react';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { LayoutChangeEvent, StyleProp, ViewStyle } from 'react-native';
+import { useDrawingText } from '@/components/hooks/useDrawingText';
+import { SPACING } from '@/constants/theme';
+import type { Floor } from '@/domain/plan/types';
+import { buildFloorDrawing, getDrawnBounds } from '@/rendering/drawing';
+import { createUniformInsets, fitBounds } from '@/rendering/drawing/viewTransform';
+import type { Size, ViewTransform } from '@/rendering/drawing/viewTransform';
+import { DrawingSvg } from './DrawingSvg';
+
+type FloorPreviewProps = {
+  floor: Floor;
+  /** Room names and areas. */
+  showsLabels?: boolean;
+  showsFurniture?: boolean;
+  /** Points between the drawing and the edges. */
+  padding?: number;
+  style?: StyleProp<ViewStyle>;
+  /** Draws above the floor, such as a position marker. */
+  children?: (transform: ViewTransform) => ReactNode;
+};
+
+/** A floor's drawing, fitted to the size that `style` gives. */
+export const FloorPreview = memo(function FloorPreview({
+  floor,
+  showsLabels = false,
+  showsFurniture = true,
+  padding = SPACING.sm,
+  style,
+  children,
+}: FloorPreviewProps) {
+  const text = useDrawingText();
+  const [size, setSize] = useState<Size | null>(null);
+
+  const content = useMemo(() => {
+    const bounds = getDrawnBounds(floor, showsFurniture);
+    if (!size || !bounds) return null;
+    const transform = fitBounds(bounds, size, createUniformInsets(padding));
+    const options = {
+      transform,
+      size,
+      text,
+      showsLabels,
+      showsFurniture,
+      showsGrid: false,
+      showsDimensions: false,
+    };
+    return { size, transform, drawing: buildFloorDrawing(floor, options) };
+  }, [floor, size, text, showsLabels, showsFurniture, padding]);
+
+  function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent) {
+    if (layout.width > 0 && layout.height > 0) setSize({ width: layout.width, height: layout.height });
+  }
+
+  return (
+    <View style={style} onLayout={handleLayout}>
+      {content && (
+        <View style={StyleSheet.absoluteFill}>
+          <View aria-hidden>
+            <DrawingSvg drawing={content.drawing} {...content.size} />
+          </View>
+          {children?.(content.transform)}
+        </View>
+      )}
+    </View>
+  );
+});

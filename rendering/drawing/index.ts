@@ -1,0 +1,6 @@
+export type { Drawing, DrawingLabel, DrawingPath, DrawingText } from './drawingTypes';
+export { buildFloorDrawing, buildFurnitureDrawing, buildOpeningDrawing } from './floorDrawing';
+export type { FloorDrawingOptions } from './floorDrawing';
+export { getDrawnBounds } from './floorGeometry';
+export { measureTextWidth } from './labels/textMetrics';
+export { buildWallPreviewDrawing } from './wallPreview';

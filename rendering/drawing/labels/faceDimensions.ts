@@ -1,0 +1,97 @@
+import type { Segment } from '@/domain/geometry/segment';
+import { getDirection, getDotProduct, getMidpoint, scaleVector } from '@/domain/geometry/vector';
+import type { Point } from '@/domain/geometry/vector';
+import { findRoomAt, getWallFaces } from '@/domain/plan';
+import type { WallFace, WallShape } from '@/domain/plan/measurementTypes';
+import { getWallShapesById } from '../floorGeometry';
+import type { FloorGeometry } from '../floorGeometry';
+import { EXTENSION_GAP } from '../planStyle';
+import { toScreenPoint } from '../viewTransform';
+import type { ViewTransform } from '../viewTransform';
+import { isExteriorWall } from './createSpaces';
+import type { Dimension } from './dimension';
+
+/** Where a dimension's line runs, without its text. */
+export type DimensionLine = Pick<Dimension, 'start' | 'end' | 'normal' | 'offset' | 'extensionStart'>;
+
+/** Metres. */
+const SPAN_TOLERANCE = 0.002;
+
+/** True when both faces measure the same interval along the same direction, as opposite walls of a rectangle do. */
+export function haveSameSpan(a: WallFace, b: WallFace): boolean {
+  if (Math.abs(a.length - b.length) > SPAN_TOLERANCE) return false;
+  const direction = getDirection(a.start, a.end);
+  const [first, last] = getDotProduct(a.normal, b.normal) > 0 ? [b.start, b.end] : [b.end, b.start];
+  const isAligned = (point: Point, other: Point) =>
+    Math.abs(getDotProduct(point, direction) - getDotProduct(other, direction)) <= SPAN_TOLERANCE;
+  return isAligned(a.start, first) && isAligned(a.end, last);
+}
+
+/** Groups the faces that one dimension describes. A group's top or left face comes first. */
+export function groupFacesBySpan(faces: WallFace[]): WallFace[][] {
+  const groups: WallFace[][] = [];
+  faces.forEach((face) => {
+    const group = groups.find(([first]) => haveSameSpan(first, face));
+    if (!group) groups.push([face]);
+    else if (isTopOrLeftFace(face)) group.unshift(face);
+    else group.push(face);
+  });
+  return groups;
+}
+
+export function isTopOrLeftFace({ normal }: WallFace): boolean {
+  return normal.x + normal.y > 0;
+}
+
+/** Returns the faces of the walls that bound no room, by the id of the room that they stand in. */
+export function findFreeFaces({ floor }: FloorGeometry): Map<string | null, WallFace[]> {
+  const facesByRoomId = new Map<string | null, WallFace[]>();
+  getWallFaces(floor).forEach((face) => {
+    if (face.roomId !== null) return;
+    const roomId = findRoomAt(floor, getMidpoint(face.start, face.end))?.id ?? null;
+    facesByRoomId.set(roomId, [...(facesByRoomId.get(roomId) ?? []), face]);
+  });
+  return facesByRoomId;
+}
+
+/** True when the outside lies behind the whole face. */
+export function isExteriorFace(geometry: FloorGeometry, face: WallFace): boolean {
+  return getFaceWalls(geometry, face).every(isExteriorWall);
+}
+
+export function getFaceThickness(geometry: FloorGeometry, face: WallFace): number {
+  return getFaceWalls(geometry, face).reduce((max, { wall }) => Math.max(max, wall.thickness), 0);
+}
+
+/** Returns the line `offset` points from `span`, towards `normal`. */
+export function getInsideLine(
+  span: Segment,
+  normal: Point,
+  offset: number,
+  transform: ViewTransform,
+): DimensionLine {
+  return {
+    start: toScreenPoint(span.start, transform),
+    end: toScreenPoint(span.end, transform),
+    normal,
+    offset,
+  };
+}
+
+/** Returns the line for `span`, a part of `face`, `offset` points beyond the wall behind the face. */
+export function getOutsideLine(
+  { geometry, transform }: { geometry: FloorGeometry; transform: ViewTransform },
+  face: WallFace,
+  offset: number,
+  span: Segment = face,
+): DimensionLine {
+  const wallDepth = getFaceThickness(geometry, face) * transform.scale;
+  const line = getInsideLine(span, scaleVector(face.normal, -1), wallDepth + offset, transform);
+  line.extensionStart = wallDepth + EXTENSION_GAP;
+  return line;
+}
+
+function getFaceWalls({ wallShapes }: FloorGeometry, { wallIds }: WallFace): WallShape[] {
+  const shapesById = getWallShapesById(wallShapes);
+  return wallIds.map((wallId) => shapesById.get(wallId)).filter((shape) => shape !== undefined);
+}

@@ -1,0 +1,56 @@
+import type { LabelStyle } from '../drawingTypes';
+import type { Size } from '../viewTransform';
+import { measureTextWidth, splitIntoTwoLines, truncateText } from './textMetrics';
+
+export type CaptionLine = { text: string; style: LabelStyle };
+
+/** A room's name and area as centred lines. The size includes the padding. */
+export type Caption = Size & { lines: CaptionLine[] };
+
+export type CaptionContent = { name: string; area: string; nameStyle: LabelStyle; areaStyle: LabelStyle };
+
+export const CAPTION_LINE_HEIGHT_EM = 1.22;
+export const CAPTION_PADDING: Size = { width: 2.5, height: 1 };
+
+const COMPACT_FONT_RATIO = 0.86;
+/** A name is cut short only if at least this many characters remain, the ellipsis included. */
+const MIN_TRUNCATED_LENGTH = 5;
+
+/** Returns the layouts that show the whole name and the area, the preferred one first. */
+export function createFullCaptions({ name, area, nameStyle, areaStyle }: CaptionContent): Caption[] {
+  const nameLayouts = name.includes(' ') ? [[name], splitIntoTwoLines(name)] : [[name]];
+  const createLayout = (texts: string[], style: LabelStyle, lastStyle: LabelStyle) =>
+    createCaption(texts.map((text) => ({ text, style })).concat({ text: area, style: lastStyle }));
+  const [compactName, compactArea] = [toCompactStyle(nameStyle), toCompactStyle(areaStyle)];
+  return nameLayouts.flatMap((texts) => [
+    createLayout(texts, nameStyle, areaStyle),
+    createLayout(texts, compactName, compactArea),
+  ]);
+}
+
+/** Returns the layouts for a room that is `maxWidth` wide and too small for a full caption. */
+export function createReducedCaptions(
+  { name, area, nameStyle, areaStyle }: CaptionContent,
+  maxWidth: number,
+): Caption[] {
+  const style = toCompactStyle(nameStyle);
+  const text = truncateText(name, style, maxWidth - 2 * CAPTION_PADDING.width);
+  const areaLine = { text: area, style: toCompactStyle(areaStyle) };
+  const isReadable = text === name || text.length >= MIN_TRUNCATED_LENGTH;
+  const layouts = isReadable ? [[{ text, style }, areaLine], [{ text, style }], [areaLine]] : [[areaLine]];
+  return layouts.map(createCaption);
+}
+
+function toCompactStyle({ fontSize, fontWeight, color }: LabelStyle): LabelStyle {
+  return { fontSize: Math.round(fontSize * COMPACT_FONT_RATIO * 2) / 2, fontWeight, color };
+}
+
+function createCaption(lines: CaptionLine[]): Caption {
+  let width = 0;
+  let height = 0;
+  lines.forEach(({ text, style }) => {
+    width = Math.max(width, measureTextWidth(text, style));
+    height += style.fontSize * CAPTION_LINE_HEIGHT_EM;
+  });
+  return { lines, width: width + 2 * CAPTION_PADDING.width, height: height + 2 * CAPTION_PADDING.height };
+}

@@ -1,0 +1,159 @@
+import { getBounds, getBoundsCenter } from '@/domain/geometry/bounds';
+import type { Bounds } from '@/domain/geometry/bounds';
+import { getDistance, offsetPoint } from '@/domain/geometry/vector';
+import { clamp } from '@/utils/numbers';
+import type { ScreenPoint, Size } from '../viewTransform';
+import type { Annotations } from './annotations';
+import { subtractObstacles } from './freeRectangles';
+import { createUprightObstacle } from './labelSpace';
+import type { LabelSpace, Obstacle } from './labelSpace';
+import { CAPTION_LINE_HEIGHT_EM, CAPTION_PADDING } from './roomCaptions';
+import type { Caption } from './roomCaptions';
+
+/** `bounds` are the room's, in screen points. `captions` are alternatives, the preferred one first. */
+export type RoomLabelRequest = { roomId: string; bounds: Bounds; captions: Caption[] };
+
+type CaptionPosition = { caption: Caption; center: ScreenPoint };
+
+/** A slanted wall is approximated by a staircase of at most this many steps, each at least this many points. */
+const MAX_STEP_COUNT = 8;
+const MIN_STEP_SIZE = 4;
+/** Points of free margin that a position gives up for each point nearer the room's centre. */
+const CENTER_PREFERENCE = 0.25;
+/** Positions tried across a room without free space, as fractions of its free width or height. */
+const SAMPLE_RATIOS = [0.5, 0.3, 0.7, 0.1, 0.9];
+
+/** Puts the caption in free floor space, or else over the furniture. Returns false when none fits the room. */
+export function placeRoomLabel(
+  annotations: Annotations,
+  space: LabelSpace,
+  request: RoomLabelRequest,
+): boolean {
+  const position = findCaptionPosition(space, request);
+  if (!position) return false;
+  const { caption, center } = position;
+  const obstacle = createUprightObstacle(center, caption.width, caption.height);
+  space.labels.push(obstacle);
+  const { minX, maxX } = obstacle.bounds;
+  let lineTop = obstacle.bounds.minY + CAPTION_PADDING.height;
+  caption.lines.forEach(({ text, style }, index) => {
+    const hitBox = { minX, minY: lineTop, maxX, maxY: lineTop + style.fontSize * CAPTION_LINE_HEIGHT_EM };
+    const { x, y } = getBoundsCenter(hitBox);
+    const { roomId } = request;
+    annotations.labels.push({
+      key: `room-${roomId}-${index}`,
+      text,
+      x,
+      y,
+      angleDeg: 0,
+      style,
+      hitBox,
+      roomId,
+    });
+    lineTop = hitBox.maxY;
+  });
+  return true;
+}
+
+function findCaptionPosition(
+  space: LabelSpace,
+  { bounds, captions }: RoomLabelRequest,
+): CaptionPosition | null {
+  const fitting = captions.filter((caption) => canHold(bounds, caption));
+  if (fitting.length === 0) return null;
+  const minSize = {
+    width: Math.min(...fitting.map(({ width }) => width)),
+    height: Math.min(...fitting.map(({ height }) => height)),
+  };
+  const blocked = space.blocked.flatMap(getStepBounds).concat(space.labels.map(getObstacleBounds));
+  const roomRectangles = subtractObstacles([bounds], blocked, minSize).filter((rectangle) =>
+    space.containsPoint(getBoundsCenter(rectangle)),
+  );
+  const freeRectangles = subtractObstacles(roomRectangles, space.avoided.map(getObstacleBounds), minSize);
+  const roomCenter = getBoundsCenter(bounds);
+  for (const caption of fitting) {
+    const rectangle = findBestRectangle(freeRectangles, caption, roomCenter);
+    if (rectangle) return { caption, center: getBoundsCenter(rectangle) };
+  }
+  for (const caption of fitting) {
+    const center = findLeastCoveredCenter(roomRectangles, caption, space.avoided, roomCenter);
+    if (center) return { caption, center };
+  }
+  return null;
+}
+
+function getObstacleBounds({ bounds }: Obstacle): Bounds {
+  return bounds;
+}
+
+function getStepBounds({ box, bounds }: Obstacle): Bounds[] {
+  const slant = Math.min(bounds.maxX - bounds.minX, bounds.maxY - bounds.minY);
+  if (slant <= MIN_STEP_SIZE || box.halfDepth > 0) return [bounds];
+  const stepCount = Math.min(Math.ceil(slant / MIN_STEP_SIZE), MAX_STEP_COUNT);
+  const getStepPoint = (index: number) =>
+    offsetPoint(box.center, box.axis, ((2 * index) / stepCount - 1) * box.halfWidth);
+  return Array.from({ length: stepCount }, (_, index) =>
+    getBounds([getStepPoint(index), getStepPoint(index + 1)]),
+  );
+}
+
+function canHold({ minX, minY, maxX, maxY }: Bounds, { width, height }: Size): boolean {
+  return maxX - minX >= width && maxY - minY >= height;
+}
+
+function findBestRectangle(rectangles: Bounds[], size: Size, roomCenter: ScreenPoint): Bounds | null {
+  let best: Bounds | null = null;
+  let bestScore = -Infinity;
+  for (let index = 0; index < rectangles.length; index++) {
+    const rectangle = rectangles[index];
+    if (!canHold(rectangle, size)) continue;
+    const margin = Math.sqrt(
+      (rectangle.maxX - rectangle.minX - size.width) * (rectangle.maxY - rectangle.minY - size.height),
+    );
+    const score = margin - CENTER_PREFERENCE * getDistance(getBoundsCenter(rectangle), roomCenter);
+    if (score > bestScore) {
+      best = rectangle;
+      bestScore = score;
+    }
+  }
+  return best;
+}
+
+/** Samples the best rectangle for the position that hides the least of `obstacles`. */
+function findLeastCoveredCenter(
+  rectangles: Bounds[],
+  size: Size,
+  obstacles: Obstacle[],
+  roomCenter: ScreenPoint,
+): ScreenPoint | null {
+  const rectangle = findBestRectangle(rectangles, size, roomCenter);
+  if (!rectangle) return null;
+  const { minX, minY, maxX, maxY } = rectangle;
+  let best: ScreenPoint | null = null;
+  let leastArea = Infinity;
+  for (const yRatio of SAMPLE_RATIOS) {
+    for (const xRatio of SAMPLE_RATIOS) {
+      const left = minX + (maxX - minX - size.width) * xRatio;
+      const top = minY + (maxY - minY - size.height) * yRatio;
+      const area = getCoveredArea(
+        { minX: left, minY: top, maxX: left + size.width, maxY: top + size.height },
+        obstacles,
+      );
+      if (area >= leastArea - 1) continue;
+      best = { x: left + size.width / 2, y: top + size.height / 2 };
+      leastArea = area;
+    }
+  }
+  return best;
+}
+
+function getCoveredArea({ minX, minY, maxX, maxY }: Bounds, obstacles: Obstacle[]): number {
+  let area = 0;
+  for (let index = 0; index < obstacles.length; index++) {
+    const { bounds } = obstacles[index];
+    if (bounds.minX > maxX || bounds.maxX < minX || bounds.minY > maxY || bounds.maxY < minY) continue;
+    const width = clamp(bounds.maxX, minX, maxX) - clamp(bounds.minX, minX, maxX);
+    area += width * (clamp(bounds.maxY, minY, maxY) - clamp(bounds.minY, minY, maxY));
+  }
+  return area;
+}

@@ -1,0 +1,35 @@
+import { getFootprintBounds } from '@/domain/furniture/footprint';
+import type { FurnitureItem } from '@/domain/furniture/types';
+import { doBoundsOverlap } from '@/domain/geometry/bounds';
+import type { DrawingPath, Viewport } from '../drawingTypes';
+import { PathBatch } from '../pathBatch';
+import { getSymbolStrokeFactor } from '../planStyle';
+import { addSymbol } from '../symbolTracing';
+import type { ViewTransform } from '../viewTransform';
+import { getFurnitureParts, getFurniturePathStyle } from './furniturePaints';
+import type { FurniturePaint } from './furniturePaints';
+
+/** Points per metre. Below it, an item is drawn without its inner details. */
+const MIN_DETAIL_SCALE = 12;
+
+export function findVisibleItems(items: FurnitureItem[], { bounds }: Viewport): FurnitureItem[] {
+  return items.filter((item) => doBoundsOverlap(getFootprintBounds(item), bounds));
+}
+
+export function buildFurnitureLayer(items: FurnitureItem[], transform: ViewTransform): DrawingPath[] {
+  const batch = new PathBatch<FurniturePaint>();
+  const showsDetails = transform.scale >= MIN_DETAIL_SCALE;
+  for (let index = 0; index < items.length; index++) {
+    const { detailed, simplified } = getFurnitureParts(items[index]);
+    addSymbol(batch, showsDetails ? detailed : simplified, items[index], transform);
+  }
+  const strokeFactor = getSymbolStrokeFactor(transform.scale);
+  return batch
+    .getPaints()
+    .sort((a, b) => a.order - b.order)
+    .map((paint) => ({
+      key: paint.key,
+      data: batch.getData(paint),
+      style: getFurniturePathStyle(paint, strokeFactor),
+    }));
+}

@@ -1,0 +1,20 @@
+import { areTransformsEqual } from './viewTransform';
+import type { ViewTransform } from './viewTransform';
+
+/**
+ * Caches `compute` for each immutable `key`, at the last transform used with it. The domain keeps the identity
+ * of unchanged shapes, so an edit recomputes only those that it touched.
+ */
+export function memoizeByTransform<Key extends object, Value>(
+  compute: (key: Key, transform: ViewTransform) => Value,
+): (key: Key, transform: ViewTransform) => Value {
+  const cache = new WeakMap<Key, { transform: ViewTransform; value: Value }>();
+  return (key, transform) => {
+    const entry = cache.get(key);
+    if (entry && (entry.transform === transform || areTransformsEqual(entry.transform, transform)))
+      return entry.value;
+    const value = compute(key, transform);
+    cache.set(key, { transform, value });
+    return value;
+  };
+}

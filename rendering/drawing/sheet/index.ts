@@ -1,0 +1,128 @@
+import { EXPORT_LONG_EDGE_PIXELS, MARK_MARGIN_RATIO, MARK_WIDTH_RATIO } from '@/constants/export';
+import { LOGO_PATHS, LOGO_SIZE } from '@/constants/logo';
+import { expandBounds, getBoundsCenter, mergeBounds } from '@/domain/geometry/bounds';
+import type { Bounds } from '@/domain/geometry/bounds';
+import type { Floor } from '@/domain/plan/types';
+import { clamp } from '@/utils/numbers';
+import type { DrawingPath } from '../drawingTypes';
+import { buildLayers } from '../floorDrawing';
+import { getDrawnBounds } from '../floorGeometry';
+import { buildAnnotationPaths, createAnnotations } from '../labels/annotations';
+import { createPath } from '../pathBatch';
+import { traceScreenBounds } from '../pathData';
+import { PLAN_COLORS } from '../planStyle';
+import { toScreenBounds } from '../viewTransform';
+import type { Size } from '../viewTransform';
+import { annotatePlan } from './planAnnotations';
+import type { PlanSheet, SheetText, Table } from './sheetTypes';
+import { addTables, getMinTableWidth, layoutTables } from './tables';
+import type { TableLayout } from './tables';
+import { addTitleBlock, TITLE_BLOCK_HEIGHT } from './titleBlock';
+
+export type { PlanSheet, SheetText } from './sheetTypes';
+
+export type SheetOptions = { text: SheetText; showsFurniture: boolean; showsMark: boolean };
+
+type Page = { bounds: Bounds; contentBounds: Bounds; tables: TableLayout };
+
+/**
+ * The plan is laid out at a scale that suits the text, the page grows around it, and the whole is then scaled
+ * to the image. So nothing is ever cropped. Scales are in sheet points per metre.
+ */
+const PREFERRED_SCALE = 64;
+const MAX_SCALE = 160;
+const PLAN_LONG_EDGE_RANGE = { min: 520, max: 1400 };
+
+/** Sheet points. */
+const MIN_CONTENT_WIDTH = 560;
+const PLAN_PADDING = 10;
+const SECTION_GAP = 16;
+/** A page is at most as slender as A4. */
+const MAX_HEIGHT_RATIO = Math.SQRT2;
+
+/** Lays out the dimensioned sheet of `floor`. Returns null when the floor has nothing to draw. */
+export function buildPlanSheet(
+  floor: Floor,
+  { text, showsFurniture, showsMark }: SheetOptions,
+): PlanSheet | null {
+  const drawnBounds = getDrawnBounds(floor, showsFurniture);
+  if (!drawnBounds) return null;
+  const transform = { scale: chooseScale(drawnBounds), offsetX: 0, offsetY: 0 };
+  const layers = buildLayers(floor, { transform, bounds: drawnBounds }, { showsGrid: false, showsFurniture });
+  const annotations = createAnnotations();
+  const annotated = annotatePlan(annotations, layers.scene, text);
+  const planBounds = expandBounds(
+    mergeBounds(annotated.bounds, toScreenBounds(drawnBounds, transform)),
+    PLAN_PADDING,
+  );
+
+  const { bounds, contentBounds, tables } = choosePage(planBounds, annotated.tables);
+  const markWidth = getWidth(bounds) * MARK_WIDTH_RATIO;
+  addTables(annotations, tables, { x: contentBounds.minX, y: planBounds.maxY + SECTION_GAP });
+  const titleBounds = { ...contentBounds, minY: contentBounds.maxY - TITLE_BLOCK_HEIGHT };
+  addTitleBlock(annotations, text, titleBounds, {
+    scale: transform.scale,
+    markWidth: showsMark ? markWidth : 0,
+  });
+
+  const pixelSize = getPixelSize(bounds);
+  const paths = [
+    createPath('paper', traceScreenBounds(expandBounds(bounds, PLAN_PADDING)), { fill: PLAN_COLORS.paper }),
+    layers.paths,
+    buildAnnotationPaths(annotations),
+    showsMark ? buildMark(contentBounds, markWidth) : [],
+  ].flat();
+  return { drawing: { paths, labels: annotations.labels }, viewBox: bounds, pixelSize };
+}
+
+function getWidth({ minX, maxX }: Bounds): number {
+  return maxX - minX;
+}
+
+function getHeight({ minY, maxY }: Bounds): number {
+  return maxY - minY;
+}
+
+function chooseScale(bounds: Bounds): number {
+  const longEdge = Math.max(getWidth(bounds), getHeight(bounds));
+  return Math.min(
+    clamp(PREFERRED_SCALE, PLAN_LONG_EDGE_RANGE.min / longEdge, PLAN_LONG_EDGE_RANGE.max / longEdge),
+    MAX_SCALE,
+  );
+}
+
+/** Widens the page in steps until it is no longer too slender; a wider page has shorter tables. */
+function choosePage(planBounds: Bounds, tables: Table[]): Page {
+  const minContentWidth = Math.max(getWidth(planBounds), getMinTableWidth(tables), MIN_CONTENT_WIDTH);
+  for (let contentWidth = minContentWidth; ; contentWidth += SECTION_GAP) {
+    const page = layoutPage(planBounds, tables, contentWidth);
+    if (getHeight(page.bounds) <= getWidth(page.bounds) * MAX_HEIGHT_RATIO) return page;
+  }
+}
+
+function layoutPage(planBounds: Bounds, tables: Table[], contentWidth: number): Page {
+  const tableLayout = layoutTables(tables, contentWidth);
+  const minX = getBoundsCenter(planBounds).x - contentWidth / 2;
+  const maxY = planBounds.maxY + tableLayout.height + 2 * SECTION_GAP + TITLE_BLOCK_HEIGHT;
+  const contentBounds = { minX, minY: planBounds.minY, maxX: minX + contentWidth, maxY };
+  const margin = (contentWidth * MARK_MARGIN_RATIO) / (1 - 2 * MARK_MARGIN_RATIO);
+  return { bounds: expandBounds(contentBounds, margin), contentBounds, tables: tableLayout };
+}
+
+function getPixelSize(bounds: Bounds): Size {
+  const pixelsPerPoint = EXPORT_LONG_EDGE_PIXELS / Math.max(getWidth(bounds), getHeight(bounds));
+  return {
+    width: Math.round(getWidth(bounds) * pixelsPerPoint),
+    height: Math.round(getHeight(bounds) * pixelsPerPoint),
+  };
+}
+
+function buildMark({ maxX, maxY }: Bounds, width: number): DrawingPath[] {
+  const transform = `translate(${maxX - width} ${maxY - width}) scale(${width / LOGO_SIZE})`;
+  return LOGO_PATHS.map(({ d, fill }, index) => ({
+    key: `mark-${index}`,
+    data: d,
+    style: { fill },
+    transform,
+  }));
+}

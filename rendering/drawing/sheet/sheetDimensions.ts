@@ -1,0 +1,98 @@
+import type { Segment } from '@/domain/geometry/segment';
+import type { WallFace } from '@/domain/plan/measurementTypes';
+import type { DrawingText } from '../drawingTypes';
+import type { Annotations } from '../labels/annotations';
+import type { LabelScene } from '../labels/createSpaces';
+import { addDimensionLabel, addDimensionLine, findDimensionLabel, placeDimension } from '../labels/dimension';
+import type { Dimension } from '../labels/dimension';
+import { getInsideLine, getOutsideLine } from '../labels/faceDimensions';
+import type { DimensionLine } from '../labels/faceDimensions';
+import type { LabelSpace } from '../labels/labelSpace';
+import type { OpeningChains } from './openingChains';
+import { SHEET_TEXT_STYLES } from './sheetStyle';
+
+export type SheetLayout = {
+  scene: LabelScene;
+  annotations: Annotations;
+  text: DrawingText;
+  chains: OpeningChains;
+};
+
+/** `behind` is beyond the face's wall, outside the building; `front` is in the face's room. */
+export type FaceSide = 'behind' | 'front';
+
+/** Sheet points from the wall to the first row, which has the openings, and to the second. */
+const ROW_OFFSETS = { behind: [15, 36], front: [10, 23] };
+
+/** A figure that has no space is left out, because the table repeats each opening's width and position. */
+export function placeOpeningChain(
+  layout: SheetLayout,
+  space: LabelSpace,
+  face: WallFace,
+  side: FaceSide,
+): void {
+  const { annotations, text, chains } = layout;
+  const dimensions = (chains.linksByFaceId.get(face.id) ?? []).map((link, index): Dimension => ({
+    ...getRowLine(layout, face, side, 0, link),
+    key: `chain-${face.id}-${index}`,
+    texts: [text.formatDecimal(link.length)],
+    style: link.isOpening ? SHEET_TEXT_STYLES.openingWidth : SHEET_TEXT_STYLES.openingDistance,
+    allowsOverhang: true,
+  }));
+  dimensions.forEach((dimension) => {
+    if (!placeDimension(annotations, space, dimension)) addDimensionLine(annotations, space, dimension, null);
+  });
+}
+
+/** Outside, every length takes the second row, so that the lengths along one facade line up. */
+export function placeFaceLength(
+  layout: SheetLayout,
+  space: LabelSpace,
+  face: WallFace,
+  side: FaceSide,
+): boolean {
+  const rowIndices = hasOpeningChain(layout, face) ? [1] : side === 'behind' ? [1, 0] : [0];
+  return rowIndices.some((rowIndex) =>
+    placeDimension(layout.annotations, space, createFaceDimension(layout, face, side, rowIndex)),
+  );
+}
+
+/** Repeats the figure of the opposite wall without a second line, where that covers nothing. */
+export function placeRepeatedLength(layout: SheetLayout, space: LabelSpace, face: WallFace): void {
+  const dimension = createFaceDimension(layout, face, 'front', 0);
+  const label = findDimensionLabel(space, dimension);
+  if (label?.isClear && label.isInline) addDimensionLabel(layout.annotations, space, dimension, label);
+}
+
+export function hasOpeningChain({ chains }: SheetLayout, face: WallFace): boolean {
+  return chains.linksByFaceId.has(face.id);
+}
+
+function createFaceDimension(
+  layout: SheetLayout,
+  face: WallFace,
+  side: FaceSide,
+  rowIndex: number,
+): Dimension {
+  return {
+    ...getRowLine(layout, face, side, rowIndex, face),
+    key: `face-${face.id}`,
+    texts: [layout.text.formatDecimal(face.length)],
+    style: side === 'behind' ? SHEET_TEXT_STYLES.outsideDimension : SHEET_TEXT_STYLES.insideDimension,
+    allowsOverhang: true,
+    faceId: face.id,
+  };
+}
+
+function getRowLine(
+  { scene }: SheetLayout,
+  face: WallFace,
+  side: FaceSide,
+  rowIndex: number,
+  span: Segment,
+): DimensionLine {
+  const offset = ROW_OFFSETS[side][rowIndex];
+  return side === 'behind'
+    ? getOutsideLine(scene, face, offset, span)
+    : getInsideLine(span, face.normal, offset, scene.transform);
+}
