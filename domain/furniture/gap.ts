@@ -10,35 +10,28 @@ export type Gap = Segment & { distance: number };
 /** The nearest part of an edge: its distance from the box's centre, and its range across the strip. */
 type NearestSpan = { distance: number; min: number; max: number };
 
-/** Keeps an edge that only touches the strip's side out of it. */
-const STRIP_INSET = 10 * EPSILON;
-
 export function getEdgeSegment({ center, axis, halfWidth }: OrientedBox): Segment {
   return { start: offsetPoint(center, axis, -halfWidth), end: offsetPoint(center, axis, halfWidth) };
 }
 
 /**
  * Measures from the box along the unit vector `direction` to the nearest edge in the strip that the box
- * would sweep. The distance is negative when that edge is between the box's centre and its side.
+ * would sweep; an edge that only touches the strip does not count. The distance is negative when the edge
+ * is between the box's centre and its side.
  */
 export function measureGap(box: OrientedBox, direction: Point, edges: Segment[]): Gap | null {
   const halfWidth = getHalfExtent(box, direction);
   const halfDepth = getHalfExtent(box, getNormal(direction));
   const strip: OrientedBox = { center: box.center, axis: direction, halfWidth, halfDepth };
-  const stripBounds = {
-    minX: 0,
-    maxX: Infinity,
-    minY: STRIP_INSET - halfDepth,
-    maxY: halfDepth - STRIP_INSET,
-  };
+  const stripBounds = { minX: 0, maxX: Infinity, minY: -halfDepth, maxY: halfDepth };
 
   let nearest: NearestSpan | null = null;
   for (let index = 0; index < edges.length; index++) {
-    const { start, end } = edges[index];
-    const clipped = clipSegment(
-      { start: toBoxPoint(strip, start), end: toBoxPoint(strip, end) },
-      stripBounds,
-    );
+    const start = toBoxPoint(strip, edges[index].start);
+    const end = toBoxPoint(strip, edges[index].end);
+    if (Math.min(start.y, end.y) > halfDepth - EPSILON || Math.max(start.y, end.y) < EPSILON - halfDepth)
+      continue;
+    const clipped = clipSegment({ start, end }, stripBounds);
     if (clipped) nearest = selectNearerSpan(nearest, getNearestSpan(clipped));
   }
   if (!nearest) return null;

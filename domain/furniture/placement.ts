@@ -89,10 +89,11 @@ function findRegionItems(floor: Floor, region: Region, item: FurnitureItem): Fur
   );
 }
 
-/** A kitchen unit continues the row from the room's latest one. */
+/** A kitchen unit continues the row from the back of the room's latest one. */
 function getWallAnchor(floor: Floor, region: Region, item: FurnitureItem): Point {
   if (!isKitchenUnit(item)) return item;
-  return findRegionItems(floor, region, item).filter(isKitchenUnit).filter(isWallItem).pop() ?? item;
+  const unit = findRegionItems(floor, region, item).filter(isKitchenUnit).filter(isWallItem).pop();
+  return unit ? offsetPoint(unit, getSideDirection(unit, 'back'), unit.depth / 2) : item;
 }
 
 function placeNearby(region: Region, item: FurnitureItem, avoidedBoxes: OrientedBox[]): FurnitureItem | null {
