@@ -55,6 +55,7 @@ const LabelText = memo(function LabelText({
   text,
   x,
   y,
+  anchor,
   angleDeg,
   fontSize,
   fontWeight,

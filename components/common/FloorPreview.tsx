@@ -1,5 +1,5 @@
 import { memo, useMemo, useState } from 'react';
-import type { ReactNode } from 'react';
+
 import { StyleSheet, View } from 'react-native';
 import type { LayoutChangeEvent, StyleProp, ViewStyle } from 'react-native';
 import { useDrawingText } from '@/components/hooks/useDrawingText';
@@ -7,7 +7,7 @@ import { SPACING } from '@/constants/theme';
 import type { Floor } from '@/domain/plan/types';
 import { buildFloorDrawing, getDrawnBounds } from '@/rendering/drawing';
 import { createUniformInsets, fitBounds } from '@/rendering/drawing/viewTransform';
-import type { Size, ViewTransform } from '@/rendering/drawing/viewTransform';
+import type { Size } from '@/rendering/drawing/viewTransform';
 import { DrawingSvg } from './DrawingSvg';
 
 type FloorPreviewProps = {
@@ -18,8 +18,6 @@ type FloorPreviewProps = {
   /** Points between the drawing and the edges. */
   padding?: number;
   style?: StyleProp<ViewStyle>;
-  /** Draws above the floor, such as a position marker. */
-  children?: (transform: ViewTransform) => ReactNode;
 };
 
 /** A floor's drawing, fitted to the size that `style` gives. */
@@ -29,7 +27,6 @@ export const FloorPreview = memo(function FloorPreview({
   showsFurniture = true,
   padding = SPACING.sm,
   style,
-  children,
 }: FloorPreviewProps) {
   const text = useDrawingText();
   const [size, setSize] = useState<Size | null>(null);
@@ -47,7 +44,7 @@ export const FloorPreview = memo(function FloorPreview({
       showsGrid: false,
       showsDimensions: false,
     };
-    return { size, transform, drawing: buildFloorDrawing(floor, options) };
+    return { size, drawing: buildFloorDrawing(floor, options) };
   }, [floor, size, text, showsLabels, showsFurniture, padding]);
 
   function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent) {
@@ -55,15 +52,16 @@ export const FloorPreview = memo(function FloorPreview({
   }
 
   return (
-    <View style={style} onLayout={handleLayout}>
+    <View style={style} onLayout={handleLayout} aria-hidden>
       {content && (
-        <View style={StyleSheet.absoluteFill}>
-          <View aria-hidden>
-            <DrawingSvg drawing={content.drawing} {...content.size} />
-          </View>
-          {children?.(content.transform)}
+        <View style={styles.drawing}>
+          <DrawingSvg drawing={content.drawing} {...content.size} />
         </View>
       )}
     </View>
   );
+});
+
+const styles = StyleSheet.create({
+  drawing: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
 });

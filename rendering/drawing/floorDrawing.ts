@@ -1,26 +1,28 @@
 import { getFloorMaterial } from '@/content/materials';
 import type { FurnitureItem } from '@/domain/furniture/types';
-import { doBoundsOverlap, expandBounds } from '@/domain/geometry/bounds';
+import { expandBounds } from '@/domain/geometry/bounds';
 import type { OpeningShape } from '@/domain/plan/measurementTypes';
 import type { Floor } from '@/domain/plan/types';
-import type { Drawing, DrawingPath, DrawingText, Viewport } from './drawingTypes';
-import { getFloorGeometry } from './floorGeometry';
+import type { Drawing, DrawingPath, DrawingText } from './drawingTypes';
+
 import type { FloorGeometry } from './floorGeometry';
+import { createScene } from './floorScene';
+import type { FloorScene } from './floorScene';
 import { buildAnnotationPaths } from './labels/annotations';
 import { layoutCanvasLabels } from './labels/canvasLabels';
-import type { LabelScene } from './labels/createSpaces';
+
 import { buildFloorLayer, buildRoomOutline } from './layers/floorLayer';
-import { buildFurnitureLayer, findVisibleItems } from './layers/furnitureLayer';
+import { buildFurnitureLayer } from './layers/furnitureLayer';
 import { buildGridLayer } from './layers/gridLayer';
-import { buildOpeningLayer, getFrontSide, getOpeningBounds } from './layers/openingLayer';
+import { buildOpeningLayer, getFrontSide } from './layers/openingLayer';
 import { buildFloorBelowLayer, buildWallLayer } from './layers/wallLayer';
 import { PLAN_COLORS } from './planStyle';
 import { getVisibleBounds } from './viewTransform';
 import type { Size, ViewTransform } from './viewTransform';
 
-export type LayerOptions = {
+type LayerOptions = {
   showsGrid: boolean;
-  showsFurniture: boolean;
+
   /** Drawn faintly beneath the floor. */
   floorBelow?: Floor | null;
   selectedRoomId?: string;
@@ -33,6 +35,7 @@ export type FloorDrawingOptions = LayerOptions & {
   transform: ViewTransform;
   size: Size;
   text: DrawingText;
+  showsFurniture: boolean;
   showsLabels: boolean;
   /** With `showsLabels`, false keeps only the room names and areas. */
   showsDimensions?: boolean;
@@ -58,48 +61,39 @@ export function buildFloorDrawing(floor: Floor, options: FloorDrawingOptions): D
     transform,
     bounds: expandBounds(getVisibleBounds(transform, size), CULLING_MARGIN / transform.scale),
   };
-  const { paths, scene } = buildLayers(floor, viewport, options);
-  if (!showsLabels) return { paths, labels: [] };
-  const annotations = layoutCanvasLabels(scene, viewport.bounds, {
-    text,
-    showsDimensions,
-    selectedRoomId,
-    hiddenFaceId,
-  });
-  return { paths: paths.concat(buildAnnotationPaths(annotations)), labels: annotations.labels };
+  const scene = createScene(floor, viewport, options.showsFurniture);
+  if (!showsLabels) return { paths: buildLayers(scene, options), labels: [] };
+  const annotations = layoutCanvasLabels(scene, { text, showsDimensions, selectedRoomId, hiddenFaceId });
+  const { lines, overlays } = buildAnnotationPaths(annotations);
+  return { paths: buildLayers(scene, options, lines).concat(overlays), labels: annotations.labels };
 }
 
-/** Returns everything except the labels, from the bottom layer up, and the scene that labels are laid out in. */
+/** Returns the paths of `scene` from the bottom layer up. `floorMarks` lie on the floor, under the furniture. */
 export function buildLayers(
-  floor: Floor,
-  viewport: Viewport,
+  scene: FloorScene,
   options: LayerOptions,
-): { paths: DrawingPath[]; scene: LabelScene } {
-  const { showsGrid, showsFurniture, floorBelow, selectedRoomId, hiddenItemId, hiddenOpeningId } = options;
-  const { transform } = viewport;
-  const geometry = getFloorGeometry(floor);
-  const items = showsFurniture ? findVisibleItems(floor.furniture, viewport) : [];
-  const openings = geometry.openingShapes.filter((shape) =>
-    doBoundsOverlap(getOpeningBounds(shape), viewport.bounds),
-  );
+  floorMarks: DrawingPath[] = [],
+): DrawingPath[] {
+  const { showsGrid, floorBelow, selectedRoomId, hiddenItemId, hiddenOpeningId } = options;
+  const { geometry, transform, items, openings } = scene;
+  // Hidden records stay in the scene, so that labels do not jump when a drag starts.
+  const drawnItems = hiddenItemId ? items.filter(({ id }) => id !== hiddenItemId) : items;
+  const drawnOpenings = hiddenOpeningId
+    ? openings.filter(({ opening }) => opening.id !== hiddenOpeningId)
+    : openings;
   const selectedRoom = selectedRoomId
     ? geometry.rooms.find(({ room }) => room.id === selectedRoomId)
     : undefined;
-  const paths = [
-    showsGrid ? buildGridLayer(viewport) : [],
-    floorBelow ? buildFloorBelowLayer(floorBelow, viewport) : [],
-    buildFloorLayer(geometry, viewport, selectedRoomId),
-    buildFurnitureLayer(hiddenItemId ? items.filter(({ id }) => id !== hiddenItemId) : items, transform),
-    buildWallLayer(geometry, viewport),
-    buildOpeningLayer(
-      hiddenOpeningId ? openings.filter(({ opening }) => opening.id !== hiddenOpeningId) : openings,
-      transform,
-      (shape) => getThresholdColor(geometry, shape),
-    ),
+  return [
+    showsGrid ? buildGridLayer(scene) : [],
+    floorBelow ? buildFloorBelowLayer(floorBelow, scene) : [],
+    buildFloorLayer(geometry, scene, selectedRoomId),
+    floorMarks,
+    buildFurnitureLayer(drawnItems, transform),
+    buildWallLayer(geometry, scene),
+    buildOpeningLayer(drawnOpenings, transform, (shape) => getThresholdColor(geometry, shape)),
     selectedRoom ? buildRoomOutline(selectedRoom, transform) : [],
   ].flat();
-  // Hidden records stay in the scene, so that labels do not jump when a drag starts.
-  return { paths, scene: { geometry, transform, items, openings } };
 }
 
 export function buildFurnitureDrawing(item: FurnitureItem, transform: ViewTransform): Drawing {

@@ -20,7 +20,7 @@ export const PLAN_COLORS = {
   furnitureOutline: '#59616C',
   furnitureDetail: '#8B929C',
   rugBase: '#F9F5EC',
-  rugShade: '#F1EADB',
+  rugShade: '#F5EFE2',
   rugOutline: '#CFC6B4',
   dimensionLine: '#7C8796',
   dimensionText: '#414A57',
@@ -80,3 +80,6 @@ export function getSymbolStrokeFactor(scale: number): number {
 
 /** For what lies above the plan's cut: lintels, wall cabinets and ceiling lights. */
 export const OVERHEAD_DASHES = [2.5, 2];
+
+/** Points per metre from which room labels are larger and every room shows its own dimensions. */
+export const ZOOMED_SCALE = 58;

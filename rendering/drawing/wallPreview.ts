@@ -6,6 +6,7 @@ import type { Floor } from '@/domain/plan/types';
 import type { Drawing } from './drawingTypes';
 import { buildLayers } from './floorDrawing';
 import type { FloorDrawingOptions } from './floorDrawing';
+import { createScene } from './floorScene';
 import { getOpeningBounds } from './layers/openingLayer';
 import { createPath } from './pathBatch';
 import { traceScreenBounds } from './pathData';
@@ -36,7 +37,10 @@ export function buildWallPreviewDrawing(
     toPlanPoint({ x: minX, y: minY }, transform),
     toPlanPoint({ x: maxX, y: maxY }, transform),
   ]);
-  const { paths } = buildLayers(previewFloor, { transform, bounds }, options);
+  const paths = buildLayers(
+    createScene(previewFloor, { transform, bounds }, options.showsFurniture),
+    options,
+  );
   const background = createPath('background', traceScreenBounds(clipBounds), { fill: PLAN_COLORS.canvas });
   return { paths: background.concat(paths), labels: [], clipBounds };
 }

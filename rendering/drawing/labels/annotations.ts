@@ -7,10 +7,13 @@ import { PLAN_COLORS, PLAN_OPACITIES, PLAN_STROKES } from '../planStyle';
 import { overlapsAny } from './labelSpace';
 import type { LabelSpace } from './labelSpace';
 
-/** In paint order. */
-const ANNOTATION_STYLES = {
+const LINE_STYLES = {
   dimensionLine: { stroke: PLAN_COLORS.dimensionLine, strokeWidth: PLAN_STROKES.dimensionLine },
   dimensionTick: { stroke: PLAN_COLORS.dimensionText, strokeWidth: PLAN_STROKES.dimensionTick },
+} satisfies Record<string, PathStyle>;
+
+/** In paint order. */
+const OVERLAY_STYLES = {
   backdrop: { fill: PLAN_COLORS.paper, fillOpacity: PLAN_OPACITIES.labelBackdrop },
   lockBody: { fill: PLAN_COLORS.selectionText },
   lockShackle: { stroke: PLAN_COLORS.selectionText, strokeWidth: PLAN_STROKES.lockShackle },
@@ -29,7 +32,7 @@ const ANNOTATION_STYLES = {
   scaleBarOutline: { stroke: PLAN_COLORS.wall, strokeWidth: PLAN_STROKES.windowFrame },
 } satisfies Record<string, PathStyle>;
 
-export type AnnotationPaint = keyof typeof ANNOTATION_STYLES;
+type AnnotationPaint = keyof typeof LINE_STYLES | keyof typeof OVERLAY_STYLES;
 
 /** The text of a drawing and the marks that belong to it, as they are laid out. */
 export type Annotations = { labels: DrawingLabel[]; marks: PathBatch<AnnotationPaint> };
@@ -40,9 +43,16 @@ export function createAnnotations(): Annotations {
   return { labels: [], marks: new PathBatch() };
 }
 
-export function buildAnnotationPaths({ marks }: Annotations): DrawingPath[] {
-  const paints = Object.keys(ANNOTATION_STYLES) as AnnotationPaint[];
-  return paints.flatMap((paint) => createPath(paint, marks.getData(paint), ANNOTATION_STYLES[paint]));
+/** Returns the dimension lines apart from the other marks, so that the canvas can draw them under the furniture. */
+export function buildAnnotationPaths({ marks }: Annotations): {
+  lines: DrawingPath[];
+  overlays: DrawingPath[];
+} {
+  const createPaths = (styles: Partial<Record<AnnotationPaint, PathStyle>>) =>
+    Object.entries(styles).flatMap(([paint, style]) =>
+      createPath(paint, marks.getData(paint as AnnotationPaint), style),
+    );
+  return { lines: createPaths(LINE_STYLES), overlays: createPaths(OVERLAY_STYLES) };
 }
 
 /** Call once the space is laid out: a later dimension line may cross an earlier label. */

@@ -1,263 +1,142 @@
 import { doBoundsOverlap, expandBounds } from '@/domain/geometry/bounds';
 import type { Bounds } from '@/domain/geometry/bounds';
-import { getDirection, getNormal } from '@/domain/geometry/vector';
 import { getConstraintSpans } from '@/domain/plan';
-import type { ConstraintSpan, WallFace } from '@/domain/plan/measurementTypes';
-import type { DrawingText, LabelStyle } from '../drawingTypes';
+import type { DrawingText } from '../drawingTypes';
 import type { RoomGeometry } from '../floorGeometry';
-import { DIMENSION_MARGIN, DIMENSION_OFFSET, PLAN_COLORS } from '../planStyle';
+import { DIMENSION_MARGIN, PLAN_COLORS, ZOOMED_SCALE } from '../planStyle';
 import { toScreenBounds } from '../viewTransform';
 import { addBackdrops, createAnnotations } from './annotations';
 import type { Annotations } from './annotations';
-import { createOutsideSpace, createRoomSpace, createWallObstacle } from './createSpaces';
-import type { LabelScene } from './createSpaces';
-import { findDimensionLabel, placeDimension } from './dimension';
-import type { Dimension } from './dimension';
 import {
-  findFreeFaces,
-  getInsideLine,
-  getOutsideLine,
-  groupFacesBySpan,
-  haveSameSpan,
-  isExteriorFace,
-} from './faceDimensions';
-import type { DimensionLine } from './faceDimensions';
-import { createBoundsObstacle } from './labelSpace';
+  createFreeWallDimensions,
+  createInsideDimensions,
+  OUTSIDE_DIMENSION_STYLE,
+  placeOutsideChains,
+  placeSplitConstraints,
+} from './canvasDimensions';
+import type { CanvasLayout } from './canvasDimensions';
+import { createOutsideSpace, createRoomSpace } from './createSpaces';
+import type { FloorScene } from '../floorScene';
+import { addDimension, chooseDimension } from './dimension';
+import type { Dimension } from './dimension';
+import { findFreeFaces } from './faceDimensions';
+import { overlapsAny } from './labelSpace';
 import type { LabelSpace } from './labelSpace';
 import { placeOverallDimensions } from './overallDimensions';
 import { createFullCaptions, createReducedCaptions } from './roomCaptions';
+import type { CaptionContent } from './roomCaptions';
 import { placeRoomLabel } from './roomLabel';
 
-export type CanvasLabelOptions = {
+type CanvasLabelOptions = {
   text: DrawingText;
   showsDimensions: boolean;
   selectedRoomId?: string;
   hiddenFaceId?: string;
 };
 
-type Layout = CanvasLabelOptions & {
-  scene: LabelScene;
-  annotations: Annotations;
-  outside: LabelSpace;
-  constraintIdsByFaceId: Map<string, string>;
-  /** The faces that have a dimension outside the building. */
-  outsideFaces: WallFace[];
-};
-
-const DIMENSION_STYLE: LabelStyle = {
-  fontSize: 10.5,
-  fontWeight: 'regular',
-  color: PLAN_COLORS.dimensionText,
-};
-const INSIDE_DIMENSION_STYLE: LabelStyle = { ...DIMENSION_STYLE, fontSize: 9.5 };
 const FONT_SIZES = { normal: { name: 11, area: 10 }, zoomed: { name: 13, area: 12 } };
 
-/** Points per metre. From the first, rooms have dimensions inside; from the second, also those that a chain repeats. */
-const INSIDE_DIMENSION_SCALE = 26;
-const ZOOMED_SCALE = 58;
-
 /** Screen points. */
-const INSIDE_OFFSET = 9;
-const SPLIT_CONSTRAINT_OFFSET = 24;
 const OVERALL_ROW_GAP = 8;
-const MIN_DIMENSION_LENGTH = 28;
-const MIN_LABELLED_ROOM_SIZE = { width: 28, height: 13 };
+const MIN_LABELLED_ROOM_SIZE = { width: 32, height: 13 };
 
-/** Lays out the names, areas and dimensions within `bounds`. Whatever has no space at this zoom is left out. */
-export function layoutCanvasLabels(
-  scene: LabelScene,
-  bounds: Bounds,
-  options: CanvasLabelOptions,
-): Annotations {
-  const { geometry, transform } = scene;
-  const layoutBounds = expandBounds(bounds, DIMENSION_MARGIN / transform.scale);
-  const rooms = geometry.rooms.filter((room) => doBoundsOverlap(room.bounds, layoutBounds));
-  const spans = options.showsDimensions ? getConstraintSpans(geometry.floor) : [];
-  const layout: Layout = {
-    ...options,
+/** Lays out the names, areas and dimensions of `scene`. Whatever has no space at this zoom is left out. */
+export function layoutCanvasLabels(scene: FloorScene, options: CanvasLabelOptions): Annotations {
+  const { text, showsDimensions, selectedRoomId, hiddenFaceId } = options;
+  const layoutBounds = expandBounds(scene.bounds, DIMENSION_MARGIN / scene.transform.scale);
+  const rooms = scene.geometry.rooms.filter((room) => doBoundsOverlap(room.bounds, layoutBounds));
+  const annotations = createAnnotations();
+  const layout: CanvasLayout = {
     scene,
-    annotations: createAnnotations(),
-    outside: createOutsideSpace(scene),
-    constraintIdsByFaceId: new Map(
-      spans.flatMap(({ faceId, constraintId }) => (faceId ? [[faceId, constraintId]] : [])),
-    ),
-    outsideFaces: [],
+    annotations,
+    text,
+    selectedRoomId,
+    hiddenFaceId,
+    constraintIdsByFaceId: new Map(),
   };
-  const freeFaces = options.showsDimensions ? findFreeFaces(geometry) : new Map<string | null, WallFace[]>();
-  const insideGroups = rooms.map((room) => placeOutsideDimensions(layout, room));
-  freeFaces.get(null)?.forEach((face) => placeFreeFace(layout, layout.outside, face));
-  if (options.showsDimensions) {
-    placeOverallDimensions(layout.annotations, layout.outside, scene, {
-      text: options.text,
-      style: DIMENSION_STYLE,
-      rowGap: OVERALL_ROW_GAP,
-    });
-  }
-  addBackdrops(layout.annotations, layout.outside);
-  rooms.forEach((room, index) =>
-    layoutRoom(layout, room, insideGroups[index], freeFaces.get(room.room.id) ?? []),
+  if (showsDimensions) layoutDimensionedRooms(layout, rooms);
+  else rooms.forEach((room) => layoutRoom(layout, room, []));
+  return annotations;
+}
+
+function layoutDimensionedRooms(layout: CanvasLayout, rooms: RoomGeometry[]): void {
+  const { scene, annotations, text, constraintIdsByFaceId } = layout;
+  const spans = getConstraintSpans(scene.geometry.floor);
+  spans.forEach(
+    ({ faceId, constraintId }) => faceId !== null && constraintIdsByFaceId.set(faceId, constraintId),
   );
+  const freeFaces = findFreeFaces(scene.geometry);
+  const getFreeWallDimensions = (roomId: string | null) =>
+    (freeFaces.get(roomId) ?? []).map((face) => createFreeWallDimensions(layout, face));
+
+  const outside = createOutsideSpace(scene);
+  const insideGroups = placeOutsideChains(layout, outside, rooms);
+  getFreeWallDimensions(null).forEach((alternatives) =>
+    addDimension(annotations, outside, chooseDimension(outside, alternatives)),
+  );
+  placeOverallDimensions(annotations, outside, scene, {
+    text,
+    style: OUTSIDE_DIMENSION_STYLE,
+    rowGap: OVERALL_ROW_GAP,
+  });
+  addBackdrops(annotations, outside);
+
+  rooms.forEach((room, index) => {
+    const faceDimensions = insideGroups[index].map((group) => createInsideDimensions(layout, group));
+    layoutRoom(layout, room, faceDimensions.concat(getFreeWallDimensions(room.room.id)));
+  });
   placeSplitConstraints(
     layout,
     spans.filter(({ faceId }) => faceId === null),
   );
-  return layout.annotations;
 }
 
-/** Returns the room's groups of faces that still lack a dimension. */
-function placeOutsideDimensions(layout: Layout, { measurement }: RoomGeometry): WallFace[][] {
-  if (!layout.showsDimensions) return [];
-  const { scene, outside, outsideFaces } = layout;
-  const faces = measurement.faces.filter(
-    ({ length }) => length * scene.transform.scale >= MIN_DIMENSION_LENGTH,
-  );
-  return groupFacesBySpan(faces).filter((group) => {
-    if (isRepeated(layout, group)) return false;
-    const face = group.find(
-      (candidate) =>
-        isExteriorFace(scene.geometry, candidate) &&
-        placeGroup(layout, outside, group, candidate, getOutsideLine(scene, candidate, DIMENSION_OFFSET)),
-    );
-    if (face) outsideFaces.push(face);
-    return !face;
-  });
-}
-
-/** True when an outside chain already gives the group's length, and nothing calls for showing it again. */
-function isRepeated(layout: Layout, group: WallFace[]): boolean {
-  return (
-    !needsOwnDimension(layout, group) &&
-    layout.scene.transform.scale < ZOOMED_SCALE &&
-    layout.outsideFaces.some((face) => haveSameSpan(face, group[0]))
-  );
-}
-
-function needsOwnDimension({ selectedRoomId, constraintIdsByFaceId }: Layout, group: WallFace[]): boolean {
-  return group[0].roomId === selectedRoomId || group.some(({ id }) => constraintIdsByFaceId.has(id));
-}
-
-function layoutRoom(layout: Layout, room: RoomGeometry, groups: WallFace[][], freeFaces: WallFace[]): void {
+/** Each element of `dimensions` lists the alternatives for one length. */
+function layoutRoom(layout: CanvasLayout, room: RoomGeometry, dimensions: Dimension[][]): void {
   const { scene, annotations } = layout;
   const bounds = toScreenBounds(room.bounds, scene.transform);
   const { width, height } = MIN_LABELLED_ROOM_SIZE;
   if (bounds.maxX - bounds.minX < width || bounds.maxY - bounds.minY < height) return;
   const space = createRoomSpace(scene, room);
-  placeCaption(layout, space, room, bounds);
-  groups.forEach((group) => {
-    const isShown =
-      needsOwnDimension(layout, group) ||
-      (scene.transform.scale >= INSIDE_DIMENSION_SCALE && !isRepeated(layout, group));
-    if (isShown) placeInsideGroup(layout, space, group);
+
+  // The name comes first, but keeps off the dimensions' preferred positions where it can.
+  const preferred = dimensions.map((alternatives) => chooseDimension(space, alternatives));
+  const reserved = preferred.flatMap((choice) => (choice ? [choice.label.obstacle] : []));
+  placeCaption(layout, { ...space, avoided: space.avoided.concat(reserved) }, room, bounds);
+  preferred.forEach((choice, index) => {
+    const isTaken = choice !== null && overlapsAny(choice.label.obstacle, space.labels);
+    addDimension(annotations, space, isTaken ? chooseDimension(space, dimensions[index]) : choice);
   });
-  freeFaces.forEach((face) => placeFreeFace(layout, space, face));
   addBackdrops(annotations, space);
 }
 
-function placeCaption(
-  layout: Layout,
-  space: LabelSpace,
+function placeCaption(layout: CanvasLayout, space: LabelSpace, room: RoomGeometry, bounds: Bounds): void {
+  const content = getCaptionContent(layout, room);
+  const roomId = room.room.id;
+  if (placeRoomLabel(layout.annotations, space, { roomId, bounds, captions: createFullCaptions(content) }))
+    return;
+  const captions = createReducedCaptions(content, bounds.maxX - bounds.minX);
+  placeRoomLabel(layout.annotations, space, { roomId, bounds, captions });
+}
+
+function getCaptionContent(
+  { scene, text, selectedRoomId }: CanvasLayout,
   { room, measurement }: RoomGeometry,
-  bounds: Bounds,
-): void {
-  const { scene, text, annotations } = layout;
+): CaptionContent {
   const fontSizes = scene.transform.scale >= ZOOMED_SCALE ? FONT_SIZES.zoomed : FONT_SIZES.normal;
-  const isSelected = room.id === layout.selectedRoomId;
-  const content = {
+  const selectionColor = room.id === selectedRoomId ? PLAN_COLORS.selectionText : null;
+  return {
     name: text.getRoomName(room),
     area: text.formatArea(measurement.area),
     nameStyle: {
       fontSize: fontSizes.name,
       fontWeight: 'medium',
-      color: isSelected ? PLAN_COLORS.selectionText : PLAN_COLORS.roomName,
+      color: selectionColor ?? PLAN_COLORS.roomName,
     },
     areaStyle: {
       fontSize: fontSizes.area,
       fontWeight: 'regular',
-      color: isSelected ? PLAN_COLORS.selectionText : PLAN_COLORS.roomArea,
+      color: selectionColor ?? PLAN_COLORS.roomArea,
     },
-  } as const;
-  const roomId = room.id;
-  if (placeRoomLabel(annotations, space, { roomId, bounds, captions: createFullCaptions(content) })) return;
-  placeRoomLabel(annotations, space, {
-    roomId,
-    bounds,
-    captions: createReducedCaptions(content, bounds.maxX - bounds.minX),
-  });
-}
-
-/** Of two opposite faces, takes the one where the label covers no furniture. */
-function placeInsideGroup(layout: Layout, space: LabelSpace, group: WallFace[]): void {
-  const getLine = (face: WallFace) => getInsideLine(face, face.normal, INSIDE_OFFSET, layout.scene.transform);
-  const labels = group.map((face) =>
-    findDimensionLabel(space, createDimension(layout, space, group, face, getLine(face))),
-  );
-  const face = group.find((_, index) => labels[index]?.isClear) ?? group.find((_, index) => labels[index]);
-  if (face) placeGroup(layout, space, group, face, getLine(face));
-}
-
-function placeFreeFace(layout: Layout, space: LabelSpace, face: WallFace): void {
-  const { scene } = layout;
-  if (placeGroup(layout, space, [face], face, getOutsideLine(scene, face, DIMENSION_OFFSET))) return;
-  placeGroup(
-    layout,
-    space,
-    [face],
-    face,
-    getInsideLine(face, face.normal, DIMENSION_OFFSET, scene.transform),
-  );
-}
-
-function placeGroup(
-  layout: Layout,
-  space: LabelSpace,
-  group: WallFace[],
-  face: WallFace,
-  line: DimensionLine,
-): boolean {
-  if (face.id === layout.hiddenFaceId) return true;
-  return placeDimension(layout.annotations, space, createDimension(layout, space, group, face, line));
-}
-
-/** A tap on the label edits the group's locked face, so that retyping replaces that lock. */
-function createDimension(
-  layout: Layout,
-  space: LabelSpace,
-  group: WallFace[],
-  face: WallFace,
-  line: DimensionLine,
-): Dimension {
-  const { text, constraintIdsByFaceId } = layout;
-  const editedFace = [face, ...group].find(({ id }) => constraintIdsByFaceId.has(id)) ?? face;
-  return {
-    ...line,
-    key: `face-${face.id}`,
-    texts: [text.formatLength(face.length), text.formatDecimal(face.length)],
-    style: space === layout.outside ? DIMENSION_STYLE : INSIDE_DIMENSION_STYLE,
-    faceId: editedFace.id,
-    constraintId: constraintIdsByFaceId.get(editedFace.id),
   };
-}
-
-/** A lock on a face that a partition has split spans several rooms, so it is checked against every label. */
-function placeSplitConstraints({ scene, annotations, text }: Layout, spans: ConstraintSpan[]): void {
-  if (spans.length === 0) return;
-  const { geometry, transform } = scene;
-  const space: LabelSpace = {
-    containsPoint: () => true,
-    blocked: geometry.wallShapes.map((shape) => createWallObstacle(shape, transform)),
-    labels: annotations.labels.map(({ hitBox }) => createBoundsObstacle(hitBox)),
-    avoided: [],
-  };
-  spans.forEach((span) => {
-    const { constraintId, start, end, length } = span;
-    const line = getInsideLine(span, getNormal(getDirection(start, end)), SPLIT_CONSTRAINT_OFFSET, transform);
-    const texts = [text.formatLength(length)];
-    placeDimension(annotations, space, {
-      ...line,
-      key: `constraint-${constraintId}`,
-      texts,
-      style: INSIDE_DIMENSION_STYLE,
-      constraintId,
-    });
-  });
 }

@@ -1,28 +1,21 @@
 import { getFootprintBounds, getFootprintBox } from '@/domain/furniture/footprint';
-import type { FurnitureItem } from '@/domain/furniture/types';
+
 import { doBoundsOverlap, isPointInBounds } from '@/domain/geometry/bounds';
 import type { Bounds } from '@/domain/geometry/bounds';
 import { createSegmentBox } from '@/domain/geometry/orientedBox';
 import { getRingEdges, isPointInPolygon } from '@/domain/geometry/polygon';
 import { getMidpoint } from '@/domain/geometry/vector';
-import type { OpeningShape, WallShape } from '@/domain/plan/measurementTypes';
-import type { FloorGeometry, RoomGeometry } from '../floorGeometry';
+import type { WallShape } from '@/domain/plan/measurementTypes';
+import type { RoomGeometry } from '../floorGeometry';
+import type { FloorScene } from '../floorScene';
 import { getFrontSide, getOpeningBox } from '../layers/openingLayer';
 import { toPlanPoint } from '../viewTransform';
 import type { ViewTransform } from '../viewTransform';
 import { createPlanObstacle } from './labelSpace';
 import type { LabelSpace, Obstacle } from './labelSpace';
 
-/** What is drawn, and so what labels keep clear of. */
-export type LabelScene = {
-  geometry: FloorGeometry;
-  transform: ViewTransform;
-  items: FurnitureItem[];
-  openings: OpeningShape[];
-};
-
 export function createRoomSpace(
-  scene: LabelScene,
+  scene: FloorScene,
   { room, rings, measurement, bounds }: RoomGeometry,
 ): LabelSpace {
   const { transform } = scene;
@@ -34,7 +27,7 @@ export function createRoomSpace(
   };
 }
 
-export function createOutsideSpace(scene: LabelScene): LabelSpace {
+export function createOutsideSpace(scene: FloorScene): LabelSpace {
   const { geometry, transform } = scene;
   return {
     containsPoint(screenPoint) {
@@ -68,13 +61,13 @@ export function createWallObstacle(
   return createPlanObstacle(box, transform);
 }
 
-function getItemObstacles({ items, transform }: LabelScene, bounds: Bounds): Obstacle[] {
+function getItemObstacles({ items, transform }: FloorScene, bounds: Bounds): Obstacle[] {
   return items
     .filter((item) => item.overlapGroup !== 'rug' && doBoundsOverlap(getFootprintBounds(item), bounds))
     .map((item) => createPlanObstacle(getFootprintBox(item), transform));
 }
 
-function getOpeningObstacles({ openings, transform }: LabelScene, roomId: string | null): Obstacle[] {
+function getOpeningObstacles({ openings, transform }: FloorScene, roomId: string | null): Obstacle[] {
   return openings
     .filter((shape) => shape.wallShape[getFrontSide(shape)].roomId === roomId)
     .map((shape) => createPlanObstacle(getOpeningBox(shape), transform));

@@ -10,16 +10,20 @@ import { canPlaceLabel, createObstacle, createUprightObstacle, overlapsAny } fro
 import type { LabelSpace, Obstacle } from './labelSpace';
 import { measureTextWidth } from './textMetrics';
 
-/** A measured span, in screen points. */
-export type Dimension = {
-  key: string;
+/** Where a dimension's line runs. `start` and `end` are the measured span, in screen points. */
+export type DimensionLine = {
   start: ScreenPoint;
   end: ScreenPoint;
-  /** Unit vector from the span towards the dimension line, which is `offset` away. */
+  /** Unit vector from the span towards the line, which is `offset` away. */
   normal: Point;
   offset: number;
   /** Distance from the span at which the extension lines start. Omitted where walls bound the span. */
   extensionStart?: number;
+};
+
+export type Dimension = {
+  key: string;
+  line: DimensionLine;
   /** Alternatives, the preferred one first. */
   texts: string[];
   style: LabelStyle;
@@ -29,7 +33,7 @@ export type Dimension = {
   constraintId?: string;
 };
 
-export type DimensionLabel = {
+type DimensionLabel = {
   text: string;
   obstacle: Obstacle;
   /** In a gap of the line, rather than beside it. */
@@ -37,6 +41,8 @@ export type DimensionLabel = {
   /** Covers none of the space's `avoided` obstacles. */
   isClear: boolean;
 };
+
+export type DimensionChoice = { dimension: Dimension; label: DimensionLabel };
 
 /** Screen points. */
 const TEXT_PADDING = 2;
@@ -54,16 +60,37 @@ const VERTICAL_TOLERANCE = 0.02;
 
 /** Draws the dimension if its label has a position in `space`, and returns whether it has. */
 export function placeDimension(annotations: Annotations, space: LabelSpace, dimension: Dimension): boolean {
-  const label = findDimensionLabel(space, dimension);
-  if (!label) return false;
-  addDimensionLabel(annotations, space, dimension, label);
-  addDimensionLine(annotations, space, dimension, label);
+  return addDimension(annotations, space, chooseDimension(space, [dimension]));
+}
+
+/** Draws `choice` unless it is null, and returns whether it has. */
+export function addDimension(
+  annotations: Annotations,
+  space: LabelSpace,
+  choice: DimensionChoice | null,
+): boolean {
+  if (!choice) return false;
+  addDimensionLabel(annotations, space, choice);
+  addDimensionLine(annotations, space, choice.dimension.line, choice.label);
   return true;
 }
 
+/** Returns the first of `alternatives` whose label is clear, or else the first whose label has a position. */
+export function chooseDimension(space: LabelSpace, alternatives: Dimension[]): DimensionChoice | null {
+  let fallback: DimensionChoice | null = null;
+  for (let index = 0; index < alternatives.length; index++) {
+    const dimension = alternatives[index];
+    const label = findDimensionLabel(space, dimension);
+    if (label?.isClear) return { dimension, label };
+    if (label) fallback ??= { dimension, label };
+  }
+  return fallback;
+}
+
 /** Prefers a position clear of furniture and door swings, and otherwise takes the first possible one. */
-export function findDimensionLabel(space: LabelSpace, dimension: Dimension): DimensionLabel | null {
-  const { start, end, normal, offset, texts, style, constraintId, allowsOverhang } = dimension;
+function findDimensionLabel(space: LabelSpace, dimension: Dimension): DimensionLabel | null {
+  const { line, texts, style, constraintId, allowsOverhang } = dimension;
+  const { start, end, normal, offset } = line;
   const halfLength = getDistance(start, end) / 2;
   const axis = getReadingDirection(start, end);
   const halfDepth = style.fontSize / 2 + 1;
@@ -96,9 +123,9 @@ export function findDimensionLabel(space: LabelSpace, dimension: Dimension): Dim
 export function addDimensionLabel(
   annotations: Annotations,
   space: LabelSpace,
-  { key, style, faceId, constraintId }: Dimension,
-  { text, obstacle }: DimensionLabel,
+  { dimension, label: { text, obstacle } }: DimensionChoice,
 ): void {
+  const { key, style, faceId, constraintId } = dimension;
   const { center, axis, halfWidth } = obstacle.box;
   const { x, y } = constraintId ? offsetPoint(center, axis, -LOCK_WIDTH / 2) : center;
   const label: DrawingLabel = {
@@ -125,7 +152,7 @@ export function addDimensionLabel(
 export function addDimensionLine(
   { marks }: Annotations,
   space: LabelSpace,
-  { start, end, normal, offset, extensionStart }: Dimension,
+  { start, end, normal, offset, extensionStart }: DimensionLine,
   label: DimensionLabel | null,
 ): void {
   const lineStart = offsetPoint(start, normal, offset);

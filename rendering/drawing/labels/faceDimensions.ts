@@ -3,16 +3,15 @@ import { getDirection, getDotProduct, getMidpoint, scaleVector } from '@/domain/
 import type { Point } from '@/domain/geometry/vector';
 import { findRoomAt, getWallFaces } from '@/domain/plan';
 import type { WallFace, WallShape } from '@/domain/plan/measurementTypes';
+import { memoizeByIdentity } from '@/utils/memoize';
 import { getWallShapesById } from '../floorGeometry';
 import type { FloorGeometry } from '../floorGeometry';
+import type { FloorScene } from '../floorScene';
 import { EXTENSION_GAP } from '../planStyle';
 import { toScreenPoint } from '../viewTransform';
 import type { ViewTransform } from '../viewTransform';
 import { isExteriorWall } from './createSpaces';
-import type { Dimension } from './dimension';
-
-/** Where a dimension's line runs, without its text. */
-export type DimensionLine = Pick<Dimension, 'start' | 'end' | 'normal' | 'offset' | 'extensionStart'>;
+import type { DimensionLine } from './dimension';
 
 /** Metres. */
 const SPAN_TOLERANCE = 0.002;
@@ -27,17 +26,17 @@ export function haveSameSpan(a: WallFace, b: WallFace): boolean {
   return isAligned(a.start, first) && isAligned(a.end, last);
 }
 
-/** Groups the faces that one dimension describes. A group's top or left face comes first. */
-export function groupFacesBySpan(faces: WallFace[]): WallFace[][] {
+/** Groups the faces of a room that one dimension describes. A group's top or left face comes first. */
+export const groupFacesBySpan = memoizeByIdentity((faces: WallFace[]): WallFace[][] => {
   const groups: WallFace[][] = [];
   faces.forEach((face) => {
-    const group = groups.find(([first]) => haveSameSpan(first, face));
+    const group = groups.find((candidate) => haveSameSpan(candidate[0], face));
     if (!group) groups.push([face]);
     else if (isTopOrLeftFace(face)) group.unshift(face);
     else group.push(face);
   });
   return groups;
-}
+});
 
 export function isTopOrLeftFace({ normal }: WallFace): boolean {
   return normal.x + normal.y > 0;
@@ -80,7 +79,7 @@ export function getInsideLine(
 
 /** Returns the line for `span`, a part of `face`, `offset` points beyond the wall behind the face. */
 export function getOutsideLine(
-  { geometry, transform }: { geometry: FloorGeometry; transform: ViewTransform },
+  { geometry, transform }: FloorScene,
   face: WallFace,
   offset: number,
   span: Segment = face,

@@ -3,7 +3,7 @@ import type { DrawingText, LabelStyle } from '../drawingTypes';
 import { DIMENSION_OFFSET, EXTENSION_GAP } from '../planStyle';
 import { toScreenBounds } from '../viewTransform';
 import type { Annotations } from './annotations';
-import type { LabelScene } from './createSpaces';
+import type { FloorScene } from '../floorScene';
 import { placeDimension } from './dimension';
 import type { LabelSpace } from './labelSpace';
 
@@ -13,7 +13,7 @@ type OverallOptions = { text: DrawingText; style: LabelStyle; rowGap: number; al
 export function placeOverallDimensions(
   annotations: Annotations,
   outside: LabelSpace,
-  { geometry, transform }: LabelScene,
+  { geometry, transform }: FloorScene,
   { text, style, rowGap, allowsOverhang }: OverallOptions,
 ): void {
   if (!geometry.bounds || geometry.rooms.length === 0) return;
@@ -45,11 +45,7 @@ export function placeOverallDimensions(
     const offset = Math.max(DIMENSION_OFFSET, overhang + rowGap);
     placeDimension(annotations, outside, {
       key,
-      start,
-      end,
-      normal,
-      offset,
-      extensionStart: EXTENSION_GAP,
+      line: { start, end, normal, offset, extensionStart: EXTENSION_GAP },
       texts,
       style,
       allowsOverhang,

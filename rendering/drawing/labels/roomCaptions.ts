@@ -13,12 +13,16 @@ export const CAPTION_LINE_HEIGHT_EM = 1.22;
 export const CAPTION_PADDING: Size = { width: 2.5, height: 1 };
 
 const COMPACT_FONT_RATIO = 0.86;
+/** Keeps the number of "Bedroom 2" on the name's line. */
+const MIN_WRAPPED_LINE_LENGTH = 3;
 /** A name is cut short only if at least this many characters remain, the ellipsis included. */
 const MIN_TRUNCATED_LENGTH = 5;
 
 /** Returns the layouts that show the whole name and the area, the preferred one first. */
 export function createFullCaptions({ name, area, nameStyle, areaStyle }: CaptionContent): Caption[] {
-  const nameLayouts = name.includes(' ') ? [[name], splitIntoTwoLines(name)] : [[name]];
+  const lines = splitIntoTwoLines(name);
+  const canWrap = lines.length > 1 && lines.every(({ length }) => length >= MIN_WRAPPED_LINE_LENGTH);
+  const nameLayouts = canWrap ? [[name], lines] : [[name]];
   const createLayout = (texts: string[], style: LabelStyle, lastStyle: LabelStyle) =>
     createCaption(texts.map((text) => ({ text, style })).concat({ text: area, style: lastStyle }));
   const [compactName, compactArea] = [toCompactStyle(nameStyle), toCompactStyle(areaStyle)];

@@ -1,7 +1,6 @@
-import { getFootprintBounds } from '@/domain/furniture/footprint';
 import type { FurnitureItem } from '@/domain/furniture/types';
-import { doBoundsOverlap } from '@/domain/geometry/bounds';
-import type { DrawingPath, Viewport } from '../drawingTypes';
+
+import type { DrawingPath } from '../drawingTypes';
 import { PathBatch } from '../pathBatch';
 import { getSymbolStrokeFactor } from '../planStyle';
 import { addSymbol } from '../symbolTracing';
@@ -11,10 +10,6 @@ import type { FurniturePaint } from './furniturePaints';
 
 /** Points per metre. Below it, an item is drawn without its inner details. */
 const MIN_DETAIL_SCALE = 12;
-
-export function findVisibleItems(items: FurnitureItem[], { bounds }: Viewport): FurnitureItem[] {
-  return items.filter((item) => doBoundsOverlap(getFootprintBounds(item), bounds));
-}
 
 export function buildFurnitureLayer(items: FurnitureItem[], transform: ViewTransform): DrawingPath[] {
   const batch = new PathBatch<FurniturePaint>();

@@ -7,6 +7,7 @@ import { clamp } from '@/utils/numbers';
 import type { DrawingPath } from '../drawingTypes';
 import { buildLayers } from '../floorDrawing';
 import { getDrawnBounds } from '../floorGeometry';
+import { createScene } from '../floorScene';
 import { buildAnnotationPaths, createAnnotations } from '../labels/annotations';
 import { createPath } from '../pathBatch';
 import { traceScreenBounds } from '../pathData';
@@ -48,9 +49,9 @@ export function buildPlanSheet(
   const drawnBounds = getDrawnBounds(floor, showsFurniture);
   if (!drawnBounds) return null;
   const transform = { scale: chooseScale(drawnBounds), offsetX: 0, offsetY: 0 };
-  const layers = buildLayers(floor, { transform, bounds: drawnBounds }, { showsGrid: false, showsFurniture });
+  const scene = createScene(floor, { transform, bounds: drawnBounds }, showsFurniture);
   const annotations = createAnnotations();
-  const annotated = annotatePlan(annotations, layers.scene, text);
+  const annotated = annotatePlan(annotations, scene, text);
   const planBounds = expandBounds(
     mergeBounds(annotated.bounds, toScreenBounds(drawnBounds, transform)),
     PLAN_PADDING,
@@ -65,11 +66,13 @@ export function buildPlanSheet(
     markWidth: showsMark ? markWidth : 0,
   });
 
+  const { lines, overlays } = buildAnnotationPaths(annotations);
   const pixelSize = getPixelSize(bounds);
   const paths = [
     createPath('paper', traceScreenBounds(expandBounds(bounds, PLAN_PADDING)), { fill: PLAN_COLORS.paper }),
-    layers.paths,
-    buildAnnotationPaths(annotations),
+    buildLayers(scene, { showsGrid: false }),
+    lines,
+    overlays,
     showsMark ? buildMark(contentBounds, markWidth) : [],
   ].flat();
   return { drawing: { paths, labels: annotations.labels }, viewBox: bounds, pixelSize };

@@ -6,7 +6,7 @@ import type { Point } from '@/domain/geometry/vector';
 import type { OpeningShape, WallFace } from '@/domain/plan/measurementTypes';
 import type { Annotations } from '../labels/annotations';
 import { createWallObstacle } from '../labels/createSpaces';
-import type { LabelScene } from '../labels/createSpaces';
+import type { FloorScene } from '../floorScene';
 import type { Obstacle } from '../labels/labelSpace';
 import { getFrontNormal } from '../layers/openingLayer';
 import { toScreenPoint } from '../viewTransform';
@@ -29,7 +29,7 @@ const NO_VALUE = '–';
 /** Adds every label and marker of the plan to `annotations`. Returns the bounds that they cover, and the tables. */
 export function annotatePlan(
   annotations: Annotations,
-  scene: LabelScene,
+  scene: FloorScene,
   text: SheetText,
 ): { bounds: Bounds; tables: Table[] } {
   const { geometry, transform } = scene;
@@ -96,7 +96,7 @@ function compareInReadingOrder(a: OpeningShape, b: OpeningShape): number {
   return Math.round(first.y) - Math.round(second.y) || first.x - second.x;
 }
 
-function markWalls({ geometry }: LabelScene, text: SheetText, addMarkers: AddMarkers): Table {
+function markWalls({ geometry }: FloorScene, text: SheetText, addMarkers: AddMarkers): Table {
   const { outside, inside, exceptions } = summarizeWallThicknesses(geometry.wallShapes);
   const rows: TableRow[] = [];
   if (outside !== null) rows.push({ cells: [text.getTerm('outsideWalls'), text.formatDecimal(outside)] });
@@ -115,7 +115,7 @@ function markWalls({ geometry }: LabelScene, text: SheetText, addMarkers: AddMar
 }
 
 function markFaces(
-  { geometry }: LabelScene,
+  { geometry }: FloorScene,
   { unlabelledFaces }: PlanLabels,
   text: SheetText,
   addMarkers: AddMarkers,

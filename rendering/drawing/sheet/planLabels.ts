@@ -9,7 +9,13 @@ import { placeOverallDimensions } from '../labels/overallDimensions';
 import { createFullCaptions } from '../labels/roomCaptions';
 import { placeRoomLabel } from '../labels/roomLabel';
 import { toScreenBounds } from '../viewTransform';
-import { hasOpeningChain, placeFaceLength, placeOpeningChain, placeRepeatedLength } from './sheetDimensions';
+import {
+  hasOpeningChain,
+  placeInsideLength,
+  placeOpeningChain,
+  placeOutsideLength,
+  placeRepeatedLength,
+} from './sheetDimensions';
 import type { SheetLayout } from './sheetDimensions';
 import { SHEET_TEXT_STYLES } from './sheetStyle';
 
@@ -33,9 +39,7 @@ export function layoutPlanLabels(layout: SheetLayout, markers: Obstacle[]): Plan
     .flatMap(({ measurement }) => measurement.faces)
     .filter((face) => isExteriorFace(geometry, face));
   exteriorFaces.forEach((face) => placeOpeningChain(layout, outside, face, 'behind'));
-  const labelledFaces = new Set(
-    exteriorFaces.filter((face) => placeFaceLength(layout, outside, face, 'behind')),
-  );
+  const labelledFaces = new Set(exteriorFaces.filter((face) => placeOutsideLength(layout, outside, face)));
   const result: PlanLabels = {
     spaces: [outside],
     unlabelledFaces: placeFreeFaces(layout, outside, freeFaces.get(null)),
@@ -82,10 +86,7 @@ function placeRoomFaces(
     .forEach((face) => placeOpeningChain(layout, space, face, 'front'));
   return groupFacesBySpan(faces).flatMap((group) => {
     if (group.some((face) => labelledFaces.has(face))) return [];
-    const chainlessFirst = [...group].sort(
-      (a, b) => Number(hasOpeningChain(layout, a)) - Number(hasOpeningChain(layout, b)),
-    );
-    const labelledFace = chainlessFirst.find((face) => placeFaceLength(layout, space, face, 'front'));
+    const labelledFace = placeInsideLength(layout, space, group);
     if (!labelledFace) return [group[0]];
     labelledFaces.add(labelledFace);
     return [];
@@ -96,7 +97,7 @@ function placeRoomFaces(
 function placeFreeFaces(layout: SheetLayout, space: LabelSpace, faces: WallFace[] = []): WallFace[] {
   return faces.filter((face) => {
     placeOpeningChain(layout, space, face, 'front');
-    return !placeFaceLength(layout, space, face, 'front');
+    return !placeInsideLength(layout, space, [face]);
   });
 }
 

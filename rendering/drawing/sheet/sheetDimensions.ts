@@ -2,24 +2,30 @@ import type { Segment } from '@/domain/geometry/segment';
 import type { WallFace } from '@/domain/plan/measurementTypes';
 import type { DrawingText } from '../drawingTypes';
 import type { Annotations } from '../labels/annotations';
-import type { LabelScene } from '../labels/createSpaces';
-import { addDimensionLabel, addDimensionLine, findDimensionLabel, placeDimension } from '../labels/dimension';
-import type { Dimension } from '../labels/dimension';
+import type { FloorScene } from '../floorScene';
+import {
+  addDimension,
+  addDimensionLabel,
+  addDimensionLine,
+  chooseDimension,
+  placeDimension,
+} from '../labels/dimension';
+import type { Dimension, DimensionLine } from '../labels/dimension';
 import { getInsideLine, getOutsideLine } from '../labels/faceDimensions';
-import type { DimensionLine } from '../labels/faceDimensions';
+
 import type { LabelSpace } from '../labels/labelSpace';
 import type { OpeningChains } from './openingChains';
 import { SHEET_TEXT_STYLES } from './sheetStyle';
 
 export type SheetLayout = {
-  scene: LabelScene;
+  scene: FloorScene;
   annotations: Annotations;
   text: DrawingText;
   chains: OpeningChains;
 };
 
 /** `behind` is beyond the face's wall, outside the building; `front` is in the face's room. */
-export type FaceSide = 'behind' | 'front';
+type FaceSide = 'behind' | 'front';
 
 /** Sheet points from the wall to the first row, which has the openings, and to the second. */
 const ROW_OFFSETS = { behind: [15, 36], front: [10, 23] };
@@ -33,35 +39,46 @@ export function placeOpeningChain(
 ): void {
   const { annotations, text, chains } = layout;
   const dimensions = (chains.linksByFaceId.get(face.id) ?? []).map((link, index): Dimension => ({
-    ...getRowLine(layout, face, side, 0, link),
+    line: getRowLine(layout, face, side, 0, link),
     key: `chain-${face.id}-${index}`,
     texts: [text.formatDecimal(link.length)],
     style: link.isOpening ? SHEET_TEXT_STYLES.openingWidth : SHEET_TEXT_STYLES.openingDistance,
     allowsOverhang: true,
   }));
   dimensions.forEach((dimension) => {
-    if (!placeDimension(annotations, space, dimension)) addDimensionLine(annotations, space, dimension, null);
+    if (!placeDimension(annotations, space, dimension))
+      addDimensionLine(annotations, space, dimension.line, null);
   });
 }
 
-/** Outside, every length takes the second row, so that the lengths along one facade line up. */
-export function placeFaceLength(
+/** Lengths prefer the second row, so that those along one facade line up. Returns whether one was placed. */
+export function placeOutsideLength(layout: SheetLayout, outside: LabelSpace, face: WallFace): boolean {
+  const rowIndices = hasOpeningChain(layout, face) ? [1] : [1, 0];
+  return rowIndices.some((rowIndex) =>
+    placeDimension(layout.annotations, outside, createFaceDimension(layout, face, 'behind', rowIndex)),
+  );
+}
+
+/** Dimensions one of `faces`, which have the same span, and returns it; null when none has space. */
+export function placeInsideLength(
   layout: SheetLayout,
   space: LabelSpace,
-  face: WallFace,
-  side: FaceSide,
-): boolean {
-  const rowIndices = hasOpeningChain(layout, face) ? [1] : side === 'behind' ? [1, 0] : [0];
-  return rowIndices.some((rowIndex) =>
-    placeDimension(layout.annotations, space, createFaceDimension(layout, face, side, rowIndex)),
+  faces: WallFace[],
+): WallFace | null {
+  const getRowIndex = (face: WallFace) => (hasOpeningChain(layout, face) ? 1 : 0);
+  const sortedFaces = [...faces].sort((a, b) => getRowIndex(a) - getRowIndex(b));
+  const choice = chooseDimension(
+    space,
+    sortedFaces.map((face) => createFaceDimension(layout, face, 'front', getRowIndex(face))),
   );
+  addDimension(layout.annotations, space, choice);
+  return faces.find(({ id }) => id === choice?.dimension.faceId) ?? null;
 }
 
 /** Repeats the figure of the opposite wall without a second line, where that covers nothing. */
 export function placeRepeatedLength(layout: SheetLayout, space: LabelSpace, face: WallFace): void {
-  const dimension = createFaceDimension(layout, face, 'front', 0);
-  const label = findDimensionLabel(space, dimension);
-  if (label?.isClear && label.isInline) addDimensionLabel(layout.annotations, space, dimension, label);
+  const choice = chooseDimension(space, [createFaceDimension(layout, face, 'front', 0)]);
+  if (choice?.label.isClear && choice.label.isInline) addDimensionLabel(layout.annotations, space, choice);
 }
 
 export function hasOpeningChain({ chains }: SheetLayout, face: WallFace): boolean {
@@ -75,7 +92,7 @@ function createFaceDimension(
   rowIndex: number,
 ): Dimension {
   return {
-    ...getRowLine(layout, face, side, rowIndex, face),
+    line: getRowLine(layout, face, side, rowIndex, face),
     key: `face-${face.id}`,
     texts: [layout.text.formatDecimal(face.length)],
     style: side === 'behind' ? SHEET_TEXT_STYLES.outsideDimension : SHEET_TEXT_STYLES.insideDimension,

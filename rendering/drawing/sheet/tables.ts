@@ -16,6 +16,7 @@ export type TableLayout = { columns: TableLine[][]; columnWidth: number; height:
 
 const LINE_HEIGHT = 15;
 const MARKER_CELL_WIDTH = 20;
+const MIN_FIGURE_WIDTH = 24;
 const CELL_GAP = 10;
 const COLUMN_GAP = 24;
 
@@ -54,7 +55,7 @@ function measureCellWidths({ headings, rows }: Table): number[] {
       (max, { cells }) => Math.max(max, measureTextWidth(cells[index], SHEET_TEXT_STYLES.tableCell)),
       headingWidth,
     );
-    return index === 0 ? width : width + CELL_GAP;
+    return index === 0 ? width : Math.max(width, MIN_FIGURE_WIDTH) + CELL_GAP;
   });
 }
 
