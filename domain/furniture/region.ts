@@ -1,5 +1,5 @@
 import { memoizeByIdentity } from '@/utils/memoize';
-import { doBoundsOverlap, getBounds } from '../geometry/bounds';
+import { doBoundsOverlap, expandBounds, getBounds } from '../geometry/bounds';
 import type { Bounds } from '../geometry/bounds';
 import { getBoxBounds } from '../geometry/orientedBox';
 import type { OrientedBox } from '../geometry/orientedBox';
@@ -25,6 +25,8 @@ export type Region = {
 };
 
 const UNBOUNDED: Bounds = { minX: -Infinity, minY: -Infinity, maxX: Infinity, maxY: Infinity };
+/** Metres. A room's walls only touch its bounds, so rounding error could otherwise exclude one. */
+const WALL_SEARCH_MARGIN = 0.01;
 const EDGE_KEY_STEPS_PER_METRE = 1e5;
 
 const getRegionCache = memoizeByIdentity((_shapes: WallShape[]) => new Map<string | null, Region>());
@@ -64,7 +66,7 @@ function createRegion(floor: Floor, room: RoomMeasurement | undefined): Region {
   const roomId = room?.id ?? null;
   const bounds = room ? getBounds(room.outline) : UNBOUNDED;
   // A thick wall can reach through a thin one into a room that it does not bound.
-  const shapes = findWallsInBounds(floor, bounds).filter(
+  const shapes = findWallsInBounds(floor, expandBounds(bounds, WALL_SEARCH_MARGIN)).filter(
     ({ inside, outside, outline }) =>
       inside.roomId === roomId ||
       outside.roomId === roomId ||
