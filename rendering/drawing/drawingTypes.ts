@@ -38,7 +38,7 @@ export type DrawingLabel = {
   x: number;
   y: number;
   anchor?: 'start' | 'end';
-  /** Clockwise rotation about the centre, in [-90, 90) so that the text is never upside down. */
+  /** Clockwise rotation about the centre, chosen so that the text reads from the left or from the bottom. */
   angleDeg: number;
   style: LabelStyle;
   /** The screen bounds of the text and of its lock glyph, not padded to a touch target. */

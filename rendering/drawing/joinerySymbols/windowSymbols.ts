@@ -40,20 +40,22 @@ export function createAwningWindow(_design: JoineryDesign, extent: OpeningExtent
   return [createFrame(extent), createGlass(extent, 0), createPolyline('overhead', openSash)];
 }
 
-/** Overlapping panels on two alternating tracks. */
-export function createSlidingPanels({ panelCount }: JoineryDesign, extent: OpeningExtent): JoineryShape[] {
+/** Overlapping panels on two alternating tracks: glass lines in a window, and leaves in a bay. */
+export function createSlidingPanels(
+  { panelCount, trim }: JoineryDesign,
+  extent: OpeningExtent,
+): JoineryShape[] {
   const { halfWidth } = extent;
   const panelWidth = (2 * halfWidth) / panelCount;
   const panels = Array.from({ length: panelCount }, (_, index) => {
     const left = Math.max(-halfWidth + index * panelWidth - PANEL_OVERLAP, -halfWidth);
     const right = Math.min(-halfWidth + (index + 1) * panelWidth + PANEL_OVERLAP, halfWidth);
     const trackY = (index % 2 === 0 ? -1 : 1) * getTrackDepth(extent);
-    return [
-      createRectangle('leaf', left, 0, right, trackY),
-      createLine('glass', left, trackY / 2, right, trackY / 2),
-    ];
+    return trim === 'sill'
+      ? createLine('glass', left, trackY / 2, right, trackY / 2)
+      : createRectangle('leaf', left, 0, right, trackY);
   });
-  return [createFrame(extent), ...panels.flat()];
+  return [createFrame(extent), ...panels];
 }
 
 function getTrackDepth({ halfThickness }: OpeningExtent): number {

@@ -9,6 +9,7 @@ import type { FloorScene } from '../floorScene';
 import { placeDimension } from './dimension';
 import type { Dimension, DimensionLine } from './dimension';
 import {
+  createLine,
   getInsideLine,
   getOutsideLine,
   groupFacesBySpan,
@@ -40,7 +41,7 @@ export const OUTSIDE_DIMENSION_STYLE: LabelStyle = {
 const INSIDE_DIMENSION_STYLE: LabelStyle = { ...OUTSIDE_DIMENSION_STYLE, fontSize: 9.5 };
 
 /** Points per metre. Below it, only locked faces and the selected room have dimensions inside. */
-const MIN_INSIDE_DIMENSION_SCALE = 26;
+const MIN_INSIDE_DIMENSION_SCALE = 28;
 
 /** Screen points. */
 const INSIDE_OFFSET = 9;
@@ -98,9 +99,12 @@ export function placeOutsideChains(
 /** Returns one dimension for each face of `group`, as alternatives; none while the caller draws one of them. */
 export function createInsideDimensions(layout: CanvasLayout, group: FaceGroup): Dimension[] {
   if (group.some(({ id }) => id === layout.hiddenFaceId)) return [];
+  const isOptional = layout.scene.transform.scale < ZOOMED_SCALE && !isEmphasized(layout, group);
   return group.map((face) => {
-    const line = getInsideLine(face, face.normal, INSIDE_OFFSET, layout.scene.transform);
-    return createDimension(layout, group, face, line, INSIDE_DIMENSION_STYLE);
+    const line = getInsideLine(layout.scene, face, INSIDE_OFFSET);
+    const dimension = createDimension(layout, group, face, line, INSIDE_DIMENSION_STYLE);
+    dimension.isOptional = isOptional;
+    return dimension;
   });
 }
 
@@ -108,10 +112,7 @@ export function createInsideDimensions(layout: CanvasLayout, group: FaceGroup): 
 export function createFreeWallDimensions(layout: CanvasLayout, face: WallFace): Dimension[] {
   if (face.id === layout.hiddenFaceId) return [];
   const { scene } = layout;
-  const lines = [
-    getOutsideLine(scene, face, DIMENSION_OFFSET),
-    getInsideLine(face, face.normal, DIMENSION_OFFSET, scene.transform),
-  ];
+  const lines = [getOutsideLine(scene, face, DIMENSION_OFFSET), getInsideLine(scene, face, DIMENSION_OFFSET)];
   return lines.map((line) => createDimension(layout, [face], face, line, OUTSIDE_DIMENSION_STYLE));
 }
 
@@ -130,7 +131,7 @@ export function placeSplitConstraints(
   };
   spans.forEach((span) => {
     const { constraintId, start, end, length } = span;
-    const line = getInsideLine(span, getNormal(getDirection(start, end)), SPLIT_CONSTRAINT_OFFSET, transform);
+    const line = createLine(span, getNormal(getDirection(start, end)), SPLIT_CONSTRAINT_OFFSET, transform);
     const texts = [text.formatLength(length)];
     placeDimension(annotations, space, {
       line,

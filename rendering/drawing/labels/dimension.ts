@@ -1,6 +1,6 @@
 import { getAngleDeg } from '@/domain/geometry/angle';
 import { createSegmentBox } from '@/domain/geometry/orientedBox';
-import { getDirection, getDistance, offsetPoint } from '@/domain/geometry/vector';
+import { getDirection, getDistance, getMidpoint, offsetPoint } from '@/domain/geometry/vector';
 import type { Point } from '@/domain/geometry/vector';
 import type { DrawingLabel, LabelStyle } from '../drawingTypes';
 import { formatPair, traceScreenLine } from '../pathData';
@@ -29,6 +29,8 @@ export type Dimension = {
   style: LabelStyle;
   /** Lets text that is longer than the span stand beside the line. */
   allowsOverhang?: boolean;
+  /** Leaves the dimension out rather than cover furniture with its label. */
+  isOptional?: boolean;
   faceId?: string;
   constraintId?: string;
 };
@@ -56,7 +58,7 @@ const SLIDE_RATIOS = [0, -0.3, 0.3, -0.6, 0.6, -0.9, 0.9];
 /** The same for a label beside the line, as fractions of half its width. */
 const OVERHANG_RATIOS = [0, -0.5, 0.5, -1, 1];
 /** A line within this slope of vertical always reads from the bottom up. */
-const VERTICAL_TOLERANCE = 0.02;
+const VERTICAL_TOLERANCE = 0.1;
 
 /** Draws the dimension if its label has a position in `space`, and returns whether it has. */
 export function placeDimension(annotations: Annotations, space: LabelSpace, dimension: Dimension): boolean {
@@ -89,35 +91,41 @@ export function chooseDimension(space: LabelSpace, alternatives: Dimension[]): D
 
 /** Prefers a position clear of furniture and door swings, and otherwise takes the first possible one. */
 function findDimensionLabel(space: LabelSpace, dimension: Dimension): DimensionLabel | null {
-  const { line, texts, style, constraintId, allowsOverhang } = dimension;
+  const { line, style, allowsOverhang, isOptional } = dimension;
   const { start, end, normal, offset } = line;
-  const halfLength = getDistance(start, end) / 2;
+  const { text, halfWidth, freeLength } = chooseText(dimension);
+  const isInline = freeLength >= 0;
+  if (!isInline && !allowsOverhang) return null;
   const axis = getReadingDirection(start, end);
   const halfDepth = style.fontSize / 2 + 1;
-  const middle = {
-    x: (start.x + end.x) / 2 + normal.x * offset,
-    y: (start.y + end.y) / 2 + normal.y * offset,
-  };
+  const origin = offsetPoint(
+    getMidpoint(start, end),
+    normal,
+    isInline ? offset : offset + halfDepth + TICK_HALF_SIZE,
+  );
+  const ratios = isInline ? SLIDE_RATIOS : OVERHANG_RATIOS;
   let fallback: DimensionLabel | null = null;
-
-  for (let textIndex = 0; textIndex < texts.length; textIndex++) {
-    const text = texts[textIndex];
-    const halfWidth = (measureTextWidth(text, style) + (constraintId ? LOCK_WIDTH : 0)) / 2 + TEXT_PADDING;
-    const freeLength = halfLength - halfWidth - MIN_LINE_END_LENGTH;
-    const isInline = freeLength >= 0;
-    if (!isInline && !allowsOverhang) continue;
-    const origin = isInline ? middle : offsetPoint(middle, normal, halfDepth + TICK_HALF_SIZE);
-    const ratios = isInline ? SLIDE_RATIOS : OVERHANG_RATIOS;
-    for (let index = 0; index < ratios.length; index++) {
-      const center = offsetPoint(origin, axis, ratios[index] * (isInline ? freeLength : halfWidth));
-      const obstacle = createObstacle({ center, axis, halfWidth, halfDepth });
-      const isClear = !overlapsAny(obstacle, space.avoided);
-      if ((fallback && !isClear) || !canPlaceLabel(space, obstacle)) continue;
-      if (isClear) return { text, obstacle, isInline, isClear };
-      fallback = { text, obstacle, isInline, isClear };
-    }
+  for (let index = 0; index < ratios.length; index++) {
+    const center = offsetPoint(origin, axis, ratios[index] * (isInline ? freeLength : halfWidth));
+    const obstacle = createObstacle({ center, axis, halfWidth, halfDepth });
+    const isClear = !overlapsAny(obstacle, space.avoided);
+    if (!isClear && (fallback || isOptional)) continue;
+    if (!canPlaceLabel(space, obstacle)) continue;
+    if (isClear) return { text, obstacle, isInline, isClear };
+    fallback = { text, obstacle, isInline, isClear };
   }
   return fallback;
+}
+
+/** Returns the first text that fits between the ticks, or else the last. `freeLength` remains on each side of it. */
+function chooseText({ line, texts, style, constraintId }: Dimension) {
+  const halfLength = getDistance(line.start, line.end) / 2;
+  for (let index = 0; ; index++) {
+    const text = texts[index];
+    const halfWidth = (measureTextWidth(text, style) + (constraintId ? LOCK_WIDTH : 0)) / 2 + TEXT_PADDING;
+    const freeLength = halfLength - halfWidth - MIN_LINE_END_LENGTH;
+    if (freeLength >= 0 || index === texts.length - 1) return { text, halfWidth, freeLength };
+  }
 }
 
 export function addDimensionLabel(

@@ -58,12 +58,31 @@ export function isExteriorFace(geometry: FloorGeometry, face: WallFace): boolean
   return getFaceWalls(geometry, face).every(isExteriorWall);
 }
 
-export function getFaceThickness(geometry: FloorGeometry, face: WallFace): number {
-  return getFaceWalls(geometry, face).reduce((max, { wall }) => Math.max(max, wall.thickness), 0);
+/** Returns the line for `span`, a part of `face`, `offset` points from the wall on the face's side. */
+export function getInsideLine(
+  scene: FloorScene,
+  face: WallFace,
+  offset: number,
+  span: Segment = face,
+): DimensionLine {
+  const wallDepth = face.roomId === null ? getWallDepth(scene, face) : 0;
+  return createLine(span, face.normal, wallDepth + offset, scene.transform);
 }
 
-/** Returns the line `offset` points from `span`, towards `normal`. */
-export function getInsideLine(
+/** Returns the line for `span`, a part of `face`, `offset` points beyond the wall behind the face. */
+export function getOutsideLine(
+  scene: FloorScene,
+  face: WallFace,
+  offset: number,
+  span: Segment = face,
+): DimensionLine {
+  const wallDepth = getWallDepth(scene, face);
+  const line = createLine(span, scaleVector(face.normal, -1), wallDepth + offset, scene.transform);
+  line.extensionStart = wallDepth + EXTENSION_GAP;
+  return line;
+}
+
+export function createLine(
   span: Segment,
   normal: Point,
   offset: number,
@@ -77,17 +96,10 @@ export function getInsideLine(
   };
 }
 
-/** Returns the line for `span`, a part of `face`, `offset` points beyond the wall behind the face. */
-export function getOutsideLine(
-  { geometry, transform }: FloorScene,
-  face: WallFace,
-  offset: number,
-  span: Segment = face,
-): DimensionLine {
-  const wallDepth = getFaceThickness(geometry, face) * transform.scale;
-  const line = getInsideLine(span, scaleVector(face.normal, -1), wallDepth + offset, transform);
-  line.extensionStart = wallDepth + EXTENSION_GAP;
-  return line;
+/** Screen points of wall behind `face`. The face of a wall that bounds no room is on its centreline. */
+function getWallDepth({ geometry, transform }: FloorScene, face: WallFace): number {
+  const thickness = getFaceWalls(geometry, face).reduce((max, { wall }) => Math.max(max, wall.thickness), 0);
+  return (face.roomId === null ? thickness / 2 : thickness) * transform.scale;
 }
 
 function getFaceWalls({ wallShapes }: FloorGeometry, { wallIds }: WallFace): WallShape[] {

@@ -2,10 +2,10 @@ import type { LabelStyle } from '../drawingTypes';
 import type { Size } from '../viewTransform';
 import { measureTextWidth, splitIntoTwoLines, truncateText } from './textMetrics';
 
-export type CaptionLine = { text: string; style: LabelStyle };
+type CaptionLine = { text: string; style: LabelStyle };
 
-/** A room's name and area as centred lines. The size includes the padding. */
-export type Caption = Size & { lines: CaptionLine[] };
+/** A room's name and area as centred lines. The size is on screen, and includes the padding. */
+export type Caption = Size & { lines: CaptionLine[]; isVertical: boolean };
 
 export type CaptionContent = { name: string; area: string; nameStyle: LabelStyle; areaStyle: LabelStyle };
 
@@ -45,6 +45,11 @@ export function createReducedCaptions(
   return layouts.map(createCaption);
 }
 
+/** Turns `caption` to read from the bottom up, for a corridor that runs down the screen. */
+export function toVerticalCaption({ lines, width, height }: Caption): Caption {
+  return { lines, isVertical: true, width: height, height: width };
+}
+
 function toCompactStyle({ fontSize, fontWeight, color }: LabelStyle): LabelStyle {
   return { fontSize: Math.round(fontSize * COMPACT_FONT_RATIO * 2) / 2, fontWeight, color };
 }
@@ -56,5 +61,10 @@ function createCaption(lines: CaptionLine[]): Caption {
     width = Math.max(width, measureTextWidth(text, style));
     height += style.fontSize * CAPTION_LINE_HEIGHT_EM;
   });
-  return { lines, width: width + 2 * CAPTION_PADDING.width, height: height + 2 * CAPTION_PADDING.height };
+  return {
+    lines,
+    isVertical: false,
+    width: width + 2 * CAPTION_PADDING.width,
+    height: height + 2 * CAPTION_PADDING.height,
+  };
 }

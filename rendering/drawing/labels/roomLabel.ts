@@ -2,16 +2,17 @@ import { getBounds, getBoundsCenter } from '@/domain/geometry/bounds';
 import type { Bounds } from '@/domain/geometry/bounds';
 import { getDistance, offsetPoint } from '@/domain/geometry/vector';
 import { clamp } from '@/utils/numbers';
+import type { DrawingLabel } from '../drawingTypes';
 import type { ScreenPoint, Size } from '../viewTransform';
 import type { Annotations } from './annotations';
 import { subtractObstacles } from './freeRectangles';
 import { createUprightObstacle } from './labelSpace';
 import type { LabelSpace, Obstacle } from './labelSpace';
-import { CAPTION_LINE_HEIGHT_EM, CAPTION_PADDING } from './roomCaptions';
+import { CAPTION_LINE_HEIGHT_EM, CAPTION_PADDING, toVerticalCaption } from './roomCaptions';
 import type { Caption } from './roomCaptions';
 
 /** `bounds` are the room's, in screen points. `captions` are alternatives, the preferred one first. */
-export type RoomLabelRequest = { roomId: string; bounds: Bounds; captions: Caption[] };
+type RoomLabelRequest = { roomId: string; bounds: Bounds; captions: Caption[] };
 
 type CaptionPosition = { caption: Caption; center: ScreenPoint };
 
@@ -29,36 +30,36 @@ export function placeRoomLabel(
   space: LabelSpace,
   request: RoomLabelRequest,
 ): boolean {
-  const position = findCaptionPosition(space, request);
+  const { roomId, bounds, captions } = request;
+  const position =
+    findCaptionPosition(space, bounds, captions) ??
+    findCaptionPosition(space, bounds, captions.map(toVerticalCaption));
   if (!position) return false;
   const { caption, center } = position;
-  const obstacle = createUprightObstacle(center, caption.width, caption.height);
-  space.labels.push(obstacle);
-  const { minX, maxX } = obstacle.bounds;
-  let lineTop = obstacle.bounds.minY + CAPTION_PADDING.height;
-  caption.lines.forEach(({ text, style }, index) => {
-    const hitBox = { minX, minY: lineTop, maxX, maxY: lineTop + style.fontSize * CAPTION_LINE_HEIGHT_EM };
-    const { x, y } = getBoundsCenter(hitBox);
-    const { roomId } = request;
-    annotations.labels.push({
-      key: `room-${roomId}-${index}`,
-      text,
-      x,
-      y,
-      angleDeg: 0,
-      style,
-      hitBox,
-      roomId,
-    });
-    lineTop = hitBox.maxY;
-  });
+  space.labels.push(createUprightObstacle(center, caption.width, caption.height));
+  annotations.labels.push(...createLineLabels(roomId, position));
   return true;
 }
 
-function findCaptionPosition(
-  space: LabelSpace,
-  { bounds, captions }: RoomLabelRequest,
-): CaptionPosition | null {
+function createLineLabels(roomId: string, { caption, center }: CaptionPosition): DrawingLabel[] {
+  const { lines, width, height, isVertical } = caption;
+  const angleDeg = isVertical ? -90 : 0;
+  const stackDirection = isVertical ? { x: 1, y: 0 } : { x: 0, y: 1 };
+  let lineTop = CAPTION_PADDING.height - (isVertical ? width : height) / 2;
+  return lines.map(({ text, style }, index) => {
+    const lineHeight = style.fontSize * CAPTION_LINE_HEIGHT_EM;
+    const { x, y } = offsetPoint(center, stackDirection, lineTop + lineHeight / 2);
+    lineTop += lineHeight;
+    const { bounds: hitBox } = createUprightObstacle(
+      { x, y },
+      isVertical ? lineHeight : width,
+      isVertical ? height : lineHeight,
+    );
+    return { key: `room-${roomId}-${index}`, text, x, y, angleDeg, style, hitBox, roomId };
+  });
+}
+
+function findCaptionPosition(space: LabelSpace, bounds: Bounds, captions: Caption[]): CaptionPosition | null {
   const fitting = captions.filter((caption) => canHold(bounds, caption));
   if (fitting.length === 0) return null;
   const minSize = {

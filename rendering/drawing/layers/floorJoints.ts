@@ -46,7 +46,7 @@ function getLineFamilies({ layout, unitLength, unitWidth }: PlanPattern): LineFa
       const dash = { length: unitLength + unitWidth, period: 2 * unitLength };
       return [
         { angleDeg: 45, spacing: unitWidth, dashes: { ...dash, phase: -unitWidth, phaseStep: unitWidth } },
-        { angleDeg: 135, spacing: unitWidth, dashes: { ...dash, phase: -unitLength, phaseStep: -unitWidth } },
+        { angleDeg: 135, spacing: unitWidth, dashes: { ...dash, phase: 0, phaseStep: -unitWidth } },
       ];
     }
   }

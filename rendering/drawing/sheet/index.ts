@@ -2,6 +2,7 @@ import { EXPORT_LONG_EDGE_PIXELS, MARK_MARGIN_RATIO, MARK_WIDTH_RATIO } from '@/
 import { LOGO_PATHS, LOGO_SIZE } from '@/constants/logo';
 import { expandBounds, getBoundsCenter, mergeBounds } from '@/domain/geometry/bounds';
 import type { Bounds } from '@/domain/geometry/bounds';
+import { getWallFaces } from '@/domain/plan';
 import type { Floor } from '@/domain/plan/types';
 import { clamp } from '@/utils/numbers';
 import type { DrawingPath } from '../drawingTypes';
@@ -18,21 +19,20 @@ import { annotatePlan } from './planAnnotations';
 import type { PlanSheet, SheetText, Table } from './sheetTypes';
 import { addTables, getMinTableWidth, layoutTables } from './tables';
 import type { TableLayout } from './tables';
-import { addTitleBlock, TITLE_BLOCK_HEIGHT } from './titleBlock';
+import { addTitleBlock, getTitleBlockHeight } from './titleBlock';
 
 export type { PlanSheet, SheetText } from './sheetTypes';
 
-export type SheetOptions = { text: SheetText; showsFurniture: boolean; showsMark: boolean };
+type SheetOptions = { text: SheetText; showsFurniture: boolean; showsMark: boolean };
 
 type Page = { bounds: Bounds; contentBounds: Bounds; tables: TableLayout };
 
-/**
- * The plan is laid out at a scale that suits the text, the page grows around it, and the whole is then scaled
- * to the image. So nothing is ever cropped. Scales are in sheet points per metre.
- */
-const PREFERRED_SCALE = 64;
-const MAX_SCALE = 160;
-const PLAN_LONG_EDGE_RANGE = { min: 520, max: 1400 };
+/** Sheet points that the average figure has to itself, along each axis. */
+const FIGURE_SPACING = 86;
+/** Sheet points per metre. */
+const SCALE_RANGE = { min: 56, max: 160 };
+/** Sheet points. Only `SCALE_RANGE.min` takes a plan past `preferredMax`, where the text starts to get small. */
+const PLAN_LONG_EDGE = { min: 520, preferredMax: 940, max: 1400 };
 
 /** Sheet points. */
 const MIN_CONTENT_WIDTH = 560;
@@ -41,14 +41,17 @@ const SECTION_GAP = 16;
 /** A page is at most as slender as A4. */
 const MAX_HEIGHT_RATIO = Math.SQRT2;
 
-/** Lays out the dimensioned sheet of `floor`. Returns null when the floor has nothing to draw. */
+/**
+ * Lays out the dimensioned sheet of `floor`; null when it has nothing to draw. The plan is drawn at a scale that
+ * suits the text, the page grows around it, and the whole is then scaled to the image, so nothing is cropped.
+ */
 export function buildPlanSheet(
   floor: Floor,
   { text, showsFurniture, showsMark }: SheetOptions,
 ): PlanSheet | null {
   const drawnBounds = getDrawnBounds(floor, showsFurniture);
   if (!drawnBounds) return null;
-  const transform = { scale: chooseScale(drawnBounds), offsetX: 0, offsetY: 0 };
+  const transform = { scale: chooseScale(floor, drawnBounds), offsetX: 0, offsetY: 0 };
   const scene = createScene(floor, { transform, bounds: drawnBounds }, showsFurniture);
   const annotations = createAnnotations();
   const annotated = annotatePlan(annotations, scene, text);
@@ -60,7 +63,7 @@ export function buildPlanSheet(
   const { bounds, contentBounds, tables } = choosePage(planBounds, annotated.tables);
   const markWidth = getWidth(bounds) * MARK_WIDTH_RATIO;
   addTables(annotations, tables, { x: contentBounds.minX, y: planBounds.maxY + SECTION_GAP });
-  const titleBounds = { ...contentBounds, minY: contentBounds.maxY - TITLE_BLOCK_HEIGHT };
+  const titleBounds = { ...contentBounds, minY: contentBounds.maxY - getTitleBlockHeight(markWidth) };
   addTitleBlock(annotations, text, titleBounds, {
     scale: transform.scale,
     markWidth: showsMark ? markWidth : 0,
@@ -86,12 +89,13 @@ function getHeight({ minY, maxY }: Bounds): number {
   return maxY - minY;
 }
 
-function chooseScale(bounds: Bounds): number {
+/** A plan with more figures for its area is drawn larger, relative to the text. */
+function chooseScale(floor: Floor, bounds: Bounds): number {
   const longEdge = Math.max(getWidth(bounds), getHeight(bounds));
-  return Math.min(
-    clamp(PREFERRED_SCALE, PLAN_LONG_EDGE_RANGE.min / longEdge, PLAN_LONG_EDGE_RANGE.max / longEdge),
-    MAX_SCALE,
-  );
+  const figureCount = getWallFaces(floor).length + 2 * floor.openings.length;
+  const spaciousScale = FIGURE_SPACING * Math.sqrt(figureCount / (getWidth(bounds) * getHeight(bounds)));
+  const scale = clamp(spaciousScale, PLAN_LONG_EDGE.min / longEdge, PLAN_LONG_EDGE.preferredMax / longEdge);
+  return Math.min(clamp(scale, SCALE_RANGE.min, SCALE_RANGE.max), PLAN_LONG_EDGE.max / longEdge);
 }
 
 /** Widens the page in steps until it is no longer too slender; a wider page has shorter tables. */
@@ -106,9 +110,11 @@ function choosePage(planBounds: Bounds, tables: Table[]): Page {
 function layoutPage(planBounds: Bounds, tables: Table[], contentWidth: number): Page {
   const tableLayout = layoutTables(tables, contentWidth);
   const minX = getBoundsCenter(planBounds).x - contentWidth / 2;
-  const maxY = planBounds.maxY + tableLayout.height + 2 * SECTION_GAP + TITLE_BLOCK_HEIGHT;
+  const pageWidth = contentWidth / (1 - 2 * MARK_MARGIN_RATIO);
+  const titleHeight = getTitleBlockHeight(pageWidth * MARK_WIDTH_RATIO);
+  const maxY = planBounds.maxY + tableLayout.height + 2 * SECTION_GAP + titleHeight;
   const contentBounds = { minX, minY: planBounds.minY, maxX: minX + contentWidth, maxY };
-  const margin = (contentWidth * MARK_MARGIN_RATIO) / (1 - 2 * MARK_MARGIN_RATIO);
+  const margin = pageWidth * MARK_MARGIN_RATIO;
   return { bounds: expandBounds(contentBounds, margin), contentBounds, tables: tableLayout };
 }
 

@@ -13,7 +13,7 @@ import { SHEET_TEXT_STYLES } from './sheetStyle';
 import type { Marker } from './sheetTypes';
 
 /** The point that a marker refers to, and the direction in which it prefers to stand. */
-export type MarkerTarget = { point: ScreenPoint; normal: Point };
+type MarkerTarget = { point: ScreenPoint; normal: Point };
 
 const MARKER_HEIGHT = 11;
 const TEXT_PADDING = 1.5;
@@ -22,20 +22,23 @@ const MIN_TARGET_DISTANCE = 10;
 const SEARCH_STEP = 6;
 const SEARCH_ANGLES_DEG = [0, -30, 30, -60, 60, -90, 90, -120, 120, -150, 150, 180];
 
-/** Draws the marker at the free position nearest its target, and adds it to `obstacles`. */
+/**
+ * Draws the marker beside the first of the alternative `targets` that has space, or else as near as possible to
+ * the first one. Adds it to `obstacles`.
+ */
 export function placeMarker(
   annotations: Annotations,
   obstacles: Obstacle[],
   marker: Marker,
-  target: MarkerTarget,
+  targets: MarkerTarget[],
 ): void {
-  const preferredCenter = offsetPoint(target.point, target.normal, MIN_TARGET_DISTANCE);
-  const preferred = createMarkerObstacle(marker, preferredCenter);
-  const obstacle = overlapsAny(preferred, obstacles)
-    ? findFreePosition(obstacles, marker, target)
-    : preferred;
+  const createAdjacent = ({ point, normal }: MarkerTarget) =>
+    createMarkerObstacle(marker, offsetPoint(point, normal, MIN_TARGET_DISTANCE));
+  const freeTarget = targets.find((candidate) => !overlapsAny(createAdjacent(candidate), obstacles));
+  const target = freeTarget ?? targets[0];
+  const obstacle = freeTarget ? createAdjacent(freeTarget) : findFreePosition(obstacles, marker, target);
   const { center } = obstacle.box;
-  if (marker.kind === 'note' || obstacle !== preferred) {
+  if (marker.kind === 'note' || !freeTarget) {
     const leaderEnd = offsetPoint(center, getDirection(center, target.point), MARKER_HEIGHT / 2);
     annotations.marks.add('dimensionTick', traceScreenLine(target.point, leaderEnd));
   }

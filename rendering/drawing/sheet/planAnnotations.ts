@@ -1,12 +1,14 @@
 import { getBounds, mergeBounds } from '@/domain/geometry/bounds';
 import type { Bounds } from '@/domain/geometry/bounds';
 import { findInteriorPoint } from '@/domain/geometry/interiorPoint';
-import { getMidpoint, offsetPoint } from '@/domain/geometry/vector';
+import type { Segment } from '@/domain/geometry/segment';
+import { getMidpoint, interpolatePoints, offsetPoint, scaleVector } from '@/domain/geometry/vector';
 import type { Point } from '@/domain/geometry/vector';
-import type { OpeningShape, WallFace } from '@/domain/plan/measurementTypes';
+import type { OpeningShape, WallFace, WallShape } from '@/domain/plan/measurementTypes';
 import type { Annotations } from '../labels/annotations';
 import { createWallObstacle } from '../labels/createSpaces';
 import type { FloorScene } from '../floorScene';
+import { isExteriorFace } from '../labels/faceDimensions';
 import type { Obstacle } from '../labels/labelSpace';
 import { getFrontNormal } from '../layers/openingLayer';
 import { toScreenPoint } from '../viewTransform';
@@ -16,13 +18,15 @@ import { layoutPlanLabels } from './planLabels';
 import type { PlanLabels } from './planLabels';
 import type { SheetLayout } from './sheetDimensions';
 import type { Marker, SheetText, Table, TableRow } from './sheetTypes';
-import { summarizeWallThicknesses } from './wallThicknesses';
+import { isLongestOfRun, summarizeWallThicknesses } from './wallThicknesses';
 
 type PlanTarget = { point: Point; normal: Point };
 
-/** Places one new number at each of `targets`, and returns it. */
-type AddMarkers = (kind: Marker['kind'], targets: PlanTarget[]) => Marker;
+/** Places one new number once for each element of `targets`, which lists alternatives, and returns it. */
+type AddMarkers = (kind: Marker['kind'], targets: PlanTarget[][]) => Marker;
 
+/** Positions along a wall for its marker, in order of preference. */
+const TARGET_RATIOS = [0.5, 0.3, 0.7, 0.15, 0.85];
 const UP: Point = { x: 0, y: -1 };
 const NO_VALUE = '–';
 
@@ -38,8 +42,12 @@ export function annotatePlan(
   let markerCount = 0;
   const addMarkers: AddMarkers = (kind, targets) => {
     const marker = { kind, number: ++markerCount };
-    targets.forEach(({ point, normal }) =>
-      placeMarker(annotations, obstacles, marker, { point: toScreenPoint(point, transform), normal }),
+    const toScreenTarget = ({ point, normal }: PlanTarget) => ({
+      point: toScreenPoint(point, transform),
+      normal,
+    });
+    targets.forEach((alternatives) =>
+      placeMarker(annotations, obstacles, marker, alternatives.map(toScreenTarget)),
     );
     return marker;
   };
@@ -66,21 +74,17 @@ export function annotatePlan(
 function markOpenings({ scene, chains }: SheetLayout, text: SheetText, addMarkers: AddMarkers): Table {
   const rows = [...scene.geometry.openingShapes].sort(compareInReadingOrder).map((shape): TableRow => {
     const { id, styleId, width, height, sillHeight } = shape.opening;
-    const normal = getFrontNormal(shape);
+    const position = chains.positionsByOpeningId.get(id);
+    const normal = position ? getMarkerNormal(scene, position.face) : getFrontNormal(shape);
     const point = offsetPoint(
       getMidpoint(shape.start, shape.end),
       normal,
       shape.wallShape.wall.thickness / 2,
     );
-    const lengths = [
-      width,
-      height,
-      sillHeight > 0 ? sillHeight : undefined,
-      chains.cornerDistancesByOpeningId.get(id),
-    ];
+    const lengths = [width, height, sillHeight > 0 ? sillHeight : undefined, position?.cornerDistance];
     const figures = lengths.map((length) => (length === undefined ? NO_VALUE : text.formatDecimal(length)));
     return {
-      marker: addMarkers('opening', [{ point, normal }]),
+      marker: addMarkers('opening', [[{ point, normal }]]),
       cells: [text.getJoineryName(styleId), ...figures],
     };
   });
@@ -88,6 +92,12 @@ function markOpenings({ scene, chains }: SheetLayout, text: SheetText, addMarker
     headings: (['opening', 'width', 'height', 'sill', 'cornerDistance'] as const).map(text.getTerm),
     rows,
   };
+}
+
+/** A marker stands on the side of the wall that has no chain. */
+function getMarkerNormal({ geometry }: FloorScene, chainFace: WallFace): Point {
+  const isChainOutside = chainFace.roomId !== null && isExteriorFace(geometry, chainFace);
+  return scaleVector(chainFace.normal, isChainOutside ? 1 : -1);
 }
 
 /** Top to bottom in bands of one metre, then left to right. */
@@ -102,16 +112,21 @@ function markWalls({ geometry }: FloorScene, text: SheetText, addMarkers: AddMar
   if (outside !== null) rows.push({ cells: [text.getTerm('outsideWalls'), text.formatDecimal(outside)] });
   if (inside !== null) rows.push({ cells: [text.getTerm('insideWalls'), text.formatDecimal(inside)] });
   exceptions.forEach(({ thickness, walls }) => {
-    const targets = walls.map((shape) => ({
-      point: getMidpoint(shape.inside.start, shape.inside.end),
-      normal: shape.normal,
-    }));
+    const targets = walls.filter((shape) => isLongestOfRun(shape, walls)).map(getWallTargets);
     rows.push({
       marker: addMarkers('note', targets),
       cells: [text.getTerm('markedWalls'), text.formatDecimal(thickness)],
     });
   });
   return { headings: [text.getTerm('walls'), text.getTerm('thickness')], rows };
+}
+
+function getWallTargets({ inside, outside, normal }: WallShape): PlanTarget[] {
+  return [...getSegmentTargets(inside, normal), ...getSegmentTargets(outside, scaleVector(normal, -1))];
+}
+
+function getSegmentTargets({ start, end }: Segment, normal: Point): PlanTarget[] {
+  return TARGET_RATIOS.map((ratio) => ({ point: interpolatePoints(start, end, ratio), normal }));
 }
 
 function markFaces(
@@ -122,10 +137,10 @@ function markFaces(
 ): Table {
   const getLocation = ({ roomId }: WallFace) => {
     const room = roomId === null ? undefined : geometry.roomsById.get(roomId);
-    return room ? text.getRoomName(room) : NO_VALUE;
+    return room ? text.getRoomName(room) : text.getTerm('walls');
   };
   const rows = unlabelledFaces.map((face) => ({
-    marker: addMarkers('note', [{ point: getMidpoint(face.start, face.end), normal: face.normal }]),
+    marker: addMarkers('note', [getSegmentTargets(face, face.normal)]),
     cells: [getLocation(face), text.formatDecimal(face.length)],
   }));
   return { headings: [text.getTerm('wallLength'), text.getTerm('length')], rows };
@@ -133,7 +148,7 @@ function markFaces(
 
 function markRooms({ unlabelledRooms }: PlanLabels, text: SheetText, addMarkers: AddMarkers): Table {
   const rows = unlabelledRooms.map(({ room, measurement }) => ({
-    marker: addMarkers('note', [{ point: findInteriorPoint(measurement), normal: UP }]),
+    marker: addMarkers('note', [[{ point: findInteriorPoint(measurement), normal: UP }]]),
     cells: [text.getRoomName(room), text.formatArea(measurement.area)],
   }));
   return { headings: [text.getTerm('room'), text.getTerm('area')], rows };

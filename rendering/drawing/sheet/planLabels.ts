@@ -97,7 +97,7 @@ function placeRoomFaces(
 function placeFreeFaces(layout: SheetLayout, space: LabelSpace, faces: WallFace[] = []): WallFace[] {
   return faces.filter((face) => {
     placeOpeningChain(layout, space, face, 'front');
-    return !placeInsideLength(layout, space, [face]);
+    return !placeInsideLength(layout, space, [face]) && !placeOutsideLength(layout, space, face);
   });
 }
 

@@ -30,6 +30,9 @@ type FaceSide = 'behind' | 'front';
 /** Sheet points from the wall to the first row, which has the openings, and to the second. */
 const ROW_OFFSETS = { behind: [15, 36], front: [10, 23] };
 
+/** Sheet points. A figure beside a shorter span would not show which wall it measures. */
+const MIN_OVERHANG_SPAN = 10;
+
 /** A figure that has no space is left out, because the table repeats each opening's width and position. */
 export function placeOpeningChain(
   layout: SheetLayout,
@@ -38,7 +41,9 @@ export function placeOpeningChain(
   side: FaceSide,
 ): void {
   const { annotations, text, chains } = layout;
-  const dimensions = (chains.linksByFaceId.get(face.id) ?? []).map((link, index): Dimension => ({
+  const links = chains.linksByFaceId.get(face.id) ?? [];
+  const openingsFirst = [...links].sort((a, b) => Number(b.isOpening) - Number(a.isOpening));
+  const dimensions = openingsFirst.map((link, index): Dimension => ({
     line: getRowLine(layout, face, side, 0, link),
     key: `chain-${face.id}-${index}`,
     texts: [text.formatDecimal(link.length)],
@@ -77,8 +82,13 @@ export function placeInsideLength(
 
 /** Repeats the figure of the opposite wall without a second line, where that covers nothing. */
 export function placeRepeatedLength(layout: SheetLayout, space: LabelSpace, face: WallFace): void {
-  const choice = chooseDimension(space, [createFaceDimension(layout, face, 'front', 0)]);
-  if (choice?.label.isClear && choice.label.isInline) addDimensionLabel(layout.annotations, space, choice);
+  const dimension = {
+    ...createFaceDimension(layout, face, 'front', 0),
+    isOptional: true,
+    allowsOverhang: false,
+  };
+  const choice = chooseDimension(space, [dimension]);
+  if (choice) addDimensionLabel(layout.annotations, space, choice);
 }
 
 export function hasOpeningChain({ chains }: SheetLayout, face: WallFace): boolean {
@@ -96,7 +106,7 @@ function createFaceDimension(
     key: `face-${face.id}`,
     texts: [layout.text.formatDecimal(face.length)],
     style: side === 'behind' ? SHEET_TEXT_STYLES.outsideDimension : SHEET_TEXT_STYLES.insideDimension,
-    allowsOverhang: true,
+    allowsOverhang: face.length * layout.scene.transform.scale >= MIN_OVERHANG_SPAN,
     faceId: face.id,
   };
 }
@@ -111,5 +121,5 @@ function getRowLine(
   const offset = ROW_OFFSETS[side][rowIndex];
   return side === 'behind'
     ? getOutsideLine(scene, face, offset, span)
-    : getInsideLine(span, face.normal, offset, scene.transform);
+    : getInsideLine(scene, face, offset, span);
 }

@@ -8,7 +8,8 @@ import { addSheetLabel } from './sheetLabel';
 import { SHEET_TEXT_STYLES } from './sheetStyle';
 import type { SheetText } from './sheetTypes';
 
-export const TITLE_BLOCK_HEIGHT = 66;
+const MIN_HEIGHT = 66;
+const MIN_GAP_ABOVE_MARK = 14;
 
 /** Sheet points from the block's top to the centre of each line. */
 const TITLE_Y = 22;
@@ -16,9 +17,13 @@ const FIRST_SUBTITLE_Y = 43;
 const SUBTITLE_LINE_HEIGHT = 16;
 
 const GAP = 24;
-const SCALE_BAR = { maxWidth: 140, height: 4, labelOffset: 8, bottomInset: 3 };
+const SCALE_BAR = { maxWidth: 164, height: 4, labelOffset: 8, bottomInset: 3 };
 /** Whole metres, so that the labels need no decimal separator. The bar shows two steps. */
 const SCALE_BAR_STEPS = [200, 100, 50, 20, 10, 5, 2, 1];
+
+export function getTitleBlockHeight(markWidth: number): number {
+  return Math.max(MIN_HEIGHT, markWidth + MIN_GAP_ABOVE_MARK);
+}
 
 /** `markWidth` is kept free at the right of `bounds`. `scale` is in sheet points per metre. */
 export function addTitleBlock(

@@ -1,8 +1,9 @@
+import { areParallel } from '@/domain/geometry/direction';
 import type { WallShape } from '@/domain/plan/measurementTypes';
 import { sumValues } from '@/utils/numbers';
 import { isExteriorWall } from '../labels/createSpaces';
 
-export type WallThicknesses = {
+type WallThicknesses = {
   /** The thickness of most of the length of the outside walls and of the inside walls; null without any. */
   outside: number | null;
   inside: number | null;
@@ -19,6 +20,17 @@ export function summarizeWallThicknesses(walls: WallShape[]): WallThicknesses {
     (wall) => getPrintedThickness(wall) !== (isExteriorWall(wall) ? outside : inside),
   );
   return { outside, inside, exceptions: groupByThickness(otherWalls) };
+}
+
+/** False when a longer one of `walls` continues `shape` in a straight line, so that one marker serves both. */
+export function isLongestOfRun(shape: WallShape, walls: WallShape[]): boolean {
+  const vertexIds = [shape.wall.startVertexId, shape.wall.endVertexId];
+  return !walls.some(
+    ({ wall, length, direction }) =>
+      length > shape.length &&
+      (vertexIds.includes(wall.startVertexId) || vertexIds.includes(wall.endVertexId)) &&
+      areParallel(direction, shape.direction),
+  );
 }
 
 function getPrintedThickness({ wall }: WallShape): number {
