@@ -7,7 +7,7 @@ import { buildSurfaces, findArrivingStairs } from './building/buildSurfaces';
 import type { StackedFloor } from './building/buildSurfaces';
 import { computeCutHeights, getModelCutHeight } from './building/cutaway';
 import type { CutawayView } from './building/cutaway';
-import { createDecalLayers, createGroundShadow } from './building/decals';
+
 import { intersectSurfaces } from './building/intersectSurfaces';
 import type { SurfaceHit } from './building/intersectSurfaces';
 import { placeFurniture, placeItem } from './building/placements';
@@ -15,6 +15,8 @@ import type { Placement } from './building/placements';
 import type { SurfaceGeometry } from './building/surfaceBuilder';
 import { createWallLayout } from './building/wallLayout';
 import type { WallLayout } from './building/wallLayout';
+import { createDecalLayers } from './decals/decalLayers';
+import { getGroundShadows } from './decals/wallShadows';
 import { placeJoinery } from './joinery/placeJoinery';
 import { DataTable } from './meshes/dataTable';
 import { createDecalMesh } from './meshes/decalMesh';
@@ -61,8 +63,8 @@ export class FloorModel {
       placements: createPlacementTable(this.placements),
     };
     const { furniture, walls, ceiling } = createDecalLayers(source.floor, this.layout);
-    this.decals = createDecalMesh([furniture, walls, ceiling]);
-    this.groundShadow = createDecalMesh([createGroundShadow(this.layout)]).mesh;
+    this.decals = createDecalMesh([furniture, walls, ceiling], this.tables.cuts);
+    this.groundShadow = createDecalMesh([getGroundShadows(this.layout)], this.tables.cuts).mesh;
     this.meshes = [
       createSurfaceMesh(this.surfaces, this.tables, uniforms),
       ...createModelMeshes(this.placements, this.tables.placements, uniforms),
@@ -98,8 +100,8 @@ export class FloorModel {
   setHighlight(surfaceKeys: Set<string>): void {
     const { floor } = this.source;
     this.surfaces.styles.forEach((style, index) => {
-      const { isHighlightable, pickTarget } = style;
-      if (!isHighlightable || !pickTarget) return;
+      const { faceExtent, pickTarget } = style;
+      if (!faceExtent || !pickTarget) return;
       writeStyleFlags(this.tables.styles, index, style, surfaceKeys.has(getSurfaceKey(pickTarget)));
     });
     this.tables.styles.markChanged();

@@ -19,11 +19,11 @@ export type CutawayView = {
 
 /** How a model follows the cutaway. */
 export type CutRule =
-  | { kind: 'standing' }
+  | { kind: 'standing'; top: number }
   | { kind: 'ceilingHung' }
   /** A copy of the stairs of the floor below, which fills the stairwell while that floor is not displayed. */
   | { kind: 'arrivingStairs' }
-  | { kind: 'wallHung'; wall: WallNode; top: number }
+  | { kind: 'wallHung'; wall: WallNode; base: number }
   | { kind: 'joinery'; wall: WallNode; isDoorLeaf: boolean };
 
 /** The cut heights that precede those of the walls and the junctions. */
@@ -77,6 +77,12 @@ export function computeCutHeights(layout: WallLayout, view: CutawayView): number
   return heights;
 }
 
+/** Returns the cut height at which a wall-hung item that reaches `top` disappears with its wall. */
+export function getDecorationBase(top: number, wall: WallNode, layout: WallLayout): number {
+  if (top <= MAX_FIXTURE_TOP || wall.isParapet) return 0;
+  return Math.min(top, layout.wallHeight - SLAB_THICKNESS - CUT_CLEARANCE);
+}
+
 /** Returns the height above the floor to which a model is clamped, or `CUT_HEIGHTS.hidden`. */
 export function getModelCutHeight(
   rule: CutRule,
@@ -87,16 +93,16 @@ export function getModelCutHeight(
   const wholeHeight = view.isCovered ? layout.wallHeight - CUT_CLEARANCE : CUT_HEIGHTS.uncut;
   switch (rule.kind) {
     case 'standing':
-      return wholeHeight;
+      // A tree or a banister rises past the floor above.
+      return rule.top > layout.wallHeight ? CUT_HEIGHTS.uncut : wholeHeight;
     case 'arrivingStairs':
       return view.isLowest ? wholeHeight : CUT_HEIGHTS.hidden;
     case 'ceilingHung':
       return view.mode === 'walk' ? wholeHeight : CUT_HEIGHTS.hidden;
-    case 'wallHung': {
-      const requiredHeight = Math.min(rule.top, getFullHeight(rule.wall, layout, view));
-      const isSupported = rule.top <= MAX_FIXTURE_TOP || cutHeights[rule.wall.cutIndex] >= requiredHeight;
-      return isSupported || view.areWallsHidden ? wholeHeight : CUT_HEIGHTS.hidden;
-    }
+    case 'wallHung':
+      return view.areWallsHidden || cutHeights[rule.wall.cutIndex] > rule.base
+        ? wholeHeight
+        : CUT_HEIGHTS.hidden;
     case 'joinery': {
       if (view.areWallsHidden) return CUT_HEIGHTS.hidden;
       const leafHeight = Math.min(CUT_HEIGHTS.partition, getFullHeight(rule.wall, layout, view));

@@ -1,12 +1,15 @@
 import { getFootprintBox } from '@/domain/furniture/footprint';
 import { findSupport, getBaseElevation, getTopElevation } from '@/domain/furniture/stacking';
 import type { FurnitureItem } from '@/domain/furniture/types';
+import { findWallsInBounds } from '@/domain/furniture/wallBodies';
+import { expandBounds, getBounds } from '@/domain/geometry/bounds';
 import { fromBoxPoint } from '@/domain/geometry/orientedBox';
 import { getDistanceToSegment } from '@/domain/geometry/segment';
 import type { Point } from '@/domain/geometry/vector';
-import type { Floor } from '@/domain/plan/types';
+import type { Floor, WallShape } from '@/domain/plan';
 import { getFurnitureMesh } from '../furniture';
 import type { ModelMesh } from '../meshData';
+import { getDecorationBase } from './cutaway';
 import type { CutRule } from './cutaway';
 import type { WallLayout, WallNode } from './wallLayout';
 
@@ -24,30 +27,25 @@ export type Placement = {
   cutRule: CutRule;
 };
 
-/** Metres between an item's back and a wall's face within which the item hangs on that wall. */
-const MAX_HANGING_GAP = 0.2;
+/** Metres between an item's back and a wall's face within which the item is against that wall. */
+const MAX_WALL_GAP = 0.15;
 
-function findHostWall(item: FurnitureItem, layout: WallLayout): WallNode | undefined {
+export function findWallBehind(item: FurnitureItem, floor: Floor, layout: WallLayout): WallNode | undefined {
   const back = fromBoxPoint(getFootprintBox(item), { x: 0, y: -item.depth / 2 });
-  let hostWall: WallNode | undefined;
-  let smallestGap = MAX_HANGING_GAP;
-  layout.walls.forEach((wall) => {
-    const gap = getDistanceToSegment(back, wall.shape) - wall.shape.wall.thickness / 2;
-    if (gap >= smallestGap) return;
-    smallestGap = gap;
-    hostWall = wall;
-  });
-  return hostWall;
+  const getGap = (shape: WallShape) => getDistanceToSegment(back, shape) - shape.wall.thickness / 2;
+  const [nearest] = findWallsInBounds(floor, expandBounds(getBounds([back]), MAX_WALL_GAP))
+    .filter((shape) => getGap(shape) < MAX_WALL_GAP)
+    .sort((a, b) => getGap(a) - getGap(b));
+  return nearest && layout.wallsById.get(nearest.wall.id);
 }
 
 /** An item that rests on a wall shelf shares the shelf's rule. */
 function getCutRule(item: FurnitureItem, floor: Floor, layout: WallLayout): CutRule {
   if (item.mount === 'ceiling') return { kind: 'ceilingHung' };
   const carrier = item.mount === 'surface' ? findSupport(floor, item) : item;
-  const wall = carrier?.mount === 'wall' ? findHostWall(carrier, layout) : undefined;
-  return carrier && wall
-    ? { kind: 'wallHung', wall, top: getTopElevation(floor, carrier) }
-    : { kind: 'standing' };
+  const wall = carrier?.mount === 'wall' ? findWallBehind(carrier, floor, layout) : undefined;
+  if (!carrier || !wall) return { kind: 'standing', top: item.height };
+  return { kind: 'wallHung', wall, base: getDecorationBase(getTopElevation(floor, carrier), wall, layout) };
 }
 
 export function placeItem(item: FurnitureItem, elevation: number, cutRule: CutRule): Placement {

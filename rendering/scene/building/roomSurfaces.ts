@@ -50,7 +50,7 @@ export function addRoomSurfaces(context: SlabContext, room: Room, measurement: R
   const styleIndex = builder.addStyle({
     finish: getFloorMaterial(room.floorMaterial),
     pickTarget: { kind: 'floor', floorId: room.floorId, roomId: room.id },
-    isHighlightable: true,
+
     patternFrame: getPatternFrame(measurement),
   });
   subtractStairwells(measurement, context.floorWells).forEach((polygon) => {

@@ -16,11 +16,12 @@ export type FaceExtent = { start: number; end: number; isStartOccluded: boolean;
 export type SurfaceStyle = {
   finish: Finish;
   pickTarget?: Surface;
-  isHighlightable?: boolean;
+
   /** Adds skirting and the occlusion along the floor and the ceiling. */
   isIndoorWall?: boolean;
   /** Draws upward faces at the cut height in the cap colour. */
   isCapped?: boolean;
+  /** Set on wall sides, which the shader can outline. */
   faceExtent?: FaceExtent;
   /** The pattern's origin and length direction on a horizontal surface. */
   patternFrame?: { origin: Point; axis: Point };

@@ -55,7 +55,7 @@ function createSideStyle(wall: WallNode, side: WallSide, rooms: RoomsById): Surf
   return {
     finish: isFence ? getFenceFinish(material) : material,
     pickTarget: getWallSurface(wall, side),
-    isHighlightable: true,
+
     isIndoorWall: isIndoorRoom(wall.rooms[side]),
     faceExtent: getFaceExtent(wall, side, rooms),
   };

@@ -9,8 +9,7 @@ import { createSceneMesh } from './sceneMesh';
 import type { SceneMesh } from './sceneMesh';
 
 /** Metres. A strip overruns an outside corner by its width, to meet the next strip. */
-const STRIP_WIDTH = 0.06;
-const STRIP_HEIGHT = 0.03;
+const STRIP_WIDTH = 0.05;
 
 function getStripVertices(face: WallFace, room: RoomMeasurement): Vector3[] {
   const { center, axis, halfWidth } = createSegmentBox(face);
@@ -22,12 +21,16 @@ function getStripVertices(face: WallFace, room: RoomMeasurement): Vector3[] {
     halfDepth: STRIP_WIDTH / 2,
   });
   const { points, indices } = triangulatePolygon({ outline, holes: [] }, 'up');
-  return indices.map((index) => new Vector3(points[index].x, STRIP_HEIGHT, points[index].y));
+  return indices.map((index) => new Vector3(points[index].x, 0, points[index].y));
 }
 
-/** Returns the line around the floors of the highlighted rooms. */
+/** Returns the line around the floors of the highlighted rooms. It shows through walls and furniture. */
 export function createRoomOutlineMesh(rooms: RoomMeasurement[]): SceneMesh {
   const vertices = rooms.flatMap((room) => room.faces.flatMap((face) => getStripVertices(face, room)));
-  const material = new MeshBasicMaterial({ color: SCENE_COLORS.highlight });
+  const material = new MeshBasicMaterial({
+    color: SCENE_COLORS.highlight,
+    transparent: true,
+    depthTest: false,
+  });
   return createSceneMesh('highlight', new BufferGeometry().setFromPoints(vertices), material);
 }

@@ -5,7 +5,7 @@ import type { BufferGeometry, Material } from 'three';
  * Models follow the walls so that they win ties in depth. The landscape then shades only uncovered pixels.
  * The blended layers come last.
  */
-const RENDER_ORDER = ['surfaces', 'models', 'landscape', 'decals', 'highlight', 'glass'] as const;
+const RENDER_ORDER = ['surfaces', 'models', 'landscape', 'decals', 'glass', 'highlight'] as const;
 
 export type SceneMesh = Mesh<BufferGeometry, Material>;
 

@@ -9,7 +9,7 @@ export type SceneUniforms = ReturnType<typeof createSceneUniforms>;
 
 /** From above, glass is more opaque so that windows read as such against the plain backdrop. */
 const GLASS_OPACITIES: Record<SceneMode, number> = { dollhouse: 0.6, walk: 0.14 };
-const CEILING_OCCLUSIONS: Record<SceneMode, number> = { dollhouse: 0, walk: 0.16 };
+const CEILING_OCCLUSIONS: Record<SceneMode, number> = { dollhouse: 0, walk: 0.22 };
 
 export function createSceneUniforms() {
   const { skyLight, groundLight, sunLight, sunDirection } = getLightValues('dollhouse');

@@ -3,18 +3,20 @@ import { FILL_LIGHT_RATIO } from '../lighting';
 /** Texels in each line of a `DataTable` texture. */
 export const TABLE_WIDTH = 256;
 
-export const VERTEX_FUNCTIONS = /* glsl */ `
-uniform vec3 skyLight;
-uniform vec3 groundLight;
-uniform vec3 sunLight;
-uniform vec3 sunDirection;
-
+export const CUT_FUNCTIONS = /* glsl */ `
 // Outside the clip volume, so that a triangle of three such vertices is not drawn.
 const vec4 HIDDEN_POSITION = vec4(0.0, 0.0, 2.0, 1.0);
 
 vec4 readTexel(highp sampler2D table, int index) {
   return texelFetch(table, ivec2(index % ${TABLE_WIDTH}, index / ${TABLE_WIDTH}), 0);
 }
+`;
+
+export const LIGHT_FUNCTIONS = /* glsl */ `
+uniform vec3 skyLight;
+uniform vec3 groundLight;
+uniform vec3 sunLight;
+uniform vec3 sunDirection;
 
 // Lambert shading for each vertex, which costs a phone far less than for each pixel.
 vec3 getLight(vec3 worldNormal) {

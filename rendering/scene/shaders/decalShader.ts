@@ -1,3 +1,5 @@
+import { CUT_FUNCTIONS } from './common';
+
 const VARYINGS = /* glsl */ `
 varying vec2 vBoxPoint;
 // Half width, half depth and blur.
@@ -6,16 +8,23 @@ flat varying vec3 vExposure;
 `;
 
 export const DECAL_VERTEX_SHADER = /* glsl */ `
+${CUT_FUNCTIONS}
 ${VARYINGS}
+uniform highp sampler2D cutTable;
+// The cut index and the base.
+attribute vec2 cut;
 attribute vec2 boxPoint;
 attribute vec3 boxShape;
 attribute vec3 exposure;
 
 void main() {
-  vBoxPoint = boxPoint;
+  float cutHeight = readTexel(cutTable, int(cut.x)).x;
+  float drop = max(position.y - cutHeight, 0.0);
+  vec4 point = vec4(position.x, position.y - drop, position.z, 1.0);
+  vBoxPoint = vec2(boxPoint.x, boxPoint.y - drop);
   vBoxShape = boxShape;
   vExposure = exposure;
-  gl_Position = projectionMatrix * modelViewMatrix * vec4(position, 1.0);
+  gl_Position = cutHeight <= cut.y ? HIDDEN_POSITION : projectionMatrix * modelViewMatrix * point;
 }
 `;
 

@@ -1,11 +1,12 @@
-import { VERTEX_FUNCTIONS } from './common';
+import { CUT_FUNCTIONS, LIGHT_FUNCTIONS } from './common';
 
 /** `pose` is x, z and the plan's unit vector along the model's x axis; `heights` is the elevation and the cut. */
 export const PLACEMENT_TEXELS = { pose: 0, heights: 1, count: 2 };
 
 /** Placing the models here spares Hermes a loop over every vertex of every item. */
 export const MODEL_VERTEX_SHADER = /* glsl */ `
-${VERTEX_FUNCTIONS}
+${CUT_FUNCTIONS}
+${LIGHT_FUNCTIONS}
 uniform highp sampler2D placementTable;
 attribute float placementIndex;
 attribute float partBase;

@@ -1,4 +1,4 @@
-import { VERTEX_FUNCTIONS } from './common';
+import { CUT_FUNCTIONS, LIGHT_FUNCTIONS } from './common';
 import { PATTERN_FUNCTIONS } from './patternFunctions';
 
 /** The texels of one style, in the order in which the vertex shader reads them. */
@@ -19,7 +19,8 @@ varying vec4 vEdgeDistances;
 `;
 
 export const SURFACE_VERTEX_SHADER = /* glsl */ `
-${VERTEX_FUNCTIONS}
+${CUT_FUNCTIONS}
+${LIGHT_FUNCTIONS}
 ${VARYINGS}
 uniform highp sampler2D styleTable;
 uniform highp sampler2D cutTable;
@@ -82,7 +83,7 @@ float getOcclusion(float edgeDistance, float strength, float radius) {
 // The skirting is painted on the wall: as geometry it would flicker in a 16-bit depth buffer.
 vec3 shadeIndoorWall(vec3 color, float pixelHeight) {
   float height = vEdgeDistances.z;
-  color *= getOcclusion(height, 0.24, 0.32) * getOcclusion(vEdgeDistances.w, ceilingOcclusion, 0.3);
+  color *= getOcclusion(height, 0.24, 0.32) * getOcclusion(vEdgeDistances.w, ceilingOcclusion, 0.55);
   color *= 1.0 - 0.16 * isBelow(height, SKIRTING_HEIGHT + 0.005, pixelHeight);
   float chamfer = 1.0 - isBelow(height, SKIRTING_HEIGHT - 0.012, pixelHeight);
   return mix(color, skirtingColor * (0.94 + 0.16 * chamfer), isBelow(height, SKIRTING_HEIGHT, pixelHeight));
@@ -104,7 +105,8 @@ void main() {
     outline = max(isBelow(edgeDistance.x, width.x, wallPixelSize.x), isBelow(edgeDistance.y, width.y, wallPixelSize.y));
   }
 
-  color = mix(color * vLight, highlightColor, vFlags.w * max(outline, 0.1));
+  // An outline and no tint, so that the material is judged in its own colour.
+  color = mix(color * vLight, highlightColor, vFlags.w * outline);
   gl_FragColor = linearToOutputTexel(vec4(color, 1.0));
 }
 `;
