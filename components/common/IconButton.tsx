@@ -9,7 +9,7 @@ type Props = Omit<TouchableProps, 'children' | 'pressedStyle'> & {
   icon: IconName;
   color?: keyof typeof COLORS;
   /** `floating` is for buttons over the canvas or the 3D view. */
-  variant?: 'plain' | 'tonal' | 'floating';
+  variant?: 'plain' | 'tonal' | 'danger' | 'floating';
 };
 
 export function IconButton({ icon, color, variant = 'plain', style, ...props }: Props) {
@@ -22,7 +22,7 @@ export function IconButton({ icon, color, variant = 'plain', style, ...props }: 
 
 const styles = StyleSheet.create({
   button: {
-    width: SIZES.touchTarget,
+    minWidth: SIZES.touchTarget,
     height: SIZES.touchTarget,
     alignItems: 'center',
     justifyContent: 'center',
@@ -30,6 +30,7 @@ const styles = StyleSheet.create({
   },
   plain: { backgroundColor: COLORS.transparent },
   tonal: { backgroundColor: COLORS.chip },
+  danger: { backgroundColor: COLORS.errorSurface },
   floating: { ...SHADOWS.floating, backgroundColor: COLORS.card },
   pressed: { backgroundColor: COLORS.chipPressed },
 });

@@ -1,4 +1,4 @@
-import { useEffect, useImperativeHandle, useRef, useState } from 'react';
+import { useImperativeHandle, useRef, useState } from 'react';
 import type { Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '@/components/hooks/useFormatters';
@@ -7,6 +7,7 @@ import { Text } from './Text';
 import { TextField } from './TextField';
 import type { TextFieldHandle, TextFieldProps } from './TextField';
 import { showToast } from './toast';
+import { useCommitOnLeave } from './useCommitOnLeave';
 
 const UNITS = {
   length: { symbol: 'm', parse: parseLength, fractionDigits: 2, errorKey: 'common.invalidLength' },
@@ -20,13 +21,15 @@ export type MeasurementFieldHandle = {
   focus(): void;
   /** Commits typed text, if any. Returns false when it was refused. */
   commit(): boolean;
+  /** True when the field holds typed text that has not been committed or refused. */
+  isDirty(): boolean;
   /** Drops typed text and its error. */
   reset(): void;
 };
 
 type Props = Pick<
   TextFieldProps,
-  'label' | 'isLabelHidden' | 'isLarge' | 'trailing' | 'style' | 'autoFocus'
+  'label' | 'isLabelHidden' | 'isLarge' | 'leading' | 'trailing' | 'style' | 'autoFocus'
 > & {
   /** Null shows an empty field. */
   value: number | null;
@@ -88,16 +91,11 @@ export function MeasurementField({
     updateDraft(null);
   }
 
-  // Cleanups run before effects, so the cleanup below still sees the previous subject's `onCommit`.
-  const leaveSubject = useRef<() => void>(null);
-  useEffect(() => {
-    leaveSubject.current = () => {
-      const error = commitText();
-      if (error) showToast({ message: error, tone: 'error' });
-      reset();
-    };
-  });
-  useEffect(() => () => leaveSubject.current?.(), [subjectId]);
+  useCommitOnLeave(() => {
+    const error = commitText();
+    if (error) showToast({ message: error, tone: 'error' });
+    reset();
+  }, subjectId);
 
   useImperativeHandle(ref, () => ({
     focus() {
@@ -105,6 +103,7 @@ export function MeasurementField({
       setIsSelectingAll(true);
     },
     commit,
+    isDirty: () => uncommittedText.current !== null,
     reset,
   }));
 

@@ -2,8 +2,8 @@ import { useState } from 'react';
 import type { ComponentProps } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '@/constants/theme';
+import { FieldError } from './FieldError';
 import { MeasurementField } from './MeasurementField';
-import { Text } from './Text';
 
 type Props = { fields: Omit<ComponentProps<typeof MeasurementField>, 'onErrorChange' | 'style'>[] };
 
@@ -24,9 +24,7 @@ export function MeasurementRow({ fields }: Props) {
         ))}
       </View>
       {[...messages].map((message) => (
-        <Text key={message} role="alert" variant="caption" color="error">
-          {message}
-        </Text>
+        <FieldError key={message} message={message} />
       ))}
     </View>
   );

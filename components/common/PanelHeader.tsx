@@ -1,24 +1,35 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { SPACING } from '@/constants/theme';
 import { Button } from './Button';
 import { RowContent } from './RowContent';
 
-type Props = { leading: ReactNode; title: string; subtitle?: string; onDone: () => void };
+type Props = {
+  leading: ReactNode;
+  title: string;
+  subtitle?: string;
+  onDone: () => void;
+  /** An action before Done. */ action?: ReactNode;
+};
 
 /** The first row of a properties panel. */
-export function PanelHeader({ onDone, ...props }: Props) {
+export function PanelHeader({ onDone, action, ...props }: Props) {
   const { t } = useTranslation();
   return (
     <RowContent
       {...props}
       titleVariant="title"
-      trailing={<Button variant="link" label={t('common.done')} onPress={onDone} style={styles.done} />}
+      trailing={
+        <View style={styles.actions}>
+          {action}
+          <Button variant="link" label={t('common.done')} onPress={onDone} />
+        </View>
+      }
     />
   );
 }
 
 const styles = StyleSheet.create({
-  done: { marginRight: -SPACING.sm },
+  actions: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs, marginRight: -SPACING.sm },
 });

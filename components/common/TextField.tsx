@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import type { StyleProp, TextInputProps, ViewStyle } from 'react-native';
 import { TextInput } from 'react-native-gesture-handler';
 import { COLORS, MAX_FONT_SCALES, RADII, SIZES, SPACING, TYPOGRAPHY } from '@/constants/theme';
+import { FieldError } from './FieldError';
 import { Text } from './Text';
 
 export type TextFieldHandle = TextInput;
@@ -68,11 +69,7 @@ export function TextField({
         />
         {trailing}
       </View>
-      {Boolean(error) && (
-        <Text role="alert" variant="caption" color="error">
-          {error}
-        </Text>
-      )}
+      <FieldError message={error} />
     </View>
   );
 }

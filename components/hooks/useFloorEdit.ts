@@ -46,8 +46,8 @@ export function useFloorEdit() {
     }
 
     /** Returns the error message or null, as `MeasurementField.onCommit` does. */
-    function applyFieldEdit(editKind: EditKind, edit: FloorEdit): string | null {
-      const result = tryEdit(editKind, edit);
+    function applyFieldEdit(editKind: EditKind, edit: FloorEdit, options?: EditOptions): string | null {
+      const result = tryEdit(editKind, edit, options);
       return result && !result.ok ? describeError(result.error) : null;
     }
 

@@ -11,14 +11,14 @@ type Props = {
   maxHeight: number;
   /** Reports how much of the parent's bottom the sheet and the keyboard cover. */
   onObscuredHeightChange: (height: number) => void;
-  /** False when a bar below the sheet already clears the home indicator. */
-  isAtScreenBottom?: boolean;
+  /** Height of a bar that the parent draws over the sheet's foot, above the home indicator. */
+  footerHeight?: number;
 };
 
 const INITIAL_CONTENT_HEIGHT = 64;
 
 /** A non-modal sheet over the canvas or the 3D view, as short as its content. */
-export function PanelSheet({ children, maxHeight, onObscuredHeightChange, isAtScreenBottom = true }: Props) {
+export function PanelSheet({ children, maxHeight, onObscuredHeightChange, footerHeight = 0 }: Props) {
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardHeight();
   const [contentHeight, setContentHeight] = useState(INITIAL_CONTENT_HEIGHT);
@@ -32,7 +32,7 @@ export function PanelSheet({ children, maxHeight, onObscuredHeightChange, isAtSc
   return (
     <BaseSheet height={height} animateOnMount={false} enableContentPanningGesture={false}>
       <PanelScrollView
-        bottomInset={isAtScreenBottom && keyboardHeight === 0 ? insets.bottom : 0}
+        bottomInset={keyboardHeight === 0 ? insets.bottom + footerHeight : 0}
         onContentHeightChange={setContentHeight}
       >
         {children}

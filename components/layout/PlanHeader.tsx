@@ -1,8 +1,10 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/common/IconButton';
 import { SegmentedTabs } from '@/components/common/SegmentedTabs';
 import { useAppNavigation } from '@/components/hooks/useAppNavigation';
+import { TutorialChecklist } from '@/components/pages/tutorial/TutorialChecklist';
 import { SPACING } from '@/constants/theme';
 import { useAppSelector } from '@/services/redux/hooks';
 import { selectPlan } from '@/services/redux/selectors';
@@ -15,10 +17,12 @@ type Props = {
   view: PlanView;
   /** Puts the 2D/3D switch on a row of its own, for a side pane. */
   isStacked?: boolean;
+  /** A bar between the title and the notices. */
+  children?: ReactNode;
 };
 
 /** The header of the editor and the 3D view. The parent applies the safe-area insets. */
-export function PlanHeader({ view, isStacked = false }: Props) {
+export function PlanHeader({ view, isStacked = false, children }: Props) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const planName = useAppSelector((state) => selectPlan(state).name);
@@ -48,7 +52,9 @@ export function PlanHeader({ view, isStacked = false }: Props) {
         />
       </Header>
       {isStacked && viewSwitch}
+      {children}
       <SaveFailureBanner />
+      <TutorialChecklist tutorialKey={view === '2d' ? 'tutorial2d' : 'tutorial3d'} />
     </View>
   );
 }

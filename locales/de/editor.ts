@@ -37,6 +37,7 @@ export const editor: typeof en = {
     renameTitle: 'Raum benennen',
     mergeTitle: 'Raum löschen',
     mergeMessage: '„{{name}}“ teilt alle Wände. Welcher Raum bekommt die Fläche?',
+    overallSize: '{{size}} insgesamt. Tippe auf eine Wand, um ihre Länge einzugeben.',
   },
   wall: {
     title: 'Wand',
@@ -51,6 +52,7 @@ export const editor: typeof en = {
     lock: 'Länge sperren',
     unlock: 'Länge entsperren',
     split: 'Teilen',
+    splitHint: 'Wand geteilt. Ziehe einen Teil, um eine Nische zu bilden.',
   },
   conflict: {
     inRoom: 'Dein Maß von {{length}} in {{room}} steht dem entgegen.',

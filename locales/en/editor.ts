@@ -35,6 +35,7 @@ export const editor = {
     renameTitle: 'Name this room',
     mergeTitle: 'Delete room',
     mergeMessage: '“{{name}}” shares all its walls. Which room takes its space?',
+    overallSize: '{{size}} overall. Tap a wall to type its length.',
   },
   wall: {
     title: 'Wall',
@@ -49,6 +50,7 @@ export const editor = {
     lock: 'Lock length',
     unlock: 'Unlock length',
     split: 'Split',
+    splitHint: 'Wall split. Drag one part to make a recess.',
   },
   conflict: {
     inRoom: 'The {{length}} that you typed in {{room}} is in the way.',

@@ -37,6 +37,7 @@ export const editor: typeof en = {
     renameTitle: 'Nombrar la estancia',
     mergeTitle: 'Eliminar estancia',
     mergeMessage: '«{{name}}» comparte todas sus paredes. ¿Qué estancia se queda el espacio?',
+    overallSize: '{{size}} en total. Toca una pared para escribir su longitud.',
   },
   wall: {
     title: 'Pared',
@@ -51,6 +52,7 @@ export const editor: typeof en = {
     lock: 'Bloquear longitud',
     unlock: 'Desbloquear longitud',
     split: 'Dividir',
+    splitHint: 'Pared dividida. Arrastra una parte para crear un entrante.',
   },
   conflict: {
     inRoom: 'Lo impide la medida de {{length}} que escribiste en {{room}}.',

@@ -37,6 +37,7 @@ export const editor: typeof en = {
     renameTitle: 'Nommer la pièce',
     mergeTitle: 'Supprimer la pièce',
     mergeMessage: '« {{name}} » partage tous ses murs. Quelle pièce récupère sa surface ?',
+    overallSize: '{{size}} hors tout. Touchez un mur pour saisir sa longueur.',
   },
   wall: {
     title: 'Mur',
@@ -51,6 +52,7 @@ export const editor: typeof en = {
     lock: 'Verrouiller la longueur',
     unlock: 'Déverrouiller la longueur',
     split: 'Scinder',
+    splitHint: 'Mur scindé. Tirez une partie pour créer un renfoncement.',
   },
   conflict: {
     inRoom: 'La mesure de {{length}} saisie dans {{room}} s’y oppose.',

@@ -37,6 +37,7 @@ export const editor: typeof en = {
     renameTitle: 'Dai un nome alla stanza',
     mergeTitle: 'Elimina stanza',
     mergeMessage: '«{{name}}» ha tutti i muri in comune. Quale stanza ne prende lo spazio?',
+    overallSize: '{{size}} in tutto. Tocca un muro per scriverne la lunghezza.',
   },
   wall: {
     title: 'Muro',
@@ -51,6 +52,7 @@ export const editor: typeof en = {
     lock: 'Blocca lunghezza',
     unlock: 'Sblocca lunghezza',
     split: 'Dividi',
+    splitHint: 'Muro diviso. Trascina una parte per creare una nicchia.',
   },
   conflict: {
     inRoom: 'Lo impedisce la misura di {{length}} inserita in {{room}}.',

@@ -37,6 +37,7 @@ export const editor: typeof en = {
     renameTitle: 'Dar nome à divisão',
     mergeTitle: 'Eliminar divisão',
     mergeMessage: '«{{name}}» partilha todas as paredes. Que divisão fica com o espaço?',
+    overallSize: '{{size}} no total. Toque numa parede para escrever o comprimento.',
   },
   wall: {
     title: 'Parede',
@@ -51,6 +52,7 @@ export const editor: typeof en = {
     lock: 'Bloquear comprimento',
     unlock: 'Desbloquear comprimento',
     split: 'Dividir',
+    splitHint: 'Parede dividida. Arraste uma parte para criar um recanto.',
   },
   conflict: {
     inRoom: 'A medida de {{length}} que escreveu em {{room}} impede-o.',

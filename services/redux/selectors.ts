@@ -5,6 +5,8 @@ import type { Floor, Plan, SegmentEnd } from '@/domain/plan/types';
 import type { Selection } from './editorSlice';
 import { findOpenPlan } from './planSlice';
 import type { RootState } from './rootReducer';
+import { TUTORIAL_KEYS, TUTORIAL_TASKS } from './tutorialTasks';
+import type { TutorialTaskId } from './tutorialTasks';
 
 export function selectOpenPlan(state: RootState): Plan | null {
   return findOpenPlan(state.plan);
@@ -78,4 +80,11 @@ export function selectCanRedo(state: RootState): boolean {
 /** The result of `Entitlements.isPremium()`, read at start-up. */
 export function selectIsPremium(state: RootState): boolean {
   return state.storage.isPremium;
+}
+
+export function selectIsNextTutorialTask({ settings }: RootState, taskId: TutorialTaskId): boolean {
+  return (
+    settings.isTutorialVisible &&
+    TUTORIAL_KEYS.some((key) => TUTORIAL_TASKS[key][settings[key].indexOf(false)]?.id === taskId)
+  );
 }

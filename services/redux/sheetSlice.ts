@@ -9,15 +9,13 @@ export type Sheet =
   | { key: 'moveToRoom'; itemId: string }
   | { key: 'renameRoom'; roomId: string }
   | { key: 'mergeRoom'; roomId: string }
-  | { key: 'floorMenu' }
+  | { key: 'floorMenu'; floorId: string }
   | { key: 'viewerFloor' }
   | { key: 'deleteFloor'; floorId: string }
   | { key: 'planMenu'; planId: string }
   | { key: 'renamePlan'; planId: string }
   | { key: 'deletePlan'; planId: string }
   | { key: 'replacePlan'; newPlan: Plan };
-
-export type SheetOf<Key extends Sheet['key']> = Extract<Sheet, { key: Key }>;
 
 export const sheetSlice = createSlice({
   name: 'sheet',

@@ -4,9 +4,20 @@ import type { PayloadAction } from '@reduxjs/toolkit';
 export type DatabaseStatus = 'loading' | 'ready' | 'unreadable' | 'tooNew' | 'storageFull';
 export type SaveFailure = 'storageFull' | 'unknown';
 
-type StorageState = { databaseStatus: DatabaseStatus; saveFailure: SaveFailure | null; isPremium: boolean };
+type StorageState = {
+  databaseStatus: DatabaseStatus;
+  saveFailure: SaveFailure | null;
+  /** True while a plan is being added, replaced or deleted. */
+  isChangingPlanList: boolean;
+  isPremium: boolean;
+};
 
-const initialState: StorageState = { databaseStatus: 'loading', saveFailure: null, isPremium: false };
+const initialState: StorageState = {
+  databaseStatus: 'loading',
+  saveFailure: null,
+  isChangingPlanList: false,
+  isPremium: false,
+};
 
 export const storageSlice = createSlice({
   name: 'storage',
@@ -18,6 +29,12 @@ export const storageSlice = createSlice({
     entitlementLoaded(state, action: PayloadAction<{ isPremium: boolean }>) {
       state.isPremium = action.payload.isPremium;
     },
+    planListChangeStarted(state) {
+      state.isChangingPlanList = true;
+    },
+    planListChangeEnded(state) {
+      state.isChangingPlanList = false;
+    },
     saveSucceeded(state) {
       state.saveFailure = null;
     },
@@ -27,4 +44,11 @@ export const storageSlice = createSlice({
   },
 });
 
-export const { databaseStatusChanged, entitlementLoaded, saveSucceeded, saveFailed } = storageSlice.actions;
+export const {
+  databaseStatusChanged,
+  entitlementLoaded,
+  planListChangeStarted,
+  planListChangeEnded,
+  saveSucceeded,
+  saveFailed,
+} = storageSlice.actions;

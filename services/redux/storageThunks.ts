@@ -4,11 +4,18 @@ import { storedSettings } from '../storage/settings';
 import { applyPlanListChange, planListChanged, plansLoaded } from './planSlice';
 import type { PlanListChange } from './planSlice';
 import { settingsLoaded } from './settingsSlice';
-import { databaseStatusChanged, entitlementLoaded, saveFailed, saveSucceeded } from './storageSlice';
+import {
+  databaseStatusChanged,
+  entitlementLoaded,
+  planListChangeEnded,
+  planListChangeStarted,
+  saveFailed,
+  saveSucceeded,
+} from './storageSlice';
 import type { DatabaseStatus, SaveFailure } from './storageSlice';
 import type { AppThunk } from './types';
 
-function classifySaveFailure(error: unknown): SaveFailure {
+export function classifySaveFailure(error: unknown): SaveFailure {
   return isStorageFullError(error) ? 'storageFull' : 'unknown';
 }
 
@@ -65,17 +72,24 @@ export function savePlans(): AppThunk<Promise<void>> {
   };
 }
 
-/** The store changes only after the database has, so a failure keeps the old plans in both. */
-export function changePlanList(change: PlanListChange): AppThunk<Promise<SaveFailure | null>> {
+/**
+ * The store changes only after the database has, so a failure keeps the old plans in both. A call made
+ * during another, as by a double tap, resolves to `busy` and changes nothing.
+ */
+export function changePlanList(change: PlanListChange): AppThunk<Promise<'changed' | 'busy' | SaveFailure>> {
   return async (dispatch, getState, { planRepository }) => {
+    if (getState().storage.isChangingPlanList) return 'busy';
+    dispatch(planListChangeStarted());
     try {
       await planRepository.savePlans(
         () => applyPlanListChange(getState().plan.plans, change),
         () => dispatch(planListChanged(change)),
       );
-      return null;
+      return 'changed';
     } catch (error) {
       return classifySaveFailure(error);
+    } finally {
+      dispatch(planListChangeEnded());
     }
   };
 }

@@ -1,6 +1,8 @@
 import type { EditKind } from './planSlice';
 import type { Activity, TutorialKey } from './settingsSlice';
 
+export const TUTORIAL_KEYS: TutorialKey[] = ['tutorial2d', 'tutorial3d'];
+
 /** The tasks of each tutorial, in order, and the events that complete each. */
 export const TUTORIAL_TASKS = {
   tutorial2d: [
@@ -26,7 +28,7 @@ export type TutorialTaskId = (typeof TUTORIAL_TASKS)[TutorialKey][number]['id'];
 export function findTutorialTask(
   event: EditKind | Activity,
 ): { tutorialKey: TutorialKey; taskIndex: number } | null {
-  for (const tutorialKey of ['tutorial2d', 'tutorial3d'] as const) {
+  for (const tutorialKey of TUTORIAL_KEYS) {
     const taskIndex = TUTORIAL_TASKS[tutorialKey].findIndex(({ events }) =>
       events.some((name) => name === event),
     );

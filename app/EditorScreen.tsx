@@ -1,0 +1,7 @@
+import { EditorPage } from '@/components/pages/editor/EditorPage';
+import { useHomeViewerPreload } from '@/components/pages/viewer/loadHomeViewer';
+
+export function EditorScreen() {
+  useHomeViewerPreload();
+  return <EditorPage />;
+}

@@ -1,0 +1,5 @@
+import { HomePage } from '@/components/pages/home/HomePage';
+
+export function HomeScreen() {
+  return <HomePage />;
+}

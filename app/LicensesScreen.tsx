@@ -1,0 +1,5 @@
+import { LicensesPage } from '@/components/pages/settings/LicensesPage';
+
+export function LicensesScreen() {
+  return <LicensesPage />;
+}

@@ -1,0 +1,5 @@
+import { SettingsPage } from '@/components/pages/settings/SettingsPage';
+
+export function SettingsScreen() {
+  return <SettingsPage />;
+}

@@ -1,0 +1,5 @@
+import { TemplatesPage } from '@/components/pages/templates/TemplatesPage';
+
+export function TemplatesScreen() {
+  return <TemplatesPage />;
+}

@@ -1,0 +1,80 @@
+import { useCallback, useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { ScrollView } from 'react-native';
+import { SafeAreaView, useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useKeyboardHeight } from '@/components/hooks/useKeyboardHeight';
+import type { PaneFrame } from '@/components/layout/paneLayout';
+import { PanelScrollView } from '@/components/layout/PanelScrollView';
+import { PlanHeader } from '@/components/layout/PlanHeader';
+import { COLORS, SIZES, SPACING } from '@/constants/theme';
+import { useAppSelector } from '@/services/redux/hooks';
+import { FloorBar } from '../bars/FloorBar';
+import { Toolbar } from '../bars/Toolbar';
+import { selectIsEditingObject } from '../useEditorMode';
+import { PanelContent } from './PanelContent';
+
+const MAX_WINDOW_FRACTION = 0.52;
+/** With less than this above the keyboard, the header gives its space to the fields. */
+const MIN_HEIGHT_WITH_HEADER = 320;
+
+function PaneBody({ bottomInset }: { bottomInset: number }) {
+  const scrollRef = useRef<ScrollView>(null);
+  const isEditingObject = useAppSelector(selectIsEditingObject);
+  const scrollToOffset = useCallback((y: number) => scrollRef.current?.scrollTo({ y, animated: false }), []);
+  return (
+    // The key resets the scroll position between the room list and an object's panel.
+    <PanelScrollView key={String(isEditingObject)} ref={scrollRef} bottomInset={bottomInset}>
+      <PanelContent isInSheet={false} onScrollRequest={scrollToOffset} />
+    </PanelScrollView>
+  );
+}
+
+/** The panel of a landscape phone or a tablet. */
+export function SidePane() {
+  const windowFrame = useSafeAreaFrame();
+  const { top, right, bottom } = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardHeight();
+  const isEditingObject = useAppSelector(selectIsEditingObject);
+  const width = Math.min(SIZES.sidePane, windowFrame.width * MAX_WINDOW_FRACTION) + right;
+  const hasHeader = keyboardHeight === 0 || windowFrame.height - keyboardHeight >= MIN_HEIGHT_WITH_HEADER;
+  const isShort = windowFrame.height < 2 * MIN_HEIGHT_WITH_HEADER;
+  return (
+    <View
+      style={[
+        styles.sidePane,
+        { width, paddingTop: top, paddingRight: right, paddingBottom: keyboardHeight },
+      ]}
+    >
+      {hasHeader ? (
+        <PlanHeader view="2d" isStacked={!(isShort && isEditingObject)} />
+      ) : (
+        <View style={styles.gap} />
+      )}
+      <PaneBody bottomInset={keyboardHeight === 0 ? bottom : 0} />
+    </View>
+  );
+}
+
+/** The pane of a spanned dual screen that holds everything but the canvas. */
+export function SecondPane({ frame }: { frame: PaneFrame }) {
+  const keyboardHeight = useKeyboardHeight();
+  const hasBars = keyboardHeight === 0 || frame.height - keyboardHeight >= MIN_HEIGHT_WITH_HEADER;
+  return (
+    <SafeAreaView style={[styles.secondPane, frame, { paddingBottom: keyboardHeight }]}>
+      {hasBars && (
+        <PlanHeader view="2d">
+          <FloorBar />
+        </PlanHeader>
+      )}
+      <View style={styles.gap} />
+      <PaneBody bottomInset={0} />
+      {keyboardHeight === 0 && <Toolbar />}
+    </SafeAreaView>
+  );
+}
+
+const styles = StyleSheet.create({
+  sidePane: { borderLeftWidth: SIZES.border, borderLeftColor: COLORS.track },
+  secondPane: { position: 'absolute' },
+  gap: { height: SPACING.sm },
+});

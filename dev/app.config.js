@@ -1,0 +1,8 @@
+const { expo } = require('../app.json');
+
+module.exports = {
+  name: expo.name,
+  slug: expo.slug,
+  version: expo.version,
+  web: { favicon: '../assets/splash-icon.png' },
+};
