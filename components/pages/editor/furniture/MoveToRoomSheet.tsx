@@ -21,6 +21,7 @@ import { selectionFramed } from '@/services/redux/editorSlice';
 import { useAppDispatch, useAppSelector } from '@/services/redux/hooks';
 import { selectActiveFloor } from '@/services/redux/selectors';
 import { sheetClosed } from '@/services/redux/sheetSlice';
+import { ROOM_ICONS } from '../panels/roomIcons';
 
 export function MoveToRoomSheet({ itemId }: { itemId: string }) {
   const { t } = useTranslation();
@@ -87,7 +88,7 @@ function RoomChoices({ floor, item }: { floor: Floor; item: FurnitureItem }) {
         return (
           <ListRow
             key={room.id}
-            icon="floor-plan"
+            icon={ROOM_ICONS[room.roomType]}
             title={getRoomName(room)}
             {...getRowProps(room.id, details, shortfall === null)}
           />
