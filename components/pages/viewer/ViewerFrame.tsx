@@ -4,7 +4,6 @@ import type { LayoutChangeEvent } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { PlanHeader } from '@/components/layout/PlanHeader';
 import { usePaneLayout } from '@/components/layout/usePaneLayout';
-import { TutorialChecklist } from '@/components/pages/tutorial/TutorialChecklist';
 import { COLORS } from '@/constants/theme';
 
 type Props = {
@@ -24,7 +23,6 @@ export function ViewerFrame({ children, onStageLayout, paneContent }: Props) {
       {!isSpanned && (
         <SafeAreaView edges={['top', 'left', 'right']}>
           <PlanHeader view="3d" />
-          <TutorialChecklist tutorialKey="tutorial3d" />
         </SafeAreaView>
       )}
       <View
@@ -39,7 +37,6 @@ export function ViewerFrame({ children, onStageLayout, paneContent }: Props) {
           style={[styles.pane, layout.secondary]}
         >
           <PlanHeader view="3d" />
-          <TutorialChecklist tutorialKey="tutorial3d" />
           {paneContent}
         </SafeAreaView>
       )}

@@ -12,6 +12,7 @@ export const MINIMAP = {
   phoneSize: 108,
   tabletSize: 176,
   minSize: 68,
+  padding: 7,
   markerRadius: 5,
   coneRadius: 30,
   coneHalfAngleDeg: 27,

@@ -14,7 +14,7 @@ import { getWalkPose } from './cameraPose';
 import type { CameraPose } from './cameraPose';
 import type { CameraSetup, WalkView } from './types';
 
-const LOOK_DEG_PER_POINT = 0.22;
+export const LOOK_DEG_PER_POINT = 0.22;
 
 /** Follows a walker at eye level. Screen distances are in points. */
 export class WalkCamera {

@@ -5,7 +5,6 @@ import type { StyleProp, ViewStyle } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { FloorPreview } from '@/components/common/FloorPreview';
 import { usePlanNames } from '@/components/hooks/usePlanNames';
-import { SPACING } from '@/constants/theme';
 import { getRingEdges } from '@/domain/geometry/polygon';
 import { getDistanceToSegment } from '@/domain/geometry/segment';
 import type { Point } from '@/domain/geometry/vector';
@@ -15,6 +14,7 @@ import { getDrawnBounds } from '@/rendering/drawing';
 import { createUniformInsets, fitBounds, toPlanPoint } from '@/rendering/drawing/viewTransform';
 import type { Size, ViewTransform } from '@/rendering/drawing/viewTransform';
 import { getAccessibilityActionProps } from '../accessibilityActions';
+import { MINIMAP } from '../viewerStyle';
 
 type Props = {
   floor: Floor;
@@ -25,7 +25,6 @@ type Props = {
   style?: StyleProp<ViewStyle>;
 };
 
-const PADDING = SPACING.sm;
 /** More furniture than this is noise at the size of a map. */
 const MAX_DRAWN_FURNITURE_COUNT = 150;
 
@@ -37,7 +36,7 @@ export function FloorMap({ floor, label, showsLabels, onRoomPress, renderMarker,
 
   const transform = useMemo(() => {
     const bounds = getDrawnBounds(floor, showsFurniture);
-    return size && bounds && fitBounds(bounds, size, createUniformInsets(PADDING));
+    return size && bounds && fitBounds(bounds, size, createUniformInsets(MINIMAP.padding));
   }, [floor, showsFurniture, size]);
 
   const tap = Gesture.Tap()
@@ -66,7 +65,7 @@ export function FloorMap({ floor, label, showsLabels, onRoomPress, renderMarker,
           floor={floor}
           showsLabels={showsLabels}
           showsFurniture={showsFurniture}
-          padding={PADDING}
+          padding={MINIMAP.padding}
           style={StyleSheet.absoluteFill}
         />
         {size && transform && renderMarker?.(transform, size)}

@@ -88,7 +88,7 @@ function WalkerMarker({
   });
 
   return (
-    <Animated.View style={[styles.marker, markerStyle]}>
+    <Animated.View testID="walker-marker" style={[styles.marker, markerStyle]}>
       <Svg
         width={2 * coneRadius}
         height={2 * coneRadius}

@@ -56,6 +56,7 @@ export function StageGestures({ controller, mode, onTap }: Props) {
   return (
     <GestureDetector gesture={gesture}>
       <View
+        testID="viewer-stage"
         role="img"
         aria-label={t(`viewer.stage.${mode}`)}
         {...getAccessibilityActionProps(mode === 'walk' ? turnActions : [...turnActions, ...zoomActions])}
