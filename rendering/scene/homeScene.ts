@@ -47,12 +47,12 @@ function stackFloors(floors: Floor[]): StackedFloor[] {
   return floors.map((floor, index) => ({
     floor,
     furnitureBelow: floors[index - 1]?.furniture,
-    isTopFloor: index === floors.length - 1,
+    hasRoomsAbove: floors[index + 1]?.rooms.length > 0,
   }));
 }
 
 function areStackedFloorsEqual(a: StackedFloor, b: StackedFloor): boolean {
-  return a.floor === b.floor && a.furnitureBelow === b.furnitureBelow && a.isTopFloor === b.isTopFloor;
+  return a.floor === b.floor && a.furnitureBelow === b.furnitureBelow && a.hasRoomsAbove === b.hasRoomsAbove;
 }
 
 export function createHomeScene(): HomeScene {

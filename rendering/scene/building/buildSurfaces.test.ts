@@ -32,7 +32,7 @@ const DOLLHOUSE_VIEW: CutawayView = { ...WALK_VIEW, mode: 'dollhouse' };
 function createRayCaster(floor: Floor, view = WALK_VIEW, neighbors: Partial<StackedFloor> = {}) {
   const layout = createWallLayout(floor);
   const surfaces = buildSurfaces(
-    { floor, furnitureBelow: undefined, isTopFloor: false, ...neighbors },
+    { floor, furnitureBelow: undefined, hasRoomsAbove: true, ...neighbors },
     layout,
   );
   const cutHeights = computeCutHeights(layout, view);
@@ -119,7 +119,7 @@ describe('the ceiling', () => {
   });
 
   test('has a closed shaft above stairs that lead to no floor', () => {
-    const castRay = createRayCaster({ ...room, furniture: [stairs] }, WALK_VIEW, { isTopFloor: true });
+    const castRay = createRayCaster({ ...room, furniture: [stairs] }, WALK_VIEW, { hasRoomsAbove: false });
     expect(castRay([1, 0.5, 1], [0, 1, 0])?.distance).toBeCloseTo(3.6);
   });
 

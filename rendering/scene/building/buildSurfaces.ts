@@ -13,7 +13,11 @@ import { addWallStyles } from './wallStyles';
 import { addWallSurfaces } from './wallSurfaces';
 
 /** A floor with what its neighbours contribute to it. */
-export type StackedFloor = { floor: Floor; furnitureBelow: FurnitureItem[] | undefined; isTopFloor: boolean };
+export type StackedFloor = {
+  floor: Floor;
+  furnitureBelow: FurnitureItem[] | undefined;
+  hasRoomsAbove: boolean;
+};
 
 /** Returns the stairs of the floor below that arrive in a room of this floor. */
 export function findArrivingStairs({ floor, furnitureBelow = [] }: StackedFloor): FurnitureItem[] {
@@ -28,7 +32,7 @@ function findIndoorStairs(floor: Floor): FurnitureItem[] {
 }
 
 export function buildSurfaces(stackedFloor: StackedFloor, layout: WallLayout): SurfaceGeometry {
-  const { floor, isTopFloor } = stackedFloor;
+  const { floor, hasRoomsAbove } = stackedFloor;
   const builder = new SurfaceBuilder();
   const context: SlabContext = {
     builder,
@@ -46,7 +50,7 @@ export function buildSurfaces(stackedFloor: StackedFloor, layout: WallLayout): S
     if (measurement) floorStyleIndices.set(room.id, addRoomSurfaces(context, room, measurement));
   });
   context.floorWells.forEach((well) => addWellRim(context, well));
-  if (isTopFloor) context.ceilingWells.forEach((well) => addWellShaft(context, well));
+  if (!hasRoomsAbove) context.ceilingWells.forEach((well) => addWellShaft(context, well));
 
   layout.walls.forEach((wall) => {
     const { inside, outside } = wall.shape;

@@ -5,7 +5,7 @@ import type { WallSide } from '@/domain/plan/types';
 import type { Surface } from '../surface';
 import { findOccludedEnds } from './faceCorners';
 import { getFenceFinish, PLASTER_FINISH } from './finishes';
-import type { FaceExtent, SurfaceBuilder, SurfaceStyle } from './surfaceBuilder';
+import type { FaceExtent, Finish, SurfaceBuilder, SurfaceStyle } from './surfaceBuilder';
 import { isIndoorRoom } from './wallLayout';
 import type { WallNode } from './wallLayout';
 
@@ -61,6 +61,14 @@ function createSideStyle(wall: WallNode, side: WallSide, rooms: RoomsById): Surf
   };
 }
 
+/** A paint that is on both sides also covers the ends and the reveals. */
+function getEdgeFinish({ shape: { wall } }: WallNode): Finish {
+  const material = getWallMaterial(wall.materialInside);
+  return wall.materialInside === wall.materialOutside && material.pattern.layout === 'plain'
+    ? material
+    : PLASTER_FINISH;
+}
+
 export function addWallStyles(builder: SurfaceBuilder, wall: WallNode, rooms: RoomsById): WallStyles {
   const isOutsideEnclosed =
     wall.outwardNormal !== null && getDotProduct(wall.outwardNormal, wall.shape.normal) > 0;
@@ -68,7 +76,7 @@ export function addWallStyles(builder: SurfaceBuilder, wall: WallNode, rooms: Ro
     inside: builder.addStyle(createSideStyle(wall, 'inside', rooms)),
     outside: builder.addStyle(createSideStyle(wall, 'outside', rooms)),
     edge: builder.addStyle({
-      finish: PLASTER_FINISH,
+      finish: getEdgeFinish(wall),
       pickTarget: getWallSurface(wall, isOutsideEnclosed ? 'outside' : 'inside'),
       isIndoorWall: isIndoorRoom(wall.rooms.inside) && isIndoorRoom(wall.rooms.outside),
       isCapped: !wall.isParapet,

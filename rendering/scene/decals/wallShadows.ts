@@ -1,3 +1,4 @@
+import type { OrientedBox } from '@/domain/geometry/orientedBox';
 import { getDirection, getMidpoint, offsetPoint } from '@/domain/geometry/vector';
 import type { RoomMeasurement, WallFace } from '@/domain/plan';
 import { findOccludedEnds } from '../building/faceCorners';
@@ -10,7 +11,14 @@ import { COOL_SHADE, DAYLIGHT, WARM_SHADE } from './decal';
 import type { Decal, DecalPlane } from './decal';
 import { findSolidRanges, getFaceOpenings } from './solidRanges';
 
-const EDGE_SHADOW = { blur: 0.6, halfDepth: 0.15, floorStrength: 1.5, ceilingStrength: 0.75 };
+/** The box stays within a thin wall, or it would shade the floor on the wall's other side as well. */
+const EDGE_SHADOW = {
+  blur: 0.6,
+  halfDepth: 0.05,
+  cornerOverrun: 0.1,
+  floorStrength: 3.1,
+  ceilingStrength: 1.4,
+};
 const WINDOW_LIGHT = { blur: 0.7, halfDepth: 0.6, distance: 0.95, strength: 0.32 };
 const GROUND_SHADOW = { blur: 0.9, halfDepth: 0.5, inset: 0.25, strength: 0.9 };
 
@@ -20,34 +28,46 @@ const GROUND_PLANE: DecalPlane = { kind: 'horizontal', height: -SLAB_THICKNESS -
 /** The shadow runs on into an inside corner, so that it does not fade before the next wall. */
 function getShadowRange(face: WallFace, room: RoomMeasurement): Range {
   const { isStartOccluded, isEndOccluded } = findOccludedEnds(face, room);
-  return [isStartOccluded ? -EDGE_SHADOW.blur : 0, face.length + (isEndOccluded ? EDGE_SHADOW.blur : 0)];
+  const { cornerOverrun } = EDGE_SHADOW;
+  return [isStartOccluded ? -cornerOverrun : 0, face.length + (isEndOccluded ? cornerOverrun : 0)];
 }
 
-function getEdgeShadow(face: WallFace, range: Range, room: RoomMeasurement, plane: DecalPlane): Decal {
-  const { blur, halfDepth, floorStrength, ceilingStrength } = EDGE_SHADOW;
+/** The two faces of a wall that stands free in a room cast one shadow between them. */
+function getShadowShare(face: WallFace, layout: WallLayout): number {
+  const rooms = layout.wallsById.get(face.wallIds[0])?.rooms;
+  return rooms?.inside === rooms?.outside ? 0.5 : 1;
+}
+
+function getEdgeBox(face: WallFace, range: Range): OrientedBox {
+  const { halfDepth } = EDGE_SHADOW;
   const axis = getDirection(face.start, face.end);
   const center = offsetPoint(offsetPoint(face.start, axis, getCenter(range)), face.normal, -halfDepth);
-  return {
-    plane,
-    box: { center, axis, halfWidth: getLength(range) / 2, halfDepth },
-    blur,
-    exposure: WARM_SHADE,
-    strength: plane === FLOOR_PLANE ? floorStrength : ceilingStrength,
-    outline: room.outline,
-  };
+  return { center, axis, halfWidth: getLength(range) / 2, halfDepth };
 }
 
 export function getFloorEdgeShadows(room: RoomMeasurement, layout: WallLayout): Decal[] {
   return room.faces.flatMap((face) =>
-    findSolidRanges(face, getShadowRange(face, room), layout).map((range) =>
-      getEdgeShadow(face, range, room, FLOOR_PLANE),
-    ),
+    findSolidRanges(face, getShadowRange(face, room), layout).map((range) => ({
+      plane: FLOOR_PLANE,
+      box: getEdgeBox(face, range),
+      blur: EDGE_SHADOW.blur,
+      exposure: WARM_SHADE,
+      strength: EDGE_SHADOW.floorStrength * getShadowShare(face, layout),
+      outline: room.outline,
+    })),
   );
 }
 
 export function getCeilingEdgeShadows(room: RoomMeasurement, layout: WallLayout): Decal[] {
   const plane: DecalPlane = { kind: 'horizontal', height: layout.wallHeight - CEILING_INSET, facing: 'down' };
-  return room.faces.map((face) => getEdgeShadow(face, getShadowRange(face, room), room, plane));
+  return room.faces.map((face) => ({
+    plane,
+    box: getEdgeBox(face, getShadowRange(face, room)),
+    blur: EDGE_SHADOW.blur,
+    exposure: WARM_SHADE,
+    strength: EDGE_SHADOW.ceilingStrength * getShadowShare(face, layout),
+    outline: room.outline,
+  }));
 }
 
 /** Returns a pool of daylight in front of each window and bay in the room's outer walls. */

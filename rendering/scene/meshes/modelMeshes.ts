@@ -1,4 +1,4 @@
-import { BufferAttribute, BufferGeometry, ShaderMaterial, Uniform } from 'three';
+import { BufferAttribute, BufferGeometry, NoBlending, ShaderMaterial, Uniform } from 'three';
 import { sumValues } from '@/utils/numbers';
 import type { Placement } from '../building/placements';
 import type { MeshData } from '../meshData';
@@ -104,12 +104,15 @@ export function createModelMeshes(
       fragmentShader: MODEL_FRAGMENT_SHADER,
       uniforms: { ...uniforms, opacity, placementTable: new Uniform(table.texture) },
     });
+  // Unlike the default blending, `NoBlending` lets three use one compiled program for both materials.
+  const opaqueMaterial = createMaterial(new Uniform(1));
+  opaqueMaterial.blending = NoBlending;
   const glassMaterial = createMaterial(uniforms.glassOpacity);
   glassMaterial.transparent = true;
   glassMaterial.depthWrite = false;
   const opaqueParts = collectParts(placements, 'solid').concat(collectParts(placements, 'unlit'));
   return [
-    createSceneMesh('models', mergeParts(opaqueParts), createMaterial(new Uniform(1))),
+    createSceneMesh('models', mergeParts(opaqueParts), opaqueMaterial),
     createSceneMesh('glass', mergeParts(collectParts(placements, 'glass')), glassMaterial),
   ];
 }
