@@ -29,6 +29,7 @@ export const canvas: typeof en = {
     },
     finish: 'Concluir',
     length: 'Comprimento da última parede',
+    typingTip: 'Depois de cada ponto, pode escrever o comprimento exato da parede.',
     undoPoint: 'Anular ponto',
     crossing: 'O contorno cruza-se. Anule o último ponto ou arraste um canto.',
     lengthOutOfRange: 'Introduza um comprimento entre {{min}} e {{max}}.',

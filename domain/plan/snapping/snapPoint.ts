@@ -1,3 +1,4 @@
+import { DEFAULT_WALL_THICKNESS } from '@/constants/limits';
 import { roundToStep } from '@/utils/numbers';
 import { getAngleDeg, rotateVector, toRadians } from '../../geometry/angle';
 import { getDistanceAlong } from '../../geometry/direction';
@@ -18,8 +19,8 @@ import type { SnapLine, SnapMatch, SnapOptions } from './snapLines';
 export type SnappedPoint = { point: Point; guides: Segment[] };
 
 export type ChainSnapOptions = SnapOptions & {
-  /** True when `lines` are wall sides: a segment then stops only at a side that faces it. */
-  hasOrientedLines: boolean;
+  /** True when the chain and `lines` are centrelines. Otherwise an edge stops only at a wall side that faces it. */
+  isCentreline: boolean;
 };
 
 export const X_AXIS: Point = { x: 1, y: 0 };
@@ -50,29 +51,26 @@ function findMatches(point: Point, options: SnapOptions): SnapMatch[] {
   return second ? [first, second] : [first];
 }
 
-function snapToMatches(point: Point, matches: SnapMatch[], lengthStep: number): SnappedPoint {
+/** On a single line, the point lands `inset` plus a multiple of `lengthStep` from the line's start. */
+function snapToMatches(point: Point, matches: SnapMatch[], lengthStep: number, inset = 0): SnappedPoint {
   const [{ line }, second] = matches;
+  const offset = inset + roundToStep(getDistanceAlong(line.start, line.direction, point) - inset, lengthStep);
   const snappedPoint =
     (second && intersectLines(toLine(line), toLine(second.line))) ??
-    offsetPoint(
-      line.start,
-      line.direction,
-      roundToStep(getDistanceAlong(line.start, line.direction, point), lengthStep),
-    );
+    offsetPoint(line.start, line.direction, offset);
   return { point: snappedPoint, guides: matches.map((match) => getGuide(match.line, snappedPoint)) };
 }
 
-/** Snaps to the crossing of two lines, to one line, or to a round displacement from `gridOrigin`. */
-export function snapPoint(
-  point: Point,
-  options: SnapOptions,
-  gridOrigin: Point = { x: 0, y: 0 },
-): SnappedPoint {
+/** Snaps to the crossing of two lines, or else to a round displacement from `origin`, along one line or freely. */
+export function snapPoint(point: Point, options: SnapOptions, origin: Point): SnappedPoint {
   const { lengthStep } = options.resolution;
   const matches = findMatches(point, options);
-  if (matches.length > 0) return snapToMatches(point, matches, lengthStep);
-  const x = gridOrigin.x + roundToStep(point.x - gridOrigin.x, lengthStep);
-  const y = gridOrigin.y + roundToStep(point.y - gridOrigin.y, lengthStep);
+  if (matches.length > 0) {
+    const { start, direction } = matches[0].line;
+    return snapToMatches(point, matches, lengthStep, getDistanceAlong(start, direction, origin));
+  }
+  const x = origin.x + roundToStep(point.x - origin.x, lengthStep);
+  const y = origin.y + roundToStep(point.y - origin.y, lengthStep);
   return { point: { x, y }, guides: [] };
 }
 
@@ -102,7 +100,7 @@ export function findAngleStepRay(origin: Point, point: Point, axes: Point[], tol
 function snapAlongRay(ray: Line, point: Point, options: ChainSnapOptions): SnappedPoint {
   const length = getDistanceAlong(ray.origin, ray.direction, point);
   const match = findMatchAt(offsetPoint(ray.origin, ray.direction, length), options, (line) => {
-    const isOriented = options.hasOrientedLines && line.wallId !== null;
+    const isOriented = !options.isCentreline && line.wallId !== null;
     const isFacingAway = isOriented && getDotProduct(line.normal, ray.direction) > 0;
     return !isFacingAway && isCrossing(line.direction, ray.direction);
   });
@@ -114,9 +112,17 @@ function snapAlongRay(ray: Line, point: Point, options: ChainSnapOptions): Snapp
   return { point: offsetPoint(ray.origin, ray.direction, roundLength), guides: [] };
 }
 
+/** On a wall, the chain starts at a round clear distance from the corner. Centrelines add half of each wall. */
+function snapFirstPoint(point: Point, options: ChainSnapOptions): SnappedPoint {
+  const matches = findMatches(point, options);
+  if (matches.length === 0) return snapPoint(point, options, { x: 0, y: 0 });
+  const inset = options.isCentreline ? DEFAULT_WALL_THICKNESS : 0;
+  return snapToMatches(point, matches, options.resolution.lengthStep, inset);
+}
+
 /** Snaps the point that follows `chain`: to a 45° step, to walls, to earlier points, or to a round length. */
 export function snapChainPoint(chain: Point[], point: Point, wallOptions: ChainSnapOptions): SnappedPoint {
-  if (chain.length === 0) return snapPoint(point, wallOptions);
+  if (chain.length === 0) return snapFirstPoint(point, wallOptions);
   const { contactTolerance, lengthStep } = wallOptions.resolution;
   const origin = chain[chain.length - 1];
   const chainAxis = chain.length > 1 ? getDirection(chain[0], chain[1]) : X_AXIS;

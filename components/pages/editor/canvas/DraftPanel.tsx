@@ -2,7 +2,7 @@ import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/common/Button';
-import { IconButton } from '@/components/common/IconButton';
+
 import { InlineNotice } from '@/components/common/InlineNotice';
 import { MeasurementField } from '@/components/common/MeasurementField';
 import type { MeasurementFieldHandle } from '@/components/common/MeasurementField';
@@ -21,6 +21,7 @@ import {
 } from '@/services/redux/draftSlice';
 import { useAppSelector, useAppStore } from '@/services/redux/hooks';
 import { selectActiveFloor } from '@/services/redux/selectors';
+import { FieldWithAction } from '../panels/FieldWithAction';
 import { finishDraft } from '../tools/draftCompletion';
 import {
   findDraftCrossing,
@@ -65,6 +66,11 @@ export function DraftPanel() {
     return null;
   }
 
+  function undoPoint(): void {
+    fieldRef.current?.reset();
+    dispatch(draftPointUndone());
+  }
+
   function finish(): void {
     if (fieldRef.current?.commit() === false) return;
     finishDraft({ ...commands, floor }, kind, selectDraftOutline(store.getState()));
@@ -89,22 +95,31 @@ export function DraftPanel() {
         />
       </View>
       {errorMessage && <InlineNotice tone="error" message={errorMessage} />}
-      {measuredEdge && (
-        <MeasurementField
-          ref={fieldRef}
-          label={t('canvas.draft.length')}
-          value={getDistance(measuredEdge.start, measuredEdge.end)}
-          subjectId={String(pointCount)}
-          onCommit={commitLength}
-          isLarge
-          trailing={
-            <IconButton
-              icon="undo-variant"
-              label={t('canvas.draft.undoPoint')}
-              onPress={() => dispatch(draftPointUndone())}
+      {measuredEdge ? (
+        <FieldWithAction
+          renderField={(onErrorChange) => (
+            <MeasurementField
+              ref={fieldRef}
+              isLarge
+              label={t('canvas.draft.length')}
+              value={getDistance(measuredEdge.start, measuredEdge.end)}
+              subjectId={String(pointCount)}
+              onCommit={commitLength}
+              onErrorChange={onErrorChange}
             />
-          }
-        />
+          )}
+        >
+          <Button
+            isSmall
+            variant="secondary"
+            icon="undo-variant"
+            label={t('canvas.draft.undoPoint')}
+            onPress={undoPoint}
+            style={styles.action}
+          />
+        </FieldWithAction>
+      ) : (
+        <InlineNotice icon="tape-measure" message={t('canvas.draft.typingTip')} />
       )}
     </>
   );
@@ -126,5 +141,6 @@ function useContinuousTyping(pointCount: number) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   title: { flex: 1, textAlign: 'center' },
+  action: { flex: 1 },
   finish: { paddingHorizontal: SPACING.lg },
 });

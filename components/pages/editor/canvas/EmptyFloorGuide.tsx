@@ -12,8 +12,8 @@ const MAX_CARD_WIDTH = 300;
 const DOT_SIZE = 12;
 const FINGER_SIZE = 40;
 
-/** Where the fingertip is in the `hand-pointing-up` glyph, as a share of its size. */
-const FINGERTIP = { x: 0.46, y: 0.1 };
+/** Where the fingertip is in the `cursor-pointer` glyph, as a share of its size. */
+const FINGERTIP = { x: 0.42, y: 0.12 };
 
 const SKETCH_SIZES = { small: { width: 112, height: 68 }, large: { width: 168, height: 126 } };
 
@@ -55,7 +55,7 @@ function DragSketch({ size }: { size: keyof typeof SKETCH_SIZES }) {
     <View style={[styles.sketch, SKETCH_SIZES[size]]}>
       <View style={styles.startDot} />
       <View style={styles.finger}>
-        <Icon name="hand-pointing-up" size={FINGER_SIZE} />
+        <Icon name="cursor-pointer" size={FINGER_SIZE} />
       </View>
     </View>
   );

@@ -1,7 +1,14 @@
-import { DEFAULT_WALL_THICKNESS } from '@/constants/limits';
+import { DEFAULT_WALL_THICKNESS, WALL_LENGTH_RANGE } from '@/constants/limits';
 import { intersectSegments } from '@/domain/geometry/segment';
 import type { Segment } from '@/domain/geometry/segment';
-import { getDirection, getDistance, getDotProduct, getMidpoint, offsetPoint } from '@/domain/geometry/vector';
+import {
+  EPSILON,
+  getDirection,
+  getDistance,
+  getDotProduct,
+  getMidpoint,
+  offsetPoint,
+} from '@/domain/geometry/vector';
 import type { Point } from '@/domain/geometry/vector';
 import { addRoom, addRoomAlongWalls, addWall, setWallLength } from '@/domain/plan';
 import { acceptEdit } from '@/domain/plan/editResult';
@@ -11,6 +18,7 @@ import { alignClosedOutline, alignOpenOutline } from '@/domain/plan/snapping/ali
 import type { Outline } from '@/domain/plan/snapping/alignOutline';
 import { pickFace, pickWall } from '@/domain/plan/snapping/picking';
 import type { Floor } from '@/domain/plan/types';
+import { roundToStep } from '@/utils/numbers';
 
 /** The points of a `freeRoom` draft are inside corners; those of a `wall` draft are on the centreline. */
 export type DraftKind = 'freeRoom' | 'wall';
@@ -82,6 +90,15 @@ export function setLastEdgeLength(floor: Floor, kind: DraftKind, outline: Outlin
   };
 }
 
+/** Makes the measured length of the last edge a multiple of `lengthStep`, without locking it. */
+export function roundLastEdge(floor: Floor, kind: DraftKind, outline: Outline, lengthStep: number): Outline {
+  const edge = getDraftEdges(outline.points).pop();
+  if (!edge) return outline;
+  const { start } = getMeasuredEdge(floor, kind, edge);
+  const length = Math.max(roundToStep(getDistance(start, edge.end), lengthStep), WALL_LENGTH_RANGE.min);
+  return { ...outline, points: setLastEdgeLength(floor, kind, outline, length).points };
+}
+
 export function addClosedRoom(floor: Floor, outline: Outline): EditResult {
   return addRoom(floor, alignClosedOutline(floor, outline), { lockedEdgeIndices: outline.lockedEdgeIndices });
 }
@@ -102,6 +119,16 @@ export function findFaceAlong(floor: Floor, { start, end }: Segment): WallFace |
   const midpoint = getMidpoint(start, end);
   const pick = pickWall(floor, midpoint, WALL_CONTACT_TOLERANCE);
   return pick && pickFace(floor, pick, midpoint);
+}
+
+/** Returns the room face that a wall's `edge` starts on, if it heads into that room. */
+export function findDepartureFace(floor: Floor, edge: Segment): WallFace | null {
+  const { start } = getMeasuredEdge(floor, 'wall', edge);
+  const pick = pickWall(floor, start, WALL_CONTACT_TOLERANCE);
+  const face = pick && pickFace(floor, pick, start);
+  return face?.roomId && getDotProduct(face.normal, getDirection(edge.start, edge.end)) > EPSILON
+    ? face
+    : null;
 }
 
 /** Types the length of `edge` on the face that it became, so that the face reads and holds that value. */

@@ -91,6 +91,12 @@ describe('the wall tool', () => {
     expect(driver.getPreviewTexts()).toContain('4.00 m');
   });
 
+  it('shows a round length for a stub, and its distance from both corners', () => {
+    const driver = createToolDriver('wall', buildRectangleFloor(5, 4));
+    driver.press([2.1, 0], [2.1, 2.48]).cancel();
+    expect(driver.getPreviewTexts()).toEqual(['2.50 m', '2.00 m', '2.85 m']);
+  });
+
   it('adds a stub with a typed length', () => {
     const driver = createToolDriver('wall', buildRectangleFloor(5, 4));
     driver.tap([2.5, 0], [2.5, 2]);

@@ -18,6 +18,7 @@ import {
   isOnWall,
   MIN_ROOM_POINT_COUNT,
   moveDraftPoint,
+  roundLastEdge,
   tryAddRoomAlongWalls,
 } from './draftEdits';
 import type { DraftKind } from './draftEdits';
@@ -53,7 +54,10 @@ function getNextStep(tool: DraftTool, outline: Outline, point: Point): DraftStep
     return { outline, guides: [], isClosing: false };
   }
   const nextOutline = appendDraftPoint(context.floor, kind, outline, snapped.point);
-  return { outline: nextOutline, guides: snapped.guides, isClosing: false };
+  const { guides } = snapped;
+  if (guides.length > 0) return { outline: nextOutline, guides, isClosing: false };
+  const roundOutline = roundLastEdge(context.floor, kind, nextOutline, options.resolution.lengthStep);
+  return { outline: roundOutline, guides, isClosing: false };
 }
 
 /** A chain that has crossed free space and reached a wall is complete. */
@@ -123,7 +127,7 @@ export function pressDraftTool(
 ): PressHandler {
   const lines =
     kind === 'wall' ? getWallCentrelines(context.snapFloors) : getWallSideLines(context.snapFloors);
-  const options = { ...createSnapOptions(lines, context), hasOrientedLines: kind === 'freeRoom' };
+  const options = { ...createSnapOptions(lines, context), isCentreline: kind === 'wall' };
   const tool = { context, kind, options };
   const pointIndex = findPointIndex(tool, context.draft.points, pointer.plan);
   const isEarlierPoint = pointIndex >= 0 && pointIndex < context.draft.points.length - 1;

@@ -1,4 +1,5 @@
 import { DEFAULT_WALL_THICKNESS } from '@/constants/limits';
+import { getDistanceAlong } from '@/domain/geometry/direction';
 import { getSignedArea } from '@/domain/geometry/polygon';
 import type { Segment } from '@/domain/geometry/segment';
 import { getDirection, getNormal, offsetPoint, scaleVector } from '@/domain/geometry/vector';
@@ -8,6 +9,7 @@ import type { Floor } from '@/domain/plan/types';
 import { toScreenPoint } from '@/rendering/drawing/viewTransform';
 import type { ScreenPoint } from '@/rendering/drawing/viewTransform';
 import {
+  findDepartureFace,
   findDraftCrossing,
   getDraftEdges,
   getMeasuredEdge,
@@ -16,7 +18,8 @@ import {
 import type { DraftKind } from '../../tools/draftEdits';
 import { dropOverlappingPills } from '../pillLayout';
 import type { Pill } from '../pillLayout';
-import { createReadout, createStroke } from './measurements';
+import { annotateDistance, createReadout, createStroke } from './measurements';
+import { mergeAnnotations } from './types';
 import type { Annotations, AnnotationView, Handle, Stroke } from './types';
 
 export type DraftAppearance = {
@@ -73,7 +76,28 @@ function createPills(floor: Floor, draft: DraftAppearance, chain: Point[], view:
     };
     return createReadout(getMeasuredEdge(floor, draft.kind, edge), options, view);
   });
-  return dropOverlappingPills(pills.reverse());
+  return pills.reverse();
+}
+
+/** The clear distance from each side of the first wall of a chain to the corners of the face that it leaves. */
+function annotateWallPosition(floor: Floor, { outline, finger }: DraftAppearance, view: AnnotationView) {
+  const [firstEdge] = getDraftEdges(outline.points);
+  const face = firstEdge && findDepartureFace(floor, firstEdge);
+  if (!face) return [];
+  const direction = getDirection(face.start, face.end);
+  const offset = getDistanceAlong(face.start, direction, firstEdge.start);
+  const halfThickness = DEFAULT_WALL_THICKNESS / 2;
+  const ranges = [
+    [0, offset - halfThickness],
+    [offset + halfThickness, face.length],
+  ];
+  return ranges
+    .filter(([from, to]) => to > from)
+    .map(([from, to]) => ({
+      start: offsetPoint(face.start, direction, from),
+      end: offsetPoint(face.start, direction, to),
+    }))
+    .map((edge) => annotateDistance(edge, { side: face.normal, finger }, view));
 }
 
 function getHandleKind(index: number, pointCount: number): Exclude<Handle['kind'], 'arrow'> {
@@ -90,9 +114,13 @@ export function annotateDraft(floor: Floor, draft: DraftAppearance, view: Annota
     center: toScreenPoint(point, view.transform),
   }));
   if (errorPosition) handles.push({ kind: 'error', center: toScreenPoint(errorPosition, view.transform) });
-  return {
-    strokes: createStrokes(draft.kind, chain, errorPosition !== null, view),
-    pills: createPills(floor, draft, chain, view),
-    handles,
-  };
+  const annotations = mergeAnnotations([
+    {
+      strokes: createStrokes(draft.kind, chain, errorPosition !== null, view),
+      pills: createPills(floor, draft, chain, view),
+      handles,
+    },
+    ...(draft.kind === 'wall' ? annotateWallPosition(floor, draft, view) : []),
+  ]);
+  return { ...annotations, pills: dropOverlappingPills(annotations.pills) };
 }

@@ -9,9 +9,13 @@ import type { Pill } from '../pillLayout';
 import type { StrokeKind } from './strokeStyles';
 import type { Annotations, AnnotationView, Stroke } from './types';
 
-/** Points between a measured edge and the near side of its pill. */
+/** Points. */
 const READOUT_GAP = 8;
 const EXTENSION_OVERSHOOT = 5;
+const DISTANCE_LINE_OFFSET = READOUT_GAP + PILL_HEIGHT / 2;
+
+/** Metres. A shorter distance is displayed as 0.00 and gets no dimension. */
+const MIN_DISPLAYED_DISTANCE = 0.005;
 
 export function toScreenSegment({ start, end }: Segment, transform: ViewTransform): Segment {
   return { start: toScreenPoint(start, transform), end: toScreenPoint(end, transform) };
@@ -49,9 +53,11 @@ export function createReadout(edge: Segment, options: ReadoutOptions, view: Anno
   const { side, variant, finger, isLocked } = options;
   const content = { text: view.formatLength(getDistance(edge.start, edge.end)), isLocked };
   const halfExtent = (Math.abs(side.x) * getPillWidth(content) + Math.abs(side.y) * PILL_HEIGHT) / 2;
-  const midpoint = getVisibleMidpoint(toScreenSegment(edge, view.transform), view);
+  const screenEdge = toScreenSegment(edge, view.transform);
+  const midpoint = getVisibleMidpoint(screenEdge, view);
   const pill = { ...content, variant, center: offsetPoint(midpoint, side, halfExtent + READOUT_GAP) };
-  return finger ? placeReadout(pill, finger, view.visibleBounds) : pill;
+  const isShown = finger !== null || clipSegment(screenEdge, view.visibleBounds) !== null;
+  return isShown ? placeReadout(pill, finger, view.visibleBounds) : pill;
 }
 
 /** A dimension line `offset` points from `screenSegment` towards `side`, with its two extension lines. */
@@ -61,4 +67,18 @@ export function createDimensionStrokes({ start, end }: Segment, side: Point, off
     [start, offsetPoint(start, side, offset + EXTENSION_OVERSHOOT)],
     [end, offsetPoint(end, side, offset + EXTENSION_OVERSHOOT)],
   ].map((points) => ({ kind: 'dimension', points }));
+}
+
+/** The distance from an opening or a new wall to a corner, on the `side` of the wall where it is measured. */
+export function annotateDistance(
+  edge: Segment,
+  { side, finger }: Pick<ReadoutOptions, 'side' | 'finger'>,
+  view: AnnotationView,
+): Partial<Annotations> {
+  if (getDistance(edge.start, edge.end) < MIN_DISPLAYED_DISTANCE) return {};
+
+  return {
+    strokes: createDimensionStrokes(toScreenSegment(edge, view.transform), side, DISTANCE_LINE_OFFSET),
+    pills: [createReadout(edge, { side, finger, variant: 'outlined' }, view)],
+  };
 }

@@ -1,27 +1,16 @@
-import type { Segment } from '@/domain/geometry/segment';
-import {
-  getDistance,
-  getDotProduct,
-  offsetPoint,
-  scaleVector,
-  subtractVectors,
-} from '@/domain/geometry/vector';
+import { getDotProduct, offsetPoint, scaleVector, subtractVectors } from '@/domain/geometry/vector';
 import type { Point } from '@/domain/geometry/vector';
 import { getOpeningShapes, measureOpening } from '@/domain/plan';
 import type { OpeningShape } from '@/domain/plan/measurementTypes';
 import type { Floor } from '@/domain/plan/types';
 import type { ScreenPoint } from '@/rendering/drawing/viewTransform';
-import { placeReadout } from '../pillLayout';
-import { createDimensionStrokes, createReadout, createStroke, toScreenSegment } from './measurements';
+
+import { annotateDistance, createStroke } from './measurements';
 import { mergeAnnotations } from './types';
 import type { Annotations, AnnotationView } from './types';
 
 /** Points. */
 const FRAME_PADDING = 3;
-const DIMENSION_OFFSET = 14;
-
-/** Metres. A shorter corner distance is displayed as 0.00 and gets no dimension. */
-const MIN_DISPLAYED_DISTANCE = 0.005;
 
 export function findOpeningShape(floor: Floor, openingId: string): OpeningShape | null {
   return getOpeningShapes(floor).find(({ opening }) => opening.id === openingId) ?? null;
@@ -35,16 +24,6 @@ function getFrame({ start, end, wallShape }: OpeningShape, scale: number): Point
     offsetPoint(end, wallShape.normal, halfDepth),
     offsetPoint(start, wallShape.normal, halfDepth),
   ];
-}
-
-function annotateDistance(edge: Segment, side: Point, finger: ScreenPoint | null, view: AnnotationView) {
-  if (getDistance(edge.start, edge.end) < MIN_DISPLAYED_DISTANCE) return {};
-  const readout = createReadout(edge, { side, variant: 'outlined', finger: null }, view);
-  const pill = { ...readout, center: offsetPoint(readout.center, side, DIMENSION_OFFSET - FRAME_PADDING) };
-  return {
-    strokes: createDimensionStrokes(toScreenSegment(edge, view.transform), side, DIMENSION_OFFSET),
-    pills: [finger ? placeReadout(pill, finger, view.visibleBounds) : pill],
-  };
 }
 
 /** A frame around the opening, and its distance from each inside corner. */
@@ -67,7 +46,7 @@ export function annotateOpening(
         createStroke('outline', frame, view.transform, true),
       ],
     },
-    annotateDistance(startEdge, side, finger, view),
-    annotateDistance(endEdge, side, finger, view),
+    annotateDistance(startEdge, { side, finger }, view),
+    annotateDistance(endEdge, { side, finger }, view),
   ]);
 }

@@ -39,7 +39,7 @@ export type CameraIntent = {
 };
 
 /** Metres. */
-const EMPTY_FLOOR_BOUNDS: Bounds = { minX: -2, minY: -2, maxX: 6, maxY: 6 };
+const EMPTY_FLOOR_BOUNDS: Bounds = { minX: -2, minY: -2, maxX: 7, maxY: 7 };
 const DRAWING_SPACE = 3;
 const FRAME_MARGIN = 0.4;
 

@@ -1,4 +1,5 @@
 import { useMemo } from 'react';
+import { SPACING } from '@/constants/theme';
 import { getFootprint } from '@/domain/furniture';
 import { getBounds, mergeBounds } from '@/domain/geometry/bounds';
 import type { Bounds } from '@/domain/geometry/bounds';
@@ -53,11 +54,17 @@ function getFloorBounds(floor: Floor, floorBelow: Floor | null): Bounds | null {
   return bounds && boundsBelow ? mergeBounds(bounds, boundsBelow) : (bounds ?? boundsBelow);
 }
 
+function isRoomTool(tool: EditorTool): boolean {
+  return tool === 'rectangleRoom' || tool === 'freeRoom';
+}
+
 function getFitInsets(tool: EditorTool): Insets {
+  // The free space that a room tool leaves around the plan also holds the dimensions.
+  const margin = isRoomTool(tool) ? SPACING.md : DIMENSION_MARGIN;
   return {
-    ...createUniformInsets(DIMENSION_MARGIN),
-    top: DIMENSION_MARGIN + (tool === 'select' ? 0 : HINT_INSET),
-    bottom: DIMENSION_MARGIN + ZOOM_CONTROLS_INSET,
+    ...createUniformInsets(margin),
+    top: margin + (tool === 'select' ? 0 : HINT_INSET),
+    bottom: margin + ZOOM_CONTROLS_INSET,
   };
 }
 
@@ -78,7 +85,7 @@ export function useCameraScene(size: Size, { top, right, bottom, left }: Insets)
       visibleBounds,
       fitArea: insetBounds(visibleBounds, getFitInsets(tool)),
       floorBounds: getFloorBounds(floor, floorBelow),
-      needsDrawingSpace: tool === 'rectangleRoom' || tool === 'freeRoom',
+      needsDrawingSpace: isRoomTool(tool),
       focus: getFocus(floor, selection, draftPoints),
     };
   }, [draftPoints, floor, floorBelow, selection, size, tool, visibleBounds]);
