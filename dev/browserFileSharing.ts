@@ -2,7 +2,7 @@ import { FILE_TYPES } from '@/services/export/fileTypes';
 import type { FileSharing, OutgoingFile, PickedTextFile } from '@/services/export/types';
 
 /** Sharing and saving download the file, and picking opens the browser's file chooser. */
-export function createBrowserFileSharing(): FileSharing {
+export function createBrowserFileSharing({ deniesPhotos }: { deniesPhotos: boolean }): FileSharing {
   const saveFile = async (file: OutgoingFile) => {
     downloadFile(file);
     return 'saved' as const;
@@ -10,7 +10,7 @@ export function createBrowserFileSharing(): FileSharing {
   return {
     canSaveToFiles: true,
     shareFile: async (file) => downloadFile(file),
-    saveToPhotos: saveFile,
+    saveToPhotos: async (file) => (deniesPhotos ? 'permissionDenied' : saveFile(file)),
     saveToFiles: saveFile,
     pickTextFile,
     // Object URLs end with the page.

@@ -10,13 +10,16 @@ import { createRecordingDiagnostics } from './recordingDiagnostics';
 import { createScriptedSpeechRecognizer } from './scriptedSpeechRecognizer';
 import { createSimulatedWindowLayout } from './simulatedWindowLayout';
 
-/** The URL's `?premium` lifts the plan limit, and `?hinge` simulates a spanned dual screen. */
+/**
+ * The URL's `?premium` lifts the plan limit, `?hinge` simulates a spanned dual screen, and `?photosDenied`
+ * refuses the permission to save to Photos.
+ */
 export function createDevServices(urlParameters: URLSearchParams) {
   return {
     database: createBrowserDatabase(),
     diagnostics: createRecordingDiagnostics(),
     entitlements: urlParameters.has('premium') ? premiumEntitlements : storedEntitlements,
-    fileSharing: createBrowserFileSharing(),
+    fileSharing: createBrowserFileSharing({ deniesPhotos: urlParameters.has('photosDenied') }),
     glCapture: createBrowserGlCapture(),
     haptics: createFakeHaptics(),
     imageCapture: createBrowserImageCapture(),

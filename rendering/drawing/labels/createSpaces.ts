@@ -1,11 +1,14 @@
-import { getFootprintBounds, getFootprintBox } from '@/domain/furniture/footprint';
+import { getFootprintBox } from '@/domain/furniture/footprint';
+import { findItemsInBounds } from '@/domain/furniture/stacking';
 
-import { doBoundsOverlap, isPointInBounds } from '@/domain/geometry/bounds';
+import { isPointInBounds } from '@/domain/geometry/bounds';
 import type { Bounds } from '@/domain/geometry/bounds';
 import { createSegmentBox } from '@/domain/geometry/orientedBox';
 import { getRingEdges, isPointInPolygon } from '@/domain/geometry/polygon';
 import { getMidpoint } from '@/domain/geometry/vector';
-import type { WallShape } from '@/domain/plan/measurementTypes';
+import type { OpeningShape, WallShape } from '@/domain/plan/measurementTypes';
+import { groupBy } from '@/utils/groupBy';
+import { memoizeByIdentity } from '@/utils/memoize';
 import type { RoomGeometry } from '../floorGeometry';
 import type { FloorScene } from '../floorScene';
 import { getFrontSide, getOpeningBox } from '../layers/openingLayer';
@@ -14,16 +17,14 @@ import type { ViewTransform } from '../viewTransform';
 import { createPlanObstacle } from './labelSpace';
 import type { LabelSpace, Obstacle } from './labelSpace';
 
-export function createRoomSpace(
-  scene: FloorScene,
-  { room, rings, measurement, bounds }: RoomGeometry,
-): LabelSpace {
+export function createRoomSpace(scene: FloorScene, roomGeometry: RoomGeometry): LabelSpace {
+  const { room, measurement, bounds } = roomGeometry;
   const { transform } = scene;
   return {
     containsPoint: (point) => isPointInPolygon(toPlanPoint(point, transform), measurement),
-    blocked: rings.flatMap(getRingEdges).map((edge) => createPlanObstacle(createSegmentBox(edge), transform)),
+    blocked: getEdgeBoxes(roomGeometry).map((box) => createPlanObstacle(box, transform)),
     labels: [],
-    avoided: [...getItemObstacles(scene, bounds), ...getOpeningObstacles(scene, room.id)],
+    avoided: getItemObstacles(scene, bounds).concat(getOpeningObstacles(scene, room.id)),
   };
 }
 
@@ -61,14 +62,23 @@ export function createWallObstacle(
   return createPlanObstacle(box, transform);
 }
 
-function getItemObstacles({ items, transform }: FloorScene, bounds: Bounds): Obstacle[] {
-  return items
-    .filter((item) => item.overlapGroup !== 'rug' && doBoundsOverlap(getFootprintBounds(item), bounds))
+function getItemObstacles({ geometry, items, transform }: FloorScene, bounds: Bounds): Obstacle[] {
+  if (items.length === 0) return [];
+  return findItemsInBounds(geometry.floor, bounds)
+    .filter(({ overlapGroup }) => overlapGroup !== 'rug')
     .map((item) => createPlanObstacle(getFootprintBox(item), transform));
 }
 
-function getOpeningObstacles({ openings, transform }: FloorScene, roomId: string | null): Obstacle[] {
-  return openings
-    .filter((shape) => shape.wallShape[getFrontSide(shape)].roomId === roomId)
-    .map((shape) => createPlanObstacle(getOpeningBox(shape), transform));
+function getOpeningObstacles({ geometry, transform }: FloorScene, roomId: string | null): Obstacle[] {
+  const shapes = groupByFrontRoom(geometry.openingShapes).get(roomId) ?? [];
+  return shapes.map((shape) => createPlanObstacle(getOpeningBox(shape), transform));
 }
+
+const groupByFrontRoom = memoizeByIdentity((shapes: OpeningShape[]) =>
+  groupBy(shapes, (shape) => shape.wallShape[getFrontSide(shape)].roomId),
+);
+
+/** In plan coordinates. */
+const getEdgeBoxes = memoizeByIdentity(({ rings }: RoomGeometry) =>
+  rings.flatMap(getRingEdges).map(createSegmentBox),
+);

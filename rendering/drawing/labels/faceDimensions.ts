@@ -3,6 +3,7 @@ import { getDirection, getDotProduct, getMidpoint, scaleVector } from '@/domain/
 import type { Point } from '@/domain/geometry/vector';
 import { findRoomAt, getWallFaces } from '@/domain/plan';
 import type { WallFace, WallShape } from '@/domain/plan/measurementTypes';
+import { groupBy } from '@/utils/groupBy';
 import { memoizeByIdentity } from '@/utils/memoize';
 import { getWallShapesById } from '../floorGeometry';
 import type { FloorGeometry } from '../floorGeometry';
@@ -44,13 +45,8 @@ export function isTopOrLeftFace({ normal }: WallFace): boolean {
 
 /** Returns the faces of the walls that bound no room, by the id of the room that they stand in. */
 export function findFreeFaces({ floor }: FloorGeometry): Map<string | null, WallFace[]> {
-  const facesByRoomId = new Map<string | null, WallFace[]>();
-  getWallFaces(floor).forEach((face) => {
-    if (face.roomId !== null) return;
-    const roomId = findRoomAt(floor, getMidpoint(face.start, face.end))?.id ?? null;
-    facesByRoomId.set(roomId, [...(facesByRoomId.get(roomId) ?? []), face]);
-  });
-  return facesByRoomId;
+  const freeFaces = getWallFaces(floor).filter(({ roomId }) => roomId === null);
+  return groupBy(freeFaces, ({ start, end }) => findRoomAt(floor, getMidpoint(start, end))?.id ?? null);
 }
 
 /** True when the outside lies behind the whole face. */

@@ -1,7 +1,7 @@
 import { getBounds, getBoundsCenter } from '@/domain/geometry/bounds';
 import type { Bounds } from '@/domain/geometry/bounds';
 import { getDistance, offsetPoint } from '@/domain/geometry/vector';
-import { clamp } from '@/utils/numbers';
+
 import type { DrawingLabel } from '../drawingTypes';
 import type { ScreenPoint, Size } from '../viewTransform';
 import type { Annotations } from './annotations';
@@ -22,7 +22,7 @@ const MIN_STEP_SIZE = 4;
 /** Points of free margin that a position gives up for each point nearer the room's centre. */
 const CENTER_PREFERENCE = 0.25;
 /** Positions tried across a room without free space, as fractions of its free width or height. */
-const SAMPLE_RATIOS = [0.5, 0.3, 0.7, 0.1, 0.9];
+const SAMPLE_RATIOS = [0.5, 0.15, 0.85];
 
 /** Puts the caption in free floor space, or else over the furniture. Returns false when none fits the room. */
 export function placeRoomLabel(
@@ -62,10 +62,11 @@ function createLineLabels(roomId: string, { caption, center }: CaptionPosition):
 function findCaptionPosition(space: LabelSpace, bounds: Bounds, captions: Caption[]): CaptionPosition | null {
   const fitting = captions.filter((caption) => canHold(bounds, caption));
   if (fitting.length === 0) return null;
-  const minSize = {
-    width: Math.min(...fitting.map(({ width }) => width)),
-    height: Math.min(...fitting.map(({ height }) => height)),
-  };
+  const minSize = { width: Infinity, height: Infinity };
+  fitting.forEach(({ width, height }) => {
+    minSize.width = Math.min(minSize.width, width);
+    minSize.height = Math.min(minSize.height, height);
+  });
   const blocked = space.blocked.flatMap(getStepBounds).concat(space.labels.map(getObstacleBounds));
   const roomRectangles = subtractObstacles([bounds], blocked, minSize).filter((rectangle) =>
     space.containsPoint(getBoundsCenter(rectangle)),
@@ -153,8 +154,8 @@ function getCoveredArea({ minX, minY, maxX, maxY }: Bounds, obstacles: Obstacle[
   for (let index = 0; index < obstacles.length; index++) {
     const { bounds } = obstacles[index];
     if (bounds.minX > maxX || bounds.maxX < minX || bounds.minY > maxY || bounds.maxY < minY) continue;
-    const width = clamp(bounds.maxX, minX, maxX) - clamp(bounds.minX, minX, maxX);
-    area += width * (clamp(bounds.maxY, minY, maxY) - clamp(bounds.minY, minY, maxY));
+    const width = Math.min(bounds.maxX, maxX) - Math.max(bounds.minX, minX);
+    area += width * (Math.min(bounds.maxY, maxY) - Math.max(bounds.minY, minY));
   }
   return area;
 }

@@ -12,6 +12,7 @@ import type { DrawingPath, PathStyle } from '../drawingTypes';
 import { getJoinerySymbol } from '../joinerySymbols';
 import { JOINERY_PAINTS } from '../joinerySymbols/parts';
 import type { JoineryPaint } from '../joinerySymbols/parts';
+import { memoizeByTransform } from '../memoizeByTransform';
 import { createPath, PathBatch } from '../pathBatch';
 import { traceRing } from '../pathData';
 import {
@@ -67,9 +68,10 @@ export const getOpeningBox = memoizeByIdentity((shape: OpeningShape): OrientedBo
   };
 });
 
-export function getOpeningBounds(shape: OpeningShape): Bounds {
-  return expandBounds(getBoxBounds(getOpeningBox(shape)), shape.wallShape.wall.thickness);
-}
+/** Covers the symbol and the threshold. */
+export const getOpeningBounds = memoizeByIdentity((shape: OpeningShape): Bounds =>
+  expandBounds(getBoxBounds(getOpeningBox(shape)), shape.wallShape.wall.thickness),
+);
 
 /** Cuts the openings out of the walls beneath with thresholds in `getThresholdColor`, then draws their symbols. */
 export function buildOpeningLayer(
@@ -119,16 +121,15 @@ function addJoinerySymbol(
   addSymbol(batch, getSymbol(shape), { x, y, rotationDeg, isMirrored }, transform);
 }
 
-function traceThreshold(
-  { start, end, wallShape: { wall, normal } }: OpeningShape,
-  transform: ViewTransform,
-): string {
-  const halfDepth = wall.thickness / 2 + THRESHOLD_OVERLAP / transform.scale;
-  const corners = [
-    offsetPoint(start, normal, -halfDepth),
-    offsetPoint(end, normal, -halfDepth),
-    offsetPoint(end, normal, halfDepth),
-    offsetPoint(start, normal, halfDepth),
-  ];
-  return traceRing(corners, transform);
-}
+const traceThreshold = memoizeByTransform(
+  ({ start, end, wallShape: { wall, normal } }: OpeningShape, transform) => {
+    const halfDepth = wall.thickness / 2 + THRESHOLD_OVERLAP / transform.scale;
+    const corners = [
+      offsetPoint(start, normal, -halfDepth),
+      offsetPoint(end, normal, -halfDepth),
+      offsetPoint(end, normal, halfDepth),
+      offsetPoint(start, normal, halfDepth),
+    ];
+    return traceRing(corners, transform);
+  },
+);
