@@ -46,6 +46,13 @@ export type {
   WallShape,
   WallSideShape,
 } from './measurementTypes';
+export type { DragOptions } from './movement/drag';
+export { moveCorner } from './movement/moveCorner';
+export { isRoomFreeStanding, moveRoom } from './movement/moveRoom';
+export { moveWallFace } from './movement/moveWallFace';
+export { setWallLength } from './movement/setWallLength';
+export type { LengthResolution } from './movement/setWallLength';
+export { setWallThickness } from './movement/setWallThickness';
 export { getConstraintSpans } from './queries/constraintSpans';
 export { getOpeningShapes, measureOpening } from './queries/openingShapes';
 export { findRoomAt, getFloorArea, getRoomSize, isOutdoorRoom, measureRooms } from './queries/rooms';

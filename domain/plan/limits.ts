@@ -18,11 +18,17 @@ export function findRangeError(
   return isInRange ? null : { code, lengths: { minimum: min, maximum: max } };
 }
 
+export function findFiniteError(points: Point[]): EditError | null {
+  return points.every(({ x, y }) => Number.isFinite(x) && Number.isFinite(y))
+    ? null
+    : { code: 'invalidPosition' };
+}
+
 export function findPositionError(points: Point[]): EditError | null {
-  if (points.some(({ x, y }) => !Number.isFinite(x) || !Number.isFinite(y)))
-    return { code: 'invalidPosition' };
-  const isTooFar = points.some((point) => getMagnitude(point) > MAX_DISTANCE_FROM_ORIGIN);
-  return isTooFar ? { code: 'tooFarFromOrigin', lengths: { maximum: MAX_DISTANCE_FROM_ORIGIN } } : null;
+  if (points.every((point) => getMagnitude(point) <= MAX_DISTANCE_FROM_ORIGIN)) return null;
+  return (
+    findFiniteError(points) ?? { code: 'tooFarFromOrigin', lengths: { maximum: MAX_DISTANCE_FROM_ORIGIN } }
+  );
 }
 
 export function findWallCountError({ walls }: FloorWalls): EditError | null {

@@ -1,9 +1,29 @@
+import type { FurnitureItem } from '@/domain/furniture/types';
 import { getDistanceToSegment } from '@/domain/geometry/segment';
 import type { Segment } from '@/domain/geometry/segment';
 import { getDistance, getDotProduct, subtractVectors } from '@/domain/geometry/vector';
 import type { Point } from '@/domain/geometry/vector';
-import { addOpening, addRoom, addWall, createFloor, getWallFaces, getWallShapes } from '@/domain/plan';
-import type { EditError, EditResult, Floor, OpeningStyle, WallFace, WallSide } from '@/domain/plan';
+import {
+  addOpening,
+  addRoom,
+  addWall,
+  createFloor,
+  getRoomSize,
+  getWallFaces,
+  getWallShapes,
+  measureRooms,
+  setWallLength,
+} from '@/domain/plan';
+import type {
+  EditError,
+  EditNotice,
+  EditResult,
+  Floor,
+  OpeningStyle,
+  WallFace,
+  WallSide,
+} from '@/domain/plan';
+import { createId } from '@/utils/createId';
 
 export type Coordinates = [x: number, y: number];
 
@@ -62,6 +82,31 @@ export function buildTwoRoomFloor(): Floor {
   return addRectangle(buildRectangleFloor(3, 3), 3.15, 0, 3, 3);
 }
 
+/** Four 3 x 3 rooms around a cross: top left, top right, bottom left, bottom right. */
+export function buildFourRoomFloor(): Floor {
+  return addRectangle(addRectangle(buildTwoRoomFloor(), 0, 3.15, 3, 3), 3.15, 3.15, 3, 3);
+}
+
+/** Adds a 0.50 x 0.50 item without fitting it. */
+export function addItemAt(floor: Floor, x: number, y: number): Floor {
+  const item: FurnitureItem = {
+    id: createId(),
+    floorId: floor.id,
+    catalogId: 'bedside-table',
+    x,
+    y,
+    rotationDeg: 0,
+    width: 0.5,
+    depth: 0.5,
+    height: 0.5,
+    tint: null,
+    mount: 'floor',
+    elevation: 0,
+    overlapGroup: 'none',
+  };
+  return { ...floor, furniture: [...floor.furniture, item] };
+}
+
 export function addRectangle(floor: Floor, x: number, y: number, width: number, depth: number): Floor {
   return unwrapFloor(addRoom(floor, getRectangleCorners(x, y, width, depth)));
 }
@@ -101,4 +146,39 @@ function findNearest<Item extends Segment>(segments: Item[], point: Point): Item
   return segments.reduce((nearest, segment) =>
     getDistanceToSegment(point, segment) < getDistanceToSegment(point, nearest) ? segment : nearest,
   );
+}
+
+/** Types `length` on the face that `getFaceAt` finds at (`x`, `y`). */
+export function typeLength(floor: Floor, x: number, y: number, length: number): Floor {
+  return unwrapFloor(setWallLength(floor, { faceId: getFaceAt(floor, x, y).id, length }));
+}
+
+/** Rounds away floating-point error, so that a test can compare with a literal. */
+export function roundExact(value: number): number {
+  return Number(value.toFixed(9)) + 0;
+}
+
+export function getRoomAreas(floor: Floor): number[] {
+  return measureRooms(floor).map(({ area }) => roundExact(area));
+}
+
+/** Returns the face lengths of each room, clockwise from its first drawn wall. */
+export function getFaceLengths(floor: Floor): number[][] {
+  return measureRooms(floor).map(({ faces }) => faces.map(({ length }) => roundExact(length)));
+}
+
+/** Returns `[width, depth]` for each room. */
+export function getRoomSizes(floor: Floor): number[][] {
+  return measureRooms(floor)
+    .map(getRoomSize)
+    .map(({ width, depth }) => [roundExact(width), roundExact(depth)]);
+}
+
+export function toCoordinates({ x, y }: Point): Coordinates {
+  return [roundExact(x), roundExact(y)];
+}
+
+export function getNotices(result: EditResult): EditNotice[] {
+  if (!result.ok) throw new Error(`Expected an accepted edit, received ${JSON.stringify(result.error)}`);
+  return result.notices;
 }

@@ -1,14 +1,10 @@
-import type { Segment } from '../../geometry/segment';
 import { refuseEdit } from '../editResult';
 import type { EditNotice, EditResult } from '../editResult';
 import { getFloorLayout } from '../graph/floorLayout';
-import type { FloorLayout } from '../graph/floorLayout';
 import { findWallCrossing } from '../graph/wallCrossing';
 import { findPositionError, findWallCountError } from '../limits';
-import { getOpeningSegment } from '../queries/openingShapes';
-import type { Floor, Opening } from '../types';
 import { createCountNotices, finishWallEdit } from './finishEdit';
-import { placeOpenings } from './placeOpenings';
+import { locateDetachedOpenings, placeOpenings } from './placeOpenings';
 import { reconcileRooms } from './reconcileRooms';
 import { updateRecord } from './records';
 import { getDraftRecords } from './wallDraft';
@@ -36,17 +32,4 @@ export function commitDraft(draft: WallDraft, notices: EditNotice[] = []): EditR
     ...notices,
     ...createCountNotices('openingsMoved', placement.movedCount),
   ]);
-}
-
-/** Returns the positions of the openings whose wall was split or merged. */
-function locateDetachedOpenings(previous: Floor, layout: FloorLayout): Map<Opening, Segment> {
-  const { edgeByWallId } = getFloorLayout(previous);
-  const segmentByOpening = new Map<Opening, Segment>();
-  for (const opening of previous.openings) {
-    const edge = edgeByWallId.get(opening.wallId)!;
-    if (layout.edgeByWallId.get(opening.wallId)?.wall !== edge.wall) {
-      segmentByOpening.set(opening, getOpeningSegment(opening, edge));
-    }
-  }
-  return segmentByOpening;
 }

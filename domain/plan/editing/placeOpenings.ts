@@ -3,11 +3,12 @@ import { getDistanceAcross, getDistanceAlong } from '../../geometry/direction';
 import type { Segment } from '../../geometry/segment';
 import { areSegmentBoundsApart } from '../../geometry/segmentContact';
 import { EPSILON, getMidpoint } from '../../geometry/vector';
+import { getFloorLayout } from '../graph/floorLayout';
 import type { FloorLayout } from '../graph/floorLayout';
 import type { HalfEdge } from '../graph/wallGraph';
-import { getClearSpan } from '../queries/openingShapes';
+import { getClearSpan, getOpeningSegment } from '../queries/openingShapes';
 import type { Span } from '../queries/openingShapes';
-import type { Opening, SegmentEnd, WallSide } from '../types';
+import type { Floor, Opening, SegmentEnd, WallSide } from '../types';
 import { WELD_DISTANCE } from './insertSegment';
 import { reuseArray, updateRecord } from './records';
 
@@ -31,7 +32,9 @@ export function placeOpenings(
   const openingsByEdge = new Map<HalfEdge, Opening[]>();
   for (const opening of openings) {
     const segment = segmentByOpening.get(opening);
-    const edges = segment ? findEdgesUnder(layout, segment) : [layout.edgeByWallId.get(opening.wallId)!];
+    const edges = segment
+      ? findEdgesUnder(layout, segment, opening)
+      : [layout.edgeByWallId.get(opening.wallId)!];
     const edge = edges.find((candidate) =>
       hasSpace(layout, candidate, openingsByEdge.get(candidate) ?? [], opening),
     );
@@ -43,6 +46,7 @@ export function placeOpenings(
   const placedById = new Map<string, Opening>();
   let movedCount = 0;
   openingsByEdge.forEach((wallOpenings, edge) => {
+    wallOpenings.sort((a, b) => a.offset - b.offset);
     const offsets = packOpenings(wallOpenings, getClearSpan(layout, edge));
     wallOpenings.forEach((opening, index) => {
       if (Math.abs(offsets[index] - opening.offset) > EPSILON) movedCount++;
@@ -58,19 +62,32 @@ export function placeOpenings(
   };
 }
 
-/** Returns the offsets nearest to those of `intervals` that keep their order, apart and within `span`. */
-export function packOpenings(intervals: Pick<Opening, 'offset' | 'width'>[], span: Span): number[] {
-  const order = intervals.map((_, index) => index).sort((a, b) => intervals[a].offset - intervals[b].offset);
-  const offsets = new Array<number>(intervals.length);
+/** Returns the positions of the openings whose wall was split or merged. */
+export function locateDetachedOpenings(previous: Floor, layout: FloorLayout): Map<Opening, Segment> {
+  const { edgeByWallId } = getFloorLayout(previous);
+  const segmentByOpening = new Map<Opening, Segment>();
+  for (const opening of previous.openings) {
+    const edge = edgeByWallId.get(opening.wallId)!;
+    if (layout.edgeByWallId.get(opening.wallId)?.wall !== edge.wall) {
+      segmentByOpening.set(opening, getOpeningSegment(opening, edge));
+    }
+  }
+  return segmentByOpening;
+}
+
+/** Returns the offsets nearest to those of `openings` that keep their order, apart and within `span`. */
+export function packOpenings(openings: Opening[], span: Span): number[] {
   let limit = span.start;
-  order.forEach((index) => {
-    offsets[index] = Math.max(intervals[index].offset, limit);
-    limit = offsets[index] + intervals[index].width;
+  const offsets = openings.map(({ offset, width }) => {
+    const packedOffset = Math.max(offset, limit);
+    limit = packedOffset + width;
+    return packedOffset;
   });
   limit = span.end;
-  order.reverse().forEach((index) => {
-    limit = offsets[index] = Math.min(offsets[index], limit - intervals[index].width);
-  });
+  for (let index = openings.length - 1; index >= 0; index--) {
+    offsets[index] = Math.min(offsets[index], limit - openings[index].width);
+    limit = offsets[index];
+  }
   return offsets;
 }
 
@@ -88,7 +105,9 @@ function hasSpace(layout: FloorLayout, edge: HalfEdge, wallOpenings: Opening[], 
 }
 
 /** Returns the walls that `segment` lies along, the one with the longest overlap first. */
-function findEdgesUnder(layout: FloorLayout, segment: Segment): HalfEdge[] {
+function findEdgesUnder(layout: FloorLayout, segment: Segment, { wallId, width }: Opening): HalfEdge[] {
+  const ownEdge = layout.edgeByWallId.get(wallId);
+  if (ownEdge && getOverlap(ownEdge, segment) > width - EPSILON) return [ownEdge];
   return layout.edges
     .filter(
       (edge) =>

@@ -1,6 +1,7 @@
 import { createId } from '@/utils/createId';
 import { areParallel } from '../../geometry/direction';
 import { getRingEdges } from '../../geometry/polygon';
+import type { Segment } from '../../geometry/segment';
 import { getDirection, getMidpoint, getNormal, offsetPoint } from '../../geometry/vector';
 import type { Point } from '../../geometry/vector';
 import type { ClearRegion } from '../graph/clearRegion';
@@ -100,8 +101,10 @@ function findOverlaps(previous: Floor, layout: FloorLayout): Overlap[] {
 }
 
 function getPointInside({ cycle }: BoundedFace): Point {
-  const { start, end, direction } = cycle.reduce((longest, edge) =>
-    edge.length > longest.length ? edge : longest,
-  );
-  return offsetPoint(getMidpoint(start, end), getNormal(direction), PROBE_DISTANCE);
+  return getPointOnRight(cycle.reduce((longest, edge) => (edge.length > longest.length ? edge : longest)));
+}
+
+/** Returns a point of the bounded face on the right of the centreline segment. */
+export function getPointOnRight({ start, end }: Segment): Point {
+  return offsetPoint(getMidpoint(start, end), getNormal(getDirection(start, end)), PROBE_DISTANCE);
 }

@@ -1,4 +1,6 @@
+import { memoizeByIdentity } from '@/utils/memoize';
 import { sumValues } from '@/utils/numbers';
+import { getBounds, isPointInBounds } from '../../geometry/bounds';
 import { getDistanceAcross, getDistanceAlong } from '../../geometry/direction';
 import { isPointInPolygon } from '../../geometry/polygon';
 import { getDirection } from '../../geometry/vector';
@@ -9,13 +11,21 @@ import { getRoomLayout } from './roomLayout';
 
 const OUTDOOR_ROOM_TYPES: RoomType[] = ['balcony', 'terrace', 'garden'];
 
+const getBoundsOfRooms = memoizeByIdentity((rooms: RoomMeasurement[]) =>
+  rooms.map(({ outline }) => getBounds(outline)),
+);
+
 /** A room that an edit did not touch keeps its `RoomMeasurement` object. */
 export function measureRooms(floor: Floor): RoomMeasurement[] {
   return getRoomLayout(floor).measurements;
 }
 
 export function findRoomAt(floor: Floor, point: Point): RoomMeasurement | null {
-  return measureRooms(floor).find((room) => isPointInPolygon(point, room)) ?? null;
+  const rooms = measureRooms(floor);
+  const index = getBoundsOfRooms(rooms).findIndex(
+    (bounds, roomIndex) => isPointInBounds(point, bounds) && isPointInPolygon(point, rooms[roomIndex]),
+  );
+  return rooms[index] ?? null;
 }
 
 export function isOutdoorRoom({ roomType }: Pick<Room, 'roomType'>): boolean {

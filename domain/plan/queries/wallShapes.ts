@@ -22,13 +22,15 @@ export const getWallShapesByLayout = memoizeByIdentity((roomLayout: RoomLayout) 
   roomLayout.layout.edges.map((edge) => getWallShape(roomLayout, edge)),
 );
 
-const getSilhouetteByLayout = memoizeByIdentity(({ exteriorBoundaries, boundedFaces }: FloorLayout) => {
+/** Returns the outer rings of the wall bodies that no room encloses. */
+export const getExteriorRings = memoizeByIdentity(({ exteriorBoundaries }: FloorLayout) => {
   const rings = exteriorBoundaries.map((boundary) => boundary.ring);
-  const exteriorRings = doBoundariesNeedClipping(exteriorBoundaries)
-    ? uniteRings(rings, 'counterclockwise')
-    : rings;
-  return exteriorRings.concat(boundedFaces.flatMap(({ region }) => region.rings));
+  return doBoundariesNeedClipping(exteriorBoundaries) ? uniteRings(rings, 'counterclockwise') : rings;
 });
+
+const getSilhouetteByLayout = memoizeByIdentity((layout: FloorLayout) =>
+  getExteriorRings(layout).concat(layout.boundedFaces.flatMap(({ region }) => region.rings)),
+);
 
 const getBoundsByLayout = memoizeByIdentity(({ exteriorBoundaries }: FloorLayout) =>
   exteriorBoundaries.length > 0 ? getBounds(exteriorBoundaries.flatMap((boundary) => boundary.ring)) : null,

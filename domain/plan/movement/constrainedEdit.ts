@@ -1,0 +1,113 @@
+import { refuseEdit } from '../editResult';
+import type { EditError, EditNotice, EditResult, LengthConflict } from '../editResult';
+import { isConstraintSatisfied, resolveConstraints } from '../queries/constraintSpans';
+import type { ResolvedConstraint } from '../queries/constraintSpans';
+import type { Floor } from '../types';
+import { applyModel, getViolationError } from './applyModel';
+import type { Division } from './continuity';
+import type { LineModel } from './lineModel';
+import { propagate } from './propagation';
+import type { Propagation } from './propagation';
+import type { ShrinkRules } from './requirements';
+
+export type Strategy = ShrinkRules & { division: Division };
+
+/** `blockingId` is the length constraint whose release is most likely to let the edit through. */
+export type Attempt =
+  { ok: true; floor: Floor; notices: EditNotice[] } | { ok: false; error: EditError; blockingId?: string };
+
+/** Tries an edit that holds `constraints`. */
+export type TryEdit = (constraints: ResolvedConstraint[]) => Attempt;
+
+/** From the strategy that changes the plan least. Whole walls move before any is divided. */
+const STRATEGIES: Strategy[] = [
+  { division: 'none', heldLength: 'initial', allowsStepRemoval: false },
+  { division: 'none', heldLength: 'minimum', allowsStepRemoval: false },
+  { division: 'none', heldLength: 'minimum', allowsStepRemoval: true },
+  { division: 'ownLine', heldLength: 'initial', allowsStepRemoval: false },
+  { division: 'ownFace', heldLength: 'initial', allowsStepRemoval: false },
+  { division: 'parallelLines', heldLength: 'initial', allowsStepRemoval: false },
+  { division: 'parallelLines', heldLength: 'minimum', allowsStepRemoval: false },
+];
+
+const MAX_RELEASED_COUNT = 6;
+
+/** Returns the first success, or else the last failure, which names the obstacle nearest to the edit. */
+export function tryStrategies(tryStrategy: (strategy: Strategy) => Attempt): Attempt {
+  return STRATEGIES.slice(1).reduce((attempt, strategy) => {
+    if (attempt.ok) return attempt;
+    const next = tryStrategy(strategy);
+    return next.ok || next.blockingId ? next : attempt;
+  }, tryStrategy(STRATEGIES[0]));
+}
+
+/** Propagates the movement that `model` has so far, and checks the constraints on the resulting floor. */
+export function completeAttempt(model: LineModel, propagation: Propagation): Attempt {
+  const violated = propagate(propagation);
+  if (violated) {
+    const constraintIds = [...propagation.enforced, violated].flatMap((requirement) =>
+      requirement.kind === 'length' && requirement.constraint ? requirement.constraint.id : [],
+    );
+    const error: EditError =
+      violated.kind === 'length' ? { code: 'lengthConflict' } : getViolationError(violated);
+    return { ok: false, error, blockingId: constraintIds.pop() };
+  }
+  const result = applyModel(model);
+  if (!result.ok) return result;
+  const heldIds = new Set(
+    resolveConstraints(result.floor)
+      .filter(isConstraintSatisfied)
+      .map(({ constraint }) => constraint.id),
+  );
+  const broken = propagation.rules.constraints.find(({ constraint }) => !heldIds.has(constraint.id));
+  return broken ? { ok: false, error: { code: 'lengthConflict' }, blockingId: broken.constraint.id } : result;
+}
+
+/** Retries without one blocking constraint after another. The floor keeps them, broken, for the caller. */
+export function tryReleasingConstraints(
+  tryEdit: TryEdit,
+  constraints: ResolvedConstraint[],
+  firstAttempt: Attempt,
+): Attempt {
+  let attempt = firstAttempt;
+  let heldConstraints = constraints;
+  for (
+    let releasedCount = 0;
+    releasedCount < MAX_RELEASED_COUNT && !attempt.ok && attempt.blockingId;
+    releasedCount++
+  ) {
+    const { blockingId } = attempt;
+    heldConstraints = heldConstraints.filter(({ constraint }) => constraint.id !== blockingId);
+    attempt = tryEdit(heldConstraints);
+  }
+  return attempt;
+}
+
+/** Returns the error for a failed `attempt`: a conflict when a locked length is what blocks it. */
+export function refuseAttempt(
+  floor: Floor,
+  attempt: Attempt & { ok: false },
+  releasingAttempt: Attempt,
+  canMoveCornerOnly: boolean,
+): EditResult {
+  const blocking = resolveConstraints(floor).find(({ constraint }) => constraint.id === attempt.blockingId);
+  if (!blocking) return refuseEdit(attempt.error);
+  if (!releasingAttempt.ok && !canMoveCornerOnly && releasingAttempt.error.code !== 'lengthConflict') {
+    return refuseEdit(releasingAttempt.error);
+  }
+  const { id, length } = blocking.constraint;
+  const conflict: LengthConflict = {
+    constraintId: id,
+    roomId: blocking.first.face.roomId,
+    lockedLength: length,
+    changedLength: releasingAttempt.ok ? measureConstraint(releasingAttempt.floor, id) : null,
+    canMoveCornerOnly,
+  };
+  return refuseEdit({ code: 'lengthConflict', lengths: { lockedLength: length }, conflict });
+}
+
+function measureConstraint(floor: Floor, constraintId: string): number | null {
+  return (
+    resolveConstraints(floor).find(({ constraint }) => constraint.id === constraintId)?.measuredLength ?? null
+  );
+}

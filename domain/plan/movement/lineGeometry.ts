@@ -1,0 +1,76 @@
+import { getDistanceAcross, getDistanceAlong } from '../../geometry/direction';
+import { getProjectionRatio, intersectLines } from '../../geometry/segment';
+import type { Line, Segment } from '../../geometry/segment';
+import {
+  getDirection,
+  getDotProduct,
+  getNormal,
+  interpolatePoints,
+  offsetPoint,
+  scaleVector,
+} from '../../geometry/vector';
+import type { Point } from '../../geometry/vector';
+import type { HalfEdge } from '../graph/wallGraph';
+import { getLine } from './lineModel';
+import type { LineModel, LineNode, WallLine } from './lineModel';
+
+/** Returns the centreline at the current values of the line's variables. */
+export function getCurrentLine(line: WallLine): Line {
+  if (!isPivoted(line))
+    return { origin: offsetPoint(line.start, line.normal, line.offset.value), direction: line.direction };
+  const { start, end } = getCurrentSegment(line);
+  return { origin: start, direction: getDirection(start, end) };
+}
+
+export function getCurrentDirection(model: LineModel, edge: HalfEdge): Point {
+  const line = getLine(model, edge);
+  const { direction } = getCurrentLine(line);
+  return getDotProduct(edge.direction, line.direction) > 0 ? direction : scaleVector(direction, -1);
+}
+
+export function getNodePosition(node: LineNode): Point {
+  if (node.fixedPosition) return node.fixedPosition;
+  if (!isNodeMoved(node)) return node.vertex;
+  const [line] = node.lines;
+  const currentLine = getCurrentLine(line);
+  const crossing = node.crossingLine && intersectLines(currentLine, getCurrentLine(node.crossingLine));
+  if (crossing) return crossing;
+  const { start, end } = getCurrentSegment(line);
+  const point = interpolatePoints(start, end, getProjectionRatio(node.vertex, line));
+  return offsetPoint(point, currentLine.direction, node.slide.value);
+}
+
+/** True also for a node that stays in place while a line pivots about it. */
+export function isNodeMoved(node: LineNode): boolean {
+  return node.slide.value !== 0 || node.lines.some(isLineMoved);
+}
+
+export function resetVariables({ lines, nodes }: LineModel): void {
+  lines.forEach((line) => (line.offset.value = line.startShift.value = line.endShift.value = 0));
+  nodes.forEach((node) => (node.slide.value = 0));
+}
+
+function isLineMoved(line: WallLine): boolean {
+  return line.offset.value !== 0 || isPivoted(line);
+}
+
+function isPivoted({ startShift, endShift, fixedSegment }: WallLine): boolean {
+  return startShift.value !== 0 || endShift.value !== 0 || fixedSegment !== null;
+}
+
+function getCurrentSegment(line: WallLine): Segment {
+  const { normal, offset, startShift, endShift, pivotFace, fixedSegment } = line;
+  if (fixedSegment) return fixedSegment;
+  const start = offsetPoint((pivotFace ?? line).start, normal, offset.value + startShift.value);
+  const end = offsetPoint((pivotFace ?? line).end, normal, offset.value + endShift.value);
+  if (!pivotFace) return { start, end };
+
+  const direction = getDirection(start, end);
+  const toCenterline = (point: Point) =>
+    offsetPoint(
+      offsetPoint(start, direction, getDistanceAlong(pivotFace.start, line.direction, point)),
+      getNormal(direction),
+      getDistanceAcross(pivotFace.start, line.direction, point),
+    );
+  return { start: toCenterline(line.start), end: toCenterline(line.end) };
+}

@@ -1,0 +1,192 @@
+import { areDirectionsEqual, areParallel } from '../../geometry/direction';
+import type { Segment } from '../../geometry/segment';
+import { getCrossProduct, getDirection, getNormal } from '../../geometry/vector';
+import type { Point } from '../../geometry/vector';
+import type { FloorLayout } from '../graph/floorLayout';
+import type { HalfEdge } from '../graph/wallGraph';
+import { getRoomLayout } from '../queries/roomLayout';
+import type { RoomLayout } from '../queries/roomLayout';
+import type { Floor, Vertex, Wall } from '../types';
+import type { Variable } from './newton';
+
+/** A straight chain of walls that moves as one. Its variables are displacements along `normal`. */
+export type WallLine = {
+  start: Point;
+  end: Point;
+  direction: Point;
+  normal: Point;
+  /** Directed from `start` to `end`. Empty for the step that a division would add between two lines. */
+  edges: HalfEdge[];
+  nodes: LineNode[];
+  offset: Variable;
+  /** Added to `offset` at one end, which pivots the line about its other end. */
+  startShift: Variable;
+  endShift: Variable;
+  /** When set, the shifts apply to the ends of this face, so that the line pivots about an inside corner. */
+  pivotFace: Segment | null;
+  /** Overrides the variables, for a line that ends at a corner that the user drags. */
+  fixedSegment: Segment | null;
+};
+
+/** Where lines meet. A vertex at which a line is divided has one node for each part. */
+export type LineNode = {
+  vertex: Vertex;
+  lines: WallLine[];
+  /** Fixes the position together with `lines[0]`. Null when no line crosses it steeply enough. */
+  crossingLine: WallLine | null;
+  /** Moves a node without `crossingLine` along `lines[0]`. */
+  slide: Variable;
+  /** Overrides the lines, for a corner that the user drags. */
+  fixedPosition: Point | null;
+};
+
+/** A floor's walls as movable lines. The variables are its only state, and all zero means no movement. */
+export type LineModel = {
+  floor: Floor;
+  roomLayout: RoomLayout;
+  lines: WallLine[];
+  nodes: LineNode[];
+  lineByWall: Map<Wall, WallLine>;
+  nodesByVertex: Map<Vertex, LineNode[]>;
+  /** The walls whose thickness the edit changes. */
+  thicknessByWall: Map<Wall, number>;
+};
+
+/**
+ * How two collinear walls that meet can move: as one line, as two lines with a step between them, or as two
+ * lines that stay attached at their vertex.
+ */
+export type Continuity = 'straight' | 'stepped' | 'kinked';
+
+/** Must give the same answer for both directions of travel. */
+export type GetContinuity = (incoming: HalfEdge, outgoing: HalfEdge) => Continuity;
+
+/** sin 15°. Lines that are nearer collinear do not fix a corner between them. */
+export const MIN_CROSSING_SINE = 0.2588;
+
+export function buildLineModel(floor: Floor, getContinuity: GetContinuity): LineModel {
+  const roomLayout = getRoomLayout(floor);
+  const { layout } = roomLayout;
+  const model: LineModel = {
+    floor,
+    roomLayout,
+    lines: [],
+    nodes: [],
+    lineByWall: new Map(),
+    nodesByVertex: new Map(),
+    thicknessByWall: new Map(),
+  };
+  const getPossibleContinuity: GetContinuity = (incoming, outgoing) => {
+    const continuity = getContinuity(incoming, outgoing);
+    return continuity === 'stepped' && !canStep(layout, outgoing) ? 'straight' : continuity;
+  };
+
+  layout.edges.forEach((edge) => {
+    if (!model.lineByWall.has(edge.wall)) addLine(model, traceLine(layout, edge, getPossibleContinuity));
+  });
+  floor.vertices.forEach((vertex) => addNodes(model, vertex, getPossibleContinuity));
+  return model;
+}
+
+/** Returns the half-edges of the straight chain through `edge`, in its direction. */
+export function traceLine(layout: FloorLayout, edge: HalfEdge, getContinuity: GetContinuity): HalfEdge[] {
+  const traceForward = (first: HalfEdge) => {
+    const edges = [first];
+    for (;;) {
+      const last = edges[edges.length - 1];
+      const next = findStraightSuccessor(layout, last);
+      if (!next || getContinuity(last, next) !== 'straight') return edges;
+      edges.push(next);
+    }
+  };
+  return traceForward(traceForward(edge.twin).pop()!.twin);
+}
+
+export function doLinesCross(a: WallLine, b: WallLine): boolean {
+  return Math.abs(getCrossProduct(a.direction, b.direction)) > MIN_CROSSING_SINE;
+}
+
+export function getLine(model: LineModel, edge: HalfEdge): WallLine {
+  return model.lineByWall.get(edge.wall)!;
+}
+
+function findStraightSuccessor(layout: FloorLayout, edge: HalfEdge): HalfEdge | undefined {
+  return layout.outgoingByVertexId
+    .get(edge.end.id)!
+    .find((next) => areDirectionsEqual(edge.direction, next.direction));
+}
+
+/** The two parts of a divided line slide along one other line, so at most one may cross there. */
+function canStep(layout: FloorLayout, edge: HalfEdge): boolean {
+  const others = layout.outgoingByVertexId
+    .get(edge.start.id)!
+    .filter((other) => !areParallel(other.direction, edge.direction));
+  return others.every(
+    ({ direction }) =>
+      areParallel(direction, others[0].direction) &&
+      Math.abs(getCrossProduct(direction, edge.direction)) > MIN_CROSSING_SINE,
+  );
+}
+
+function createLine(start: Point, end: Point, direction: Point, edges: HalfEdge[]): WallLine {
+  return {
+    start,
+    end,
+    direction,
+    normal: getNormal(direction),
+    edges,
+    nodes: [],
+    offset: { value: 0 },
+    startShift: { value: 0 },
+    endShift: { value: 0 },
+    pivotFace: null,
+    fixedSegment: null,
+  };
+}
+
+function addLine(model: LineModel, edges: HalfEdge[]): void {
+  const { start } = edges[0];
+  const { end } = edges[edges.length - 1];
+  const line = createLine(start, end, getDirection(start, end), edges);
+  model.lines.push(line);
+  edges.forEach(({ wall }) => model.lineByWall.set(wall, line));
+}
+
+function addNodes(model: LineModel, vertex: Vertex, getContinuity: GetContinuity): void {
+  const { layout } = model.roomLayout;
+  const outgoing = layout.outgoingByVertexId.get(vertex.id)!;
+  const lines = outgoing
+    .map((edge) => getLine(model, edge))
+    .filter((line, index, all) => all.indexOf(line) === index);
+  const steppedEdges = outgoing.filter((edge) => {
+    const line = getLine(model, edge);
+    const opposite =
+      (line.start === vertex || line.end === vertex) && findStraightSuccessor(layout, edge.twin);
+    return opposite && getContinuity(edge.twin, opposite) === 'stepped';
+  });
+  if (steppedEdges.length === 0) {
+    model.nodesByVertex.set(vertex, [addNode(model, vertex, lines)]);
+    return;
+  }
+
+  const parts = steppedEdges.map((edge) => getLine(model, edge));
+  const carrier = lines.find((line) => !parts.includes(line)) ?? addStepLine(model, vertex, parts[0].normal);
+  model.nodesByVertex.set(
+    vertex,
+    parts.map((part) => addNode(model, vertex, [part, carrier])),
+  );
+}
+
+function addStepLine(model: LineModel, vertex: Vertex, direction: Point): WallLine {
+  const line = createLine(vertex, vertex, direction, []);
+  model.lines.push(line);
+  return line;
+}
+
+function addNode(model: LineModel, vertex: Vertex, lines: WallLine[]): LineNode {
+  const crossingLine = lines.find((line) => doLinesCross(lines[0], line)) ?? null;
+  const node = { vertex, lines, crossingLine, slide: { value: 0 }, fixedPosition: null };
+  model.nodes.push(node);
+  lines.forEach((line) => line.nodes.push(node));
+  return node;
+}

@@ -1,0 +1,50 @@
+import type { planMessages as en } from '../en/planMessages';
+
+export const planMessages: typeof en = {
+  errors: {
+    invalidPosition: 'Dieser Punkt liegt nicht auf dem Plan. Versuch es noch einmal.',
+    tooFarFromOrigin: 'Wände dürfen höchstens {{maximum}} von der Mitte des Plans entfernt sein.',
+    tooManyWalls: 'Eine Etage hat höchstens {{count}} Wände. Lösche einige, um neue hinzuzufügen.',
+    nameTooLong: 'Gib einen Namen mit höchstens {{count}} Zeichen ein.',
+    selectionNotFound: 'Das ist nicht mehr auf dem Plan. Wähle erneut.',
+    wallLengthOutOfRange: 'Eine Wand muss {{minimum}} bis {{maximum}} lang sein.',
+    wallThicknessOutOfRange: 'Gib eine Dicke von {{minimum}} bis {{maximum}} ein.',
+    wallHeightOutOfRange: 'Gib eine Höhe von {{minimum}} bis {{maximum}} ein.',
+    wallHeightBelowOpening:
+      'Eine Tür oder ein Fenster reicht bis {{minimum}}. Gib mindestens diese Höhe ein oder verkleinere die Öffnung zuerst.',
+    tooFewCorners: 'Ein Raum braucht mindestens drei Ecken.',
+    outlineCrossesItself: 'Der Umriss kreuzt sich. Nimm die letzten Punkte zurück und zeichne außen herum.',
+    roomTooSmall: 'Zwischen den Wänden bliebe kein Boden. Zeichne den Raum größer.',
+    outlineNotClosed: 'Diese Wände schließen keinen Raum. Ende an einer Wand oder am ersten Punkt.',
+    wallsCross: 'Eine Wand würde in eine andere ragen. Verschiebe zuerst die Wand, die im Weg ist.',
+    roomCollapses: 'Eine Wand oder ein Raum würde zu klein. Versuch eine kleinere Änderung.',
+    lengthConflict: 'Die gesperrte Länge von {{lockedLength}} steht im Weg. Ändere oder entsperre sie.',
+    wallTooShortToSplit: 'Zum Teilen braucht die Wand {{minimum}} ohne Türen und Fenster.',
+    roomNotFreeStanding: 'Dieser Raum ist mit einem anderen verbunden. Zieh stattdessen seine Wände.',
+    mergeRoomRequired: 'Wähle den Raum, der diese Fläche übernimmt.',
+    openingSqueezedOut:
+      'Eine Tür oder ein Fenster würde nicht mehr passen. Verschiebe oder verkleinere die Öffnung zuerst.',
+    noSpaceForOpening:
+      'Nötig sind {{width}}, an dieser Wand sind {{maximum}} frei. Wähle ein schmaleres Modell oder eine andere Wand.',
+    openingWidthOutOfRange: 'Hier passt eine Breite von {{minimum}} bis {{maximum}}.',
+    openingHeightOutOfRange: 'Hier passt eine Höhe von {{minimum}} bis {{maximum}}.',
+    sillHeightOutOfRange: 'Die Brüstung kann {{minimum}} bis {{maximum}} hoch sein.',
+    openingDistanceOutOfRange: 'Der Abstand zu dieser Ecke kann {{minimum}} bis {{maximum}} betragen.',
+  },
+  notices: {
+    constraintsReleased_one: 'Eine gesperrte Länge wurde entsperrt.',
+    constraintsReleased_other: '{{count}} gesperrte Längen wurden entsperrt.',
+    lockedLengthChanged: 'Die Wand mit {{previousLength}} ist jetzt {{length}} lang und entsperrt.',
+    openingsMoved_one: 'Eine Tür oder ein Fenster wurde passend verschoben.',
+    openingsMoved_other: '{{count}} Türen oder Fenster wurden passend verschoben.',
+    openingsDeleted_one: 'Eine Tür oder ein Fenster wurde entfernt.',
+    openingsDeleted_other: '{{count}} Türen oder Fenster wurden entfernt.',
+    furnitureDeleted_one: 'Ein Möbelstück wurde entfernt.',
+    furnitureDeleted_other: '{{count}} Möbelstücke wurden entfernt.',
+    wallDeleted: 'Wand gelöscht.',
+    roomDeleted: 'Raum gelöscht.',
+    roomsMerged: 'Aus {{count}} Räumen wurde einer.',
+    roomsOpened_one: 'Der Raum ist nicht mehr geschlossen.',
+    roomsOpened_other: '{{count}} Räume sind nicht mehr geschlossen.',
+  },
+};

@@ -1,0 +1,50 @@
+import type { planMessages as en } from '../en/planMessages';
+
+export const planMessages: typeof en = {
+  errors: {
+    invalidPosition: 'Ce point n’est pas sur le plan. Réessayez.',
+    tooFarFromOrigin: 'Les murs doivent rester à moins de {{maximum}} du centre du plan.',
+    tooManyWalls: 'Un étage compte au plus {{count}} murs. Supprimez-en pour en ajouter.',
+    nameTooLong: 'Saisissez un nom de {{count}} caractères au plus.',
+    selectionNotFound: 'Cet élément n’est plus sur le plan. Refaites votre sélection.',
+    wallLengthOutOfRange: 'Un mur doit mesurer de {{minimum}} à {{maximum}}.',
+    wallThicknessOutOfRange: 'Saisissez une épaisseur de {{minimum}} à {{maximum}}.',
+    wallHeightOutOfRange: 'Saisissez une hauteur de {{minimum}} à {{maximum}}.',
+    wallHeightBelowOpening:
+      'Une porte ou une fenêtre monte à {{minimum}}. Saisissez au moins cette hauteur, ou abaissez-la d’abord.',
+    tooFewCorners: 'Une pièce doit avoir au moins trois angles.',
+    outlineCrossesItself: 'Le contour se croise. Annulez les derniers points et contournez-le.',
+    roomTooSmall: 'Les murs ne laisseraient pas de sol. Dessinez une pièce plus grande.',
+    outlineNotClosed: 'Ces murs ne ferment pas de pièce. Terminez sur un mur ou sur le premier point.',
+    wallsCross: 'Un mur entrerait dans un autre. Déplacez d’abord celui qui gêne.',
+    roomCollapses: 'Un mur ou une pièce deviendrait trop petit. Essayez un écart moindre.',
+    lengthConflict: 'La longueur verrouillée de {{lockedLength}} l’empêche. Modifiez-la ou déverrouillez-la.',
+    wallTooShortToSplit: 'Pour diviser un mur, il faut {{minimum}} sans porte ni fenêtre.',
+    roomNotFreeStanding: 'Cette pièce est reliée à une autre. Faites plutôt glisser ses murs.',
+    mergeRoomRequired: 'Choisissez la pièce qui récupère cet espace.',
+    openingSqueezedOut:
+      'Une porte ou une fenêtre n’aurait plus sa place. Déplacez-la ou réduisez-la d’abord.',
+    noSpaceForOpening:
+      'Il faut {{width}} et ce mur n’a que {{maximum}} de libre. Choisissez un modèle plus étroit ou un autre mur.',
+    openingWidthOutOfRange: 'La largeur peut aller de {{minimum}} à {{maximum}}.',
+    openingHeightOutOfRange: 'La hauteur peut aller de {{minimum}} à {{maximum}}.',
+    sillHeightOutOfRange: 'L’allège peut aller de {{minimum}} à {{maximum}}.',
+    openingDistanceOutOfRange: 'La distance à cet angle peut aller de {{minimum}} à {{maximum}}.',
+  },
+  notices: {
+    constraintsReleased_one: 'Une longueur a été déverrouillée.',
+    constraintsReleased_other: '{{count}} longueurs ont été déverrouillées.',
+    lockedLengthChanged: 'Le mur de {{previousLength}} mesure maintenant {{length}} et est déverrouillé.',
+    openingsMoved_one: 'Une porte ou fenêtre a glissé le long de son mur.',
+    openingsMoved_other: '{{count}} portes ou fenêtres ont glissé le long de leur mur.',
+    openingsDeleted_one: 'Une porte ou fenêtre a été retirée.',
+    openingsDeleted_other: '{{count}} portes ou fenêtres ont été retirées.',
+    furnitureDeleted_one: 'Un meuble a été retiré.',
+    furnitureDeleted_other: '{{count}} meubles ont été retirés.',
+    wallDeleted: 'Mur supprimé.',
+    roomDeleted: 'Pièce supprimée.',
+    roomsMerged: '{{count}} pièces n’en font plus qu’une.',
+    roomsOpened_one: 'La pièce n’est plus fermée.',
+    roomsOpened_other: '{{count}} pièces ne sont plus fermées.',
+  },
+};
