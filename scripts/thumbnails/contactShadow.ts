@@ -8,7 +8,7 @@ const SHADOW_COLOR = '#2A1C10';
 const QUAD_SCALE = 1.5;
 /** Each layer blurs the footprint of the parts that reach below `maxHeight` metres. */
 const LAYERS = [
-  { maxHeight: Infinity, blurPixels: 4.5, opacity: 0.2 },
+  { maxHeight: Infinity, blurPixels: 5.5, opacity: 0.15 },
   { maxHeight: 0.25, blurPixels: 2.5, opacity: 0.2 },
   { maxHeight: 0.03, blurPixels: 0.8, opacity: 0.2 },
 ];

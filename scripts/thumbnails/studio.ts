@@ -52,7 +52,7 @@ function createMesh(meshData: MeshData, material: Material): Mesh {
   return new Mesh(geometry, material);
 }
 
-/** Returns the studio camera, with its view cropped to the projected vertices of `model`. */
+/** Returns the studio camera, with its view cropped to the projected vertices of `model` and its shadow. */
 function frameModel(model: ModelMesh, bounds: Box3): PerspectiveCamera {
   const { center, radius } = bounds.getBoundingSphere(new Sphere());
   const distance = radius * DISTANCE_IN_RADII;
@@ -64,7 +64,9 @@ function frameModel(model: ModelMesh, bounds: Box3): PerspectiveCamera {
   const projected = new Box3();
   for (const { positions } of [model.solid, model.unlit, model.glass]) {
     for (let index = 0; index < positions.length; index += 3) {
-      projected.expandByPoint(new Vector3().fromArray(positions, index).project(camera));
+      const vertex = new Vector3().fromArray(positions, index);
+      if (model.shadowOpacity > 0) projected.expandByPoint(vertex.clone().setY(0).project(camera));
+      projected.expandByPoint(vertex.project(camera));
     }
   }
   const size = projected.getSize(new Vector3());

@@ -1,6 +1,7 @@
 export * from './box';
 export * from './color';
 export * from './fit';
+export * from './frustum';
 export * from './lathe';
 export * from './leaf';
 export * from './meshBuilder';

@@ -19,10 +19,10 @@ type TemplateVertex = {
   brightness: number;
 };
 
-const GRID_STEPS = [-1, -0.68, 0, 0.68, 1];
+const GRID_STEPS = [-1, -0.74, 0, 0.74, 1];
 /** How far the middle of each seam is pulled in, as a share of the half size. */
-const SEAM_PINCH = 0.07;
-const CORNER_ROUNDING = 0.05;
+const SEAM_PINCH = 0.01;
+const CORNER_ROUNDING = 0.1;
 
 function createVertex(u: number, v: number, side: number): TemplateVertex {
   const fullness = ((1 - u * u) * (1 - v * v)) ** 0.42;
@@ -63,7 +63,7 @@ let template: ReturnType<typeof createTemplate> | undefined;
 
 /** Adds a plump pillow of 64 triangles with a seam around it. */
 export function addPillow(mesh: MeshBuilder, pillow: Pillow): void {
-  const { width, height = width, thickness = height * 0.4 } = pillow;
+  const { width, height = width, thickness = height * 0.48 } = pillow;
   const { vertices, indices } = (template ??= createTemplate());
   mesh.addTransformed(pillow, () => {
     const buffer = mesh.beginPart(pillow);

@@ -20,17 +20,17 @@ import {
 import { COLORS } from '../colors';
 import { countDoors } from '../layout';
 import { addFrame } from './frames';
+import { addPanel, createRectangleInlay } from './inlays';
 
 /** Depth that doors or drawers and their handles take in front of a carcass. */
 export const FRONT_DEPTH = 0.045;
 
-const REVEAL_DEPTH = 0.01;
 const LEAF_DEPTH = 0.024;
-const GAP = 0.009;
+const GAP = 0.011;
 const HANDLE_WIDTH = 0.016;
 
 /** An area of a carcass's front, which lies at z = `face`. */
-type FrontArea = { x: Range; y: Range; face: number; color: string; handleColor?: string };
+export type FrontArea = { x: Range; y: Range; face: number; color: string; handleColor?: string };
 
 /** Adds a cabinet's body, leaving `FRONT_DEPTH` free, and returns the z of its face. */
 export function addCarcass(mesh: MeshBuilder, { x, y, z, color }: Box & { color: string }): number {
@@ -39,14 +39,24 @@ export function addCarcass(mesh: MeshBuilder, { x, y, z, color }: Box & { color:
   return face;
 }
 
-/** Adds the dark backing that shows in the gaps between fronts. */
-function addReveal(mesh: MeshBuilder, { x, y, face, color }: FrontArea): void {
-  addOpenBox(mesh, { x, y, z: [face, face + REVEAL_DEPTH], color: darkenColor(color, 0.55) });
-}
-
-function addLeafPanel(mesh: MeshBuilder, x: Range, y: Range, { face, color }: FrontArea): void {
-  const z: Range = [face + REVEAL_DEPTH, face + LEAF_DEPTH];
-  addOpenBox(mesh, { x: insetRange(x, GAP / 2), y: insetRange(y, GAP / 2), z, color, darkening: 0.14 });
+/** Adds the leaves in one plane with the dark gaps between them, so that the gaps show from any angle. */
+function addLeaves(
+  mesh: MeshBuilder,
+  { x, y, face, color }: FrontArea,
+  columns: Range[],
+  rows: Range[],
+): void {
+  const inlays = columns.flatMap((column) =>
+    rows.map((row) => createRectangleInlay(insetRange(column, GAP / 2), insetRange(row, GAP / 2), color)),
+  );
+  addPanel(mesh, {
+    x,
+    y,
+    z: [face, face + LEAF_DEPTH],
+    color: darkenColor(color, 0.36),
+    inlays,
+    darkening: 0.16,
+  });
 }
 
 export function addHandle(
@@ -80,11 +90,9 @@ function addDoorHandle(mesh: MeshBuilder, door: Range, index: number, doors: Doo
 }
 
 export function addDoors(mesh: MeshBuilder, doors: Doors): void {
-  addReveal(mesh, doors);
-  splitRange(doors.x, doors.count ?? countDoors(doors.x)).forEach((door, index) => {
-    addLeafPanel(mesh, door, doors.y, doors);
-    addDoorHandle(mesh, door, index, doors);
-  });
+  const columns = splitRange(doors.x, doors.count ?? countDoors(doors.x));
+  addLeaves(mesh, doors, columns, [doors.y]);
+  columns.forEach((door, index) => addDoorHandle(mesh, door, index, doors));
 }
 
 export function addGlassDoors(mesh: MeshBuilder, doors: Doors): void {
@@ -95,7 +103,7 @@ export function addGlassDoors(mesh: MeshBuilder, doors: Doors): void {
     const outline = traceRectangle(insetRange(x, border), insetRange(y, border));
     addFace(mesh, {
       axis: 'z',
-      offset: face + REVEAL_DEPTH,
+      offset: face + LEAF_DEPTH / 2,
       outline,
       color: COLORS.glass,
       material: 'glass',
@@ -109,10 +117,11 @@ export function addDrawers(
   drawers: FrontArea & { rowCount?: number; columnCount?: number },
 ): void {
   const { rowCount = countParts(drawers.y, 0.23, 7), columnCount = countParts(drawers.x, 0.75, 6) } = drawers;
-  addReveal(mesh, drawers);
-  for (const x of splitRange(drawers.x, columnCount)) {
-    for (const y of splitRange(drawers.y, rowCount)) {
-      addLeafPanel(mesh, x, y, drawers);
+  const columns = splitRange(drawers.x, columnCount);
+  const rows = splitRange(drawers.y, rowCount);
+  addLeaves(mesh, drawers, columns, rows);
+  for (const x of columns) {
+    for (const y of rows) {
       const handleHeight = Math.max(interpolateRange(y, 0.62), y[1] - 0.09);
       addHandle(
         mesh,

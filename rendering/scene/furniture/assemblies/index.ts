@@ -1,4 +1,6 @@
 export * from './bedding';
+export * from './counters';
+export * from './flames';
 export * from './foliage';
 export * from './frames';
 export * from './fronts';

@@ -4,6 +4,7 @@ import {
   addPrism,
   getCenter,
   getLength,
+  interpolateRange,
   splitRange,
   traceCircle,
   traceRectangle,
@@ -105,4 +106,38 @@ export function addMirrorGlass(
 /** Adds a pane of glass that fills the box. */
 export function addGlass(mesh: MeshBuilder, { x, y, z }: Box): void {
   addBox(mesh, { x, y, z, color: COLORS.glass, material: 'glass', darkening: 0 });
+}
+
+type LandscapeColors = { sky: string; sun: string; farHill: string; nearHill: string };
+
+/** Returns a picture of two hills under a sun. */
+export function createLandscapeInlay(x: Range, y: Range, colors: LandscapeColors): Inlay {
+  const place = (points: Point2[]) =>
+    points.map(([u, v]): Point2 => [interpolateRange(x, u), interpolateRange(y, v)]);
+  const farHill = place([
+    [0.01, 0.02],
+    [0.99, 0.02],
+    [0.99, 0.42],
+    [0.8, 0.48],
+    [0.58, 0.4],
+    [0.42, 0.52],
+    [0.28, 0.62],
+    [0.14, 0.56],
+    [0.01, 0.44],
+  ]);
+  const nearHill = place([
+    [0.015, 0.03],
+    [0.985, 0.03],
+    [0.985, 0.3],
+    [0.74, 0.33],
+    [0.5, 0.2],
+    [0.24, 0.16],
+    [0.015, 0.24],
+  ]);
+  const sunRadius = Math.min(getLength(x), getLength(y)) * 0.12;
+  const sun = createDiscInlay([interpolateRange(x, 0.7), interpolateRange(y, 0.72)], sunRadius, colors.sun);
+  return createRectangleInlay(x, y, colors.sky, [
+    sun,
+    { outline: farHill, color: colors.farHill, inlays: [{ outline: nearHill, color: colors.nearHill }] },
+  ]);
 }

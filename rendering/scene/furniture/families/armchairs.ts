@@ -20,10 +20,9 @@ import {
   traceRibbon,
   type MeshBuilder,
   type Point2,
-  type Point3,
   type Range,
 } from '../../parts';
-import { addDisc, addLegs, addRadially } from '../assemblies';
+import { addDisc, addLegs } from '../assemblies';
 import { COLORS } from '../colors';
 import { scaleToBox, type ModelFamily, type ModelSpec } from '../model';
 
@@ -190,39 +189,33 @@ function buildUpholsteredBench(mesh: MeshBuilder, { x, z, height, color }: Model
 }
 
 function addPouf(mesh: MeshBuilder, color: string): void {
+  const coils = splitRange([0, 0.3], 4);
+  coils.forEach(([bottom, top], index) => {
+    const radius = 0.25 - Math.abs(index - 1.3) * 0.012;
+    const profile: Point2[] = [
+      [radius - 0.022, bottom],
+      [radius, (bottom + top) / 2],
+      [radius - 0.022, top],
+    ];
+    addLathe(mesh, { profile, color: index === 2 ? COLORS.linen : color, segmentCount: 16, darkening: 0.3 });
+  });
   addLathe(mesh, {
     profile: [
-      [0.17, 0],
-      [0.225, 0.08],
-      [0.23, 0.28],
-      [0.18, 0.36],
-      [0, 0.37],
+      [0.205, 0.3],
+      [0.215, 0.33],
+      [0.18, 0.368],
+      [0.1, 0.38],
+      [0, 0.36],
     ],
-    color: darkenColor(color, 0.15),
+    color,
+    segmentCount: 16,
+    darkening: 0.3,
   });
-  const rib: Point3[] = [
-    [0, 0.03, 0.17],
-    [0, 0.11, 0.22],
-    [0, 0.25, 0.22],
-    [0, 0.335, 0.165],
-    [0, 0.36, 0.03],
-  ];
-  addRadially(mesh, 14, () =>
-    addTube(mesh, {
-      path: rib,
-      radius: 0.048,
-      endRadius: 0.028,
-      color,
-      segmentCount: 5,
-      isOpen: true,
-      darkening: 0.35,
-    }),
-  );
   addDisc(mesh, {
-    center: [0, 0.37, 0],
-    radius: 0.045,
-    height: 0.022,
-    color: darkenColor(color, 0.15),
+    center: [0, 0.36, 0],
+    radius: 0.025,
+    height: 0.016,
+    color: darkenColor(color, 0.25),
     segmentCount: 8,
   });
 }
