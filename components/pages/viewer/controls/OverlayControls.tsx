@@ -18,6 +18,7 @@ type Props = ControlsProps & { layout: StageLayout };
 
 /** Points. The shorter side of a tablet's stage. */
 const MIN_TABLET_STAGE_SIZE = 600;
+const TABS_WIDTH = 244;
 
 /** The controls that float over the stage. Touches between them reach the scene. */
 export function OverlayControls({ layout, ...props }: Props) {
@@ -32,7 +33,11 @@ export function OverlayControls({ layout, ...props }: Props) {
     <View style={[styles.overlay, { left, right, bottom }]}>
       <View style={styles.topRow}>
         <View style={[styles.tabsSlot, centersTabs && styles.centered]}>
-          <ModeTabs mode={content.mode} onChange={onModeChange} style={styles.tabs} />
+          <ModeTabs
+            mode={content.mode}
+            onChange={onModeChange}
+            style={[styles.tabs, !isShort && styles.wideTabs]}
+          />
         </View>
         {isWalkMode && !isPanelOpen && (
           <View style={styles.walkColumn}>
@@ -89,6 +94,7 @@ const styles = StyleSheet.create({
   tabsSlot: { flex: 1, alignItems: 'flex-start', paddingTop: SPACING.md, pointerEvents: 'box-none' },
   centered: { alignItems: 'center' },
   tabs: { ...SHADOWS.floating, maxWidth: '100%' },
+  wideTabs: { width: TABS_WIDTH },
   walkColumn: { alignItems: 'flex-end', gap: SPACING.sm, paddingTop: SPACING.md, pointerEvents: 'box-none' },
   minimapCard: { ...SHADOWS.floating, borderRadius: RADII.medium, backgroundColor: COLORS.card },
   joystick: { position: 'absolute', left: JOYSTICK.edgeMargin, bottom: JOYSTICK.edgeMargin },

@@ -26,7 +26,7 @@ export function MaterialOverlay({ target, selector, layout, onSheetHeightChange 
         maxHeight={size.height * MAX_SHEET_HEIGHT_RATIO}
         onObscuredHeightChange={onSheetHeightChange}
       >
-        <MaterialPanel target={target} selector={selector} isInSheet />
+        <MaterialPanel target={target} selector={selector} rowWidth={size.width} />
       </PanelSheet>
     );
   }

@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { Button } from '@/components/common/Button';
+import { View } from 'react-native';
 import { IconButton } from '@/components/common/IconButton';
-import { RowContent } from '@/components/common/RowContent';
+import { IconChip } from '@/components/common/IconChip';
+import { PanelHeader } from '@/components/common/PanelHeader';
 import { SegmentedTabs } from '@/components/common/SegmentedTabs';
 import { useFloorEdit } from '@/components/hooks/useFloorEdit';
 import { useLanguage } from '@/components/hooks/useFormatters';
 import { usePlanNames } from '@/components/hooks/usePlanNames';
-import { SPACING } from '@/constants/theme';
+import { ROOM_ICONS } from '@/components/pages/editor/panels/roomIcons';
 import { floorMaterials, wallMaterials } from '@/content/materials';
 import { getSurfaceKey } from '@/rendering/scene/surface';
 import { undoEdit } from '@/services/redux/editThunks';
@@ -19,10 +19,15 @@ import type { MaterialTarget } from './materialTarget';
 import { SwatchList } from './SwatchList';
 import type { MaterialSelector } from './useMaterialSelection';
 
-type Props = { target: MaterialTarget; selector: MaterialSelector; isInSheet?: boolean };
+type Props = {
+  target: MaterialTarget;
+  selector: MaterialSelector;
+  /** Puts the swatches in one scrolling row of this width, for a sheet. */
+  rowWidth?: number;
+};
 
 /** The rows of the material picker. Its host adds scrolling and gutters. */
-export function MaterialPanel({ target, selector, isInSheet = false }: Props) {
+export function MaterialPanel({ target, selector, rowWidth }: Props) {
   const { t } = useTranslation();
   const language = useLanguage();
   const dispatch = useAppDispatch();
@@ -30,6 +35,7 @@ export function MaterialPanel({ target, selector, isInSheet = false }: Props) {
   const { applyEdit } = useFloorEdit();
   const { getRoomName } = usePlanNames();
   const { floor, room, scope, material } = target;
+  const title = room ? getRoomName(room) : t('viewer.outside');
 
   function chooseMaterial(materialId: string) {
     if (materialId === material?.id) return;
@@ -38,7 +44,7 @@ export function MaterialPanel({ target, selector, isInSheet = false }: Props) {
     });
   }
 
-  // A screen reader cannot tap a surface, so the title offers the rooms as actions.
+  // A screen reader cannot tap a surface, so the icon offers the rooms as actions.
   const roomActions = floor.rooms.map((otherRoom) => ({
     label: getRoomName(otherRoom),
     run: () => selector.selectRoom(otherRoom.id, floor.id),
@@ -46,22 +52,24 @@ export function MaterialPanel({ target, selector, isInSheet = false }: Props) {
 
   return (
     <>
-      <View style={styles.header}>
-        <View {...getAccessibilityActionProps(roomActions)} style={styles.title}>
-          <RowContent
-            title={room ? getRoomName(room) : t('viewer.outside')}
-            titleVariant="title"
-            subtitle={material?.names[language] ?? t('viewer.materials.mixed')}
+      <PanelHeader
+        leading={
+          <View role="img" aria-label={title} {...getAccessibilityActionProps(roomActions)}>
+            <IconChip icon={room ? ROOM_ICONS[room.roomType] : 'home-outline'} />
+          </View>
+        }
+        title={title}
+        subtitle={material?.names[language] ?? t('viewer.materials.mixed')}
+        action={
+          <IconButton
+            icon="undo-variant"
+            label={t('common.undo')}
+            disabledReason={canUndo ? undefined : t('viewer.materials.nothingToUndo')}
+            onPress={() => dispatch(undoEdit())}
           />
-        </View>
-        <IconButton
-          icon="undo-variant"
-          label={t('common.undo')}
-          disabledReason={canUndo ? undefined : t('viewer.materials.nothingToUndo')}
-          onPress={() => dispatch(undoEdit())}
-        />
-        <Button variant="link" label={t('common.done')} onPress={selector.clear} />
-      </View>
+        }
+        onDone={selector.clear}
+      />
       <SegmentedTabs
         value={scope}
         options={target.availableScopes.map((value) => ({
@@ -74,14 +82,9 @@ export function MaterialPanel({ target, selector, isInSheet = false }: Props) {
         materials={scope === 'floor' ? floorMaterials : wallMaterials}
         selectedId={material?.id}
         surfaceKey={getSurfaceKey(target.surfaces[0])}
-        isRow={isInSheet}
+        rowWidth={rowWidth}
         onSelect={chooseMaterial}
       />
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', marginRight: -SPACING.sm },
-  title: { flex: 1 },
-});

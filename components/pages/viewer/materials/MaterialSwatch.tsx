@@ -8,14 +8,20 @@ import { COLORS, MAX_FONT_SCALES, RADII, SIZES, SPACING } from '@/constants/them
 import type { SurfaceMaterial } from '@/content/materials';
 import { SWATCH } from '../viewerStyle';
 
-type Props = { material: SurfaceMaterial; isSelected: boolean; onPress: () => void };
+type Props = { material: SurfaceMaterial; width: number; isSelected: boolean; onPress: () => void };
 
 const CHECK_ICON_SIZE = 14;
 
-export function MaterialSwatch({ material, isSelected, onPress }: Props) {
+export function MaterialSwatch({ material, width, isSelected, onPress }: Props) {
   const name = material.names[useLanguage()];
   return (
-    <Touchable role="radio" label={name} aria-checked={isSelected} onPress={onPress} style={styles.swatch}>
+    <Touchable
+      role="radio"
+      label={name}
+      aria-checked={isSelected}
+      onPress={onPress}
+      style={[styles.swatch, { width }]}
+    >
       <View style={[styles.ring, isSelected && styles.selectedRing]}>
         <Image
           source={MATERIAL_THUMBNAILS[material.id]}
@@ -41,7 +47,7 @@ export function MaterialSwatch({ material, isSelected, onPress }: Props) {
 }
 
 const styles = StyleSheet.create({
-  swatch: { width: SWATCH.width, alignItems: 'center', gap: SPACING.xxs },
+  swatch: { alignItems: 'center', gap: SPACING.xxs },
   ring: {
     padding: SPACING.xxs,
     borderWidth: SIZES.focusBorder,

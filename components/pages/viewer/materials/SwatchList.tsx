@@ -12,22 +12,24 @@ type Props = {
   selectedId: string | undefined;
   /** Changes when another surface is picked, which scrolls the row to its material. */
   surfaceKey: string;
-  /** One scrolling row, for a sheet. Otherwise the swatches wrap. */
-  isRow: boolean;
+  /** The width of one scrolling row. Without it the swatches wrap. */
+  rowWidth?: number;
   onSelect: (materialId: string) => void;
 };
 
 /** Swatches that stay visible before the selected one. */
 const LEADING_SWATCH_COUNT = 1.5;
 
-export function SwatchList({ materials, selectedId, surfaceKey, isRow, onSelect }: Props) {
+export function SwatchList({ materials, selectedId, surfaceKey, rowWidth, onSelect }: Props) {
   const { t } = useTranslation();
   const rowRef = useRef<ScrollView>(null);
+  const isRow = rowWidth !== undefined;
+  const swatchWidth = isRow ? getRowSwatchWidth(rowWidth) : SWATCH.width;
 
   function scrollToSelection() {
     const index = materials.findIndex(({ id }) => id === selectedId);
     rowRef.current?.scrollTo({
-      x: Math.max(0, (index - LEADING_SWATCH_COUNT) * SWATCH.width),
+      x: Math.max(0, (index - LEADING_SWATCH_COUNT) * swatchWidth),
       animated: false,
     });
   }
@@ -40,6 +42,7 @@ export function SwatchList({ materials, selectedId, surfaceKey, isRow, onSelect 
         <MaterialSwatch
           key={material.id}
           material={material}
+          width={swatchWidth}
           isSelected={material.id === selectedId}
           onPress={() => onSelect(material.id)}
         />
@@ -60,8 +63,13 @@ export function SwatchList({ materials, selectedId, surfaceKey, isRow, onSelect 
   );
 }
 
+/** Leaves half a swatch at the row's end, which shows that the row scrolls. */
+function getRowSwatchWidth(rowWidth: number): number {
+  return rowWidth / (Math.floor(rowWidth / SWATCH.width - 0.5) + 0.5);
+}
+
 const styles = StyleSheet.create({
   scroller: { marginHorizontal: -SPACING.lg },
-  row: { flexDirection: 'row', paddingHorizontal: SPACING.md },
+  row: { flexDirection: 'row', paddingHorizontal: SPACING.xs },
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.sm, marginHorizontal: -SPACING.sm },
 });
