@@ -29,10 +29,13 @@ import { createStyleTable, createSurfaceMesh, writeStyleFlags } from './meshes/s
 import { SLAB_THICKNESS } from './sceneStyle';
 import { getSurfaceKey } from './surface';
 
+/** Metres. Keeps the top tread off the plane of the floor that overlaps it. */
+const TOP_TREAD_DROP = 0.02;
+
 function placeModels(stackedFloor: StackedFloor, layout: WallLayout): Placement[] {
   const joinery = layout.walls.flatMap((wall) => wall.openings.flatMap((shape) => placeJoinery(shape, wall)));
   const arrivingStairs = findArrivingStairs(stackedFloor).map((stairs) =>
-    placeItem(stairs, -stairs.height, { kind: 'arrivingStairs' }),
+    placeItem(stairs, -stairs.height - TOP_TREAD_DROP, { kind: 'arrivingStairs' }),
   );
   return placeFurniture(stackedFloor.floor, layout).concat(joinery, arrivingStairs);
 }

@@ -33,7 +33,7 @@ export function addSlabStyles(builder: SurfaceBuilder): SlabContext['tags'] {
     ceiling: { styleIndex: ceilingStyleIndex, cutIndex: CUT_INDICES.ceiling, base: 0 },
     roof: { styleIndex: copingStyleIndex, cutIndex: CUT_INDICES.ceiling, base: 0 },
     slab: { styleIndex: copingStyleIndex, cutIndex: CUT_INDICES.uncut, base: ALWAYS_VISIBLE },
-    shaft: { styleIndex: ceilingStyleIndex, cutIndex: CUT_INDICES.shaft, base: 0 },
+    shaft: { styleIndex: copingStyleIndex, cutIndex: CUT_INDICES.shaft, base: 0 },
   };
 }
 

@@ -15,7 +15,7 @@ import type { Decal, DecalPlane } from './decal';
 import { findFrontSilhouette } from './frontSilhouette';
 import { findSolidRanges, getDistanceAlongFace } from './solidRanges';
 
-const CONTACT_SHADOW = { blur: 0.3, spread: 0.02, strength: 3.6, offset: { x: -0.015, y: -0.02 } };
+const CONTACT_SHADOW = { blur: 0.3, spread: 0.05, strength: 3.8 };
 /** The blur grows with the item's depth, and the shadow falls by a share of the blur. */
 const WALL_SHADOW = { blurPerDepth: 0.6, minBlur: 0.04, maxBlur: 0.28, dropPerBlur: 0.3, strength: 1.1 };
 /** Cosine of the angle within which an item's back is parallel to a wall. */
@@ -29,11 +29,11 @@ export function getContactShadow(
   plane: DecalPlane,
 ): Decal {
   const { center, axis, halfWidth, halfDepth } = getFootprintBox(item);
-  const { blur, spread, strength, offset } = CONTACT_SHADOW;
+  const { blur, spread, strength } = CONTACT_SHADOW;
   return {
     plane,
     box: {
-      center: addVectors(center, offset),
+      center,
       axis,
       halfWidth: halfWidth + spread,
       halfDepth: halfDepth + spread,

@@ -9,7 +9,7 @@ import { createSceneMesh } from './sceneMesh';
 import type { SceneMesh } from './sceneMesh';
 
 /** Metres. A strip overruns an outside corner by its width, to meet the next strip. */
-const STRIP_WIDTH = 0.05;
+const STRIP_WIDTH = 0.07;
 
 function getStripVertices(face: WallFace, room: RoomMeasurement): Vector3[] {
   const { center, axis, halfWidth } = createSegmentBox(face);
