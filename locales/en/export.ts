@@ -9,7 +9,9 @@ export const exportScreen = {
   zoomOut: 'Show the whole image',
   share: 'Share',
   saveToPhotos: 'Save to Photos',
-  saveToFiles: 'Save to Files',
+  /** These two share a row. */
+  saveToPhotosShort: 'Save to Photos',
+  saveToFilesShort: 'Save to Files',
   savedToPhotos: 'Saved to Photos.',
   savedToFiles: 'Saved to the folder you chose.',
   rendering: 'Preparing the image…',

@@ -13,7 +13,7 @@ captureOnDevices('export', async ({ page, device, capture }) => {
 
   await page.getByRole('switch', { name: texts.showFurniture }).tap();
   await waitForPreview(page, device.language);
-  await getButton(page, texts.saveToPhotos).tap();
+  await getButton(page, texts.saveToPhotosShort).tap();
   await capture('export-saved');
 
   await page.getByRole('tab', { name: texts.scene }).tap();
@@ -28,7 +28,7 @@ captureOnDevices('export failures', async ({ page, device, capture }) => {
     query: [device.query, 'photosDenied'].filter(Boolean).join('&'),
   });
   await openExport(page, device.language);
-  await getButton(page, texts.export.saveToPhotos).tap();
+  await getButton(page, texts.export.saveToPhotosShort).tap();
   await capture('export-permission-denied');
 
   await page.evaluate(() => {

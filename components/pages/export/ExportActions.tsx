@@ -69,24 +69,31 @@ export function ExportActions({ image, fileName }: Props) {
         </InlineNotice>
       )}
       <Button icon="export-variant" label={t('export.share')} {...getButtonProps('share')} />
-      <ButtonRow>
+      {fileSharing.canSaveToFiles ? (
+        <ButtonRow>
+          <Button
+            variant="outline"
+            icon="tray-arrow-down"
+            isSmall
+            label={t('export.saveToPhotosShort')}
+            {...getButtonProps('photos')}
+          />
+          <Button
+            variant="outline"
+            icon="folder-download-outline"
+            isSmall
+            label={t('export.saveToFilesShort')}
+            {...getButtonProps('files')}
+          />
+        </ButtonRow>
+      ) : (
         <Button
           variant="outline"
           icon="tray-arrow-down"
-          isSmall={fileSharing.canSaveToFiles}
           label={t('export.saveToPhotos')}
           {...getButtonProps('photos')}
         />
-        {fileSharing.canSaveToFiles && (
-          <Button
-            variant="outline"
-            icon="folder-outline"
-            isSmall
-            label={t('export.saveToFiles')}
-            {...getButtonProps('files')}
-          />
-        )}
-      </ButtonRow>
+      )}
     </View>
   );
 }

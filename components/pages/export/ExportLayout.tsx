@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { SafeAreaView, useSafeAreaFrame } from 'react-native-safe-area-context';
 import { Header } from '@/components/layout/Header';
 import { Screen } from '@/components/layout/Screen';
 import { usePaneLayout } from '@/components/layout/usePaneLayout';
-import { SIZES, SPACING } from '@/constants/theme';
+import { COLORS, SIZES, SPACING } from '@/constants/theme';
 
 type Props = { tabs: ReactNode; preview: ReactNode; controls: ReactNode };
 
@@ -21,23 +21,44 @@ export function ExportLayout({ tabs, preview, controls }: Props) {
 
   if (kind === 'spanned') {
     return (
-      <Screen header={header} isScrollable={false} secondaryContent={tabs} footer={controls}>
+      <Screen
+        header={header}
+        isScrollable={false}
+        secondaryContent={
+          <>
+            {tabs}
+            {controls}
+          </>
+        }
+      >
         {preview}
       </Screen>
     );
   }
-  const isLandscape = width > height;
+  if (width > height) {
+    return (
+      <SafeAreaView style={styles.landscapeScreen}>
+        {header}
+        <View style={styles.landscapeBody}>
+          <View style={styles.fill}>{preview}</View>
+          <ScrollView
+            alwaysBounceVertical={false}
+            style={styles.sidePane}
+            contentContainerStyle={styles.sidePaneContent}
+          >
+            {tabs}
+            {controls}
+          </ScrollView>
+        </View>
+      </SafeAreaView>
+    );
+  }
   return (
     <Screen header={header} isScrollable={false}>
-      {!isLandscape && tabs}
-      <View style={[styles.body, isLandscape && styles.landscapeBody]}>
-        <View style={[styles.preview, !isLandscape && styles.portraitPreview]}>{preview}</View>
-        <ScrollView
-          alwaysBounceVertical={false}
-          style={[styles.controls, isLandscape && styles.sidePane]}
-          contentContainerStyle={isLandscape && styles.sidePaneContent}
-        >
-          {isLandscape && tabs}
+      {tabs}
+      <View style={styles.fill}>
+        <View style={styles.portraitPreview}>{preview}</View>
+        <ScrollView alwaysBounceVertical={false} style={styles.portraitControls}>
           {controls}
         </ScrollView>
       </View>
@@ -46,11 +67,11 @@ export function ExportLayout({ tabs, preview, controls }: Props) {
 }
 
 const styles = StyleSheet.create({
-  body: { flex: 1 },
-  landscapeBody: { flexDirection: 'row', gap: SPACING.lg },
-  preview: { flex: 1 },
-  portraitPreview: { minHeight: MIN_PREVIEW_HEIGHT },
-  controls: { flexGrow: 0 },
-  sidePane: { width: SIZES.sidePane, maxWidth: '50%' },
-  sidePaneContent: { flexGrow: 1, justifyContent: 'space-between', gap: SPACING.sm },
+  fill: { flex: 1 },
+  landscapeScreen: { flex: 1, backgroundColor: COLORS.page },
+  landscapeBody: { flex: 1, flexDirection: 'row', gap: SPACING.lg, paddingHorizontal: SPACING.lg },
+  sidePane: { flexGrow: 0, width: SIZES.sidePane, maxWidth: '50%' },
+  sidePaneContent: { gap: SPACING.sm, paddingBottom: SPACING.lg },
+  portraitPreview: { flex: 1, minHeight: MIN_PREVIEW_HEIGHT },
+  portraitControls: { flexGrow: 0 },
 });

@@ -1,11 +1,11 @@
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '@/components/common/Button';
-import { EmptyState } from '@/components/common/EmptyState';
+import { Card } from '@/components/common/Card';
+import type { IconName } from '@/components/common/Icon';
 import { SegmentedTabs } from '@/components/common/SegmentedTabs';
 import { SwitchRow } from '@/components/common/SwitchRow';
-import { useAppNavigation } from '@/components/hooks/useAppNavigation';
+
 import { usePlanNames } from '@/components/hooks/usePlanNames';
 import { Header } from '@/components/layout/Header';
 import { Screen } from '@/components/layout/Screen';
@@ -15,6 +15,8 @@ import { toSafeFileName } from '@/services/export/fileName';
 import type { RootStackParamList } from '@/services/navigation';
 import { useAppSelector } from '@/services/redux/hooks';
 import { selectActiveFloor, selectIsPremium, selectPlan } from '@/services/redux/selectors';
+import { isViewerContentEmpty, selectViewerContent } from '@/services/redux/viewerSlice';
+import { EmptyFloorState } from './EmptyFloorState';
 import { ExportActions } from './ExportActions';
 import { ExportLayout } from './ExportLayout';
 import { ExportPreview } from './ExportPreview';
@@ -26,8 +28,14 @@ import { useSheetCapture } from './useSheetCapture';
 type ExportSource = RootStackParamList['Export']['source'];
 
 export function ExportPage({ initialSource }: { initialSource: ExportSource }) {
-  const hasWalls = useAppSelector((state) => selectActiveFloor(state).walls.length > 0);
-  return hasWalls ? <FloorExport initialSource={initialSource} /> : <EmptyFloor />;
+  const { t } = useTranslation();
+  const isEmpty = useAppSelector((state) => isViewerContentEmpty(selectViewerContent(state)));
+  if (!isEmpty) return <FloorExport initialSource={initialSource} />;
+  return (
+    <Screen header={<Header title={t('export.title')} />}>
+      <EmptyFloorState />
+    </Screen>
+  );
 }
 
 function FloorExport({ initialSource }: { initialSource: ExportSource }) {
@@ -45,52 +53,52 @@ function FloorExport({ initialSource }: { initialSource: ExportSource }) {
   const exportScene = useSceneExport();
   const captureScene = useCallback(() => exportScene({ showsMark }), [exportScene, showsMark]);
   const { state, retry } = useExportImage(isPlan ? captureSheet : captureScene);
+  const image = state.status === 'ready' ? state.image : null;
   const fileName = toSafeFileName(
     `${planName} - ${isPlan ? getFloorName(floor) : t('common.view3d')}`,
     'png',
   );
 
-  const sourceOptions = [
+  const sourceOptions: { value: ExportSource; label: string; icon: IconName }[] = [
     { value: '2d', label: t('export.plan'), icon: 'floor-plan' },
     { value: '3d', label: t('export.scene'), icon: 'cube-outline' },
-  ] as const;
+  ];
 
   return (
     <>
       {sheet && <SheetCaptureView ref={viewRef} sheet={sheet} onLayout={handleLayout} />}
       <ExportLayout
-        tabs={<SegmentedTabs options={[...sourceOptions]} value={source} onChange={setSource} />}
-        preview={<ExportPreview state={state} onRetry={retry} onChoosePlan={() => setSource('2d')} />}
+        tabs={<SegmentedTabs options={sourceOptions} value={source} onChange={setSource} />}
+        preview={
+          isPlan && !sheet ? (
+            <EmptyFloorState />
+          ) : (
+            <ExportPreview state={state} onRetry={retry} onChoosePlan={() => setSource('2d')} />
+          )
+        }
         controls={
-          <View style={styles.controls}>
-            {isPlan && floor.furniture.length > 0 && (
-              <SwitchRow
-                title={t('export.showFurniture')}
-                icon="sofa-outline"
-                isOn={showsFurniture}
-                onChange={setShowsFurniture}
-              />
-            )}
-            <ExportActions image={state.status === 'ready' ? state.image : null} fileName={fileName} />
-          </View>
+          state.status !== 'failed' && (
+            <View style={styles.controls}>
+              {isPlan && floor.furniture.length > 0 && (
+                <Card style={styles.optionCard}>
+                  <SwitchRow
+                    title={t('export.showFurniture')}
+                    isOn={showsFurniture}
+                    onChange={setShowsFurniture}
+                  />
+                </Card>
+              )}
+              {/* The key clears a failure notice when the image is replaced. */}
+              <ExportActions key={image?.uri} image={image} fileName={fileName} />
+            </View>
+          )
         }
       />
     </>
   );
 }
 
-function EmptyFloor() {
-  const { t } = useTranslation();
-  const navigation = useAppNavigation();
-  return (
-    <Screen header={<Header title={t('export.title')} />}>
-      <EmptyState icon="floor-plan" title={t('export.empty.title')} message={t('export.empty.message')}>
-        <Button label={t('export.empty.action')} onPress={() => navigation.popTo('Editor')} />
-      </EmptyState>
-    </Screen>
-  );
-}
-
 const styles = StyleSheet.create({
   controls: { gap: SPACING.sm, paddingTop: SPACING.xs },
+  optionCard: { paddingHorizontal: SPACING.lg },
 });

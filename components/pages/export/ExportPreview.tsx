@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { EmptyState, LoadingState } from '@/components/common/EmptyState';
+import { SPACING } from '@/constants/theme';
 import { ImagePreview } from './ImagePreview';
 import type { ExportImageState } from './useExportImage';
 
@@ -36,6 +37,6 @@ export function ExportPreview({ state, onRetry, onChoosePlan }: Props) {
 }
 
 const styles = StyleSheet.create({
-  card: { flex: 1 },
+  card: { flex: 1, marginBottom: SPACING.md },
   content: { flexGrow: 1 },
 });

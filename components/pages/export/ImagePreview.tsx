@@ -1,12 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, PixelRatio, StyleSheet, View } from 'react-native';
+import type { LayoutChangeEvent } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 import { Card } from '@/components/common/Card';
 import { IconButton } from '@/components/common/IconButton';
 import { Text } from '@/components/common/Text';
-import { RADII, SIZES } from '@/constants/theme';
+import { SIZES } from '@/constants/theme';
 import type { Size } from '@/rendering/drawing/viewTransform';
 import type { ImageFile } from '@/services/export/types';
 import { usePreviewZoom } from './usePreviewZoom';
@@ -21,18 +22,16 @@ export function ImagePreview({ image }: { image: ImageFile }) {
   const fittedSize = { width: fullSize.width * fitScale, height: fullSize.height * fitScale };
   const { gesture, zoomStyle, isZoomed, toggleZoom } = usePreviewZoom(fittedSize, viewportSize);
 
+  function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent) {
+    setViewportSize({ width: layout.width, height: layout.height });
+  }
+
   return (
-    <View style={styles.container}>
-      <GestureDetector gesture={gesture}>
-        <View
-          collapsable={false}
-          style={styles.viewport}
-          onLayout={({ nativeEvent: { layout } }) =>
-            setViewportSize({ width: layout.width, height: layout.height })
-          }
-        >
-          <Animated.View style={[styles.frame, zoomStyle]}>
-            <Card style={[styles.card, fittedSize]}>
+    <View style={styles.fill}>
+      <Card style={styles.fill}>
+        <GestureDetector gesture={gesture}>
+          <View collapsable={false} testID="export-viewport" style={styles.fill} onLayout={handleLayout}>
+            <Animated.View style={[styles.frame, zoomStyle]}>
               <Image
                 accessible
                 role="img"
@@ -41,10 +40,10 @@ export function ImagePreview({ image }: { image: ImageFile }) {
                 resizeMethod="scale"
                 style={[styles.image, fullSize, { transform: [{ scale: fitScale }] }]}
               />
-            </Card>
-          </Animated.View>
-        </View>
-      </GestureDetector>
+            </Animated.View>
+          </View>
+        </GestureDetector>
+      </Card>
       <View style={styles.details}>
         <Text variant="caption" color="textSecondary" isCompact style={styles.detailsText}>
           {t('export.fileDetails', { width: image.width, height: image.height })}
@@ -60,10 +59,8 @@ export function ImagePreview({ image }: { image: ImageFile }) {
 }
 
 const styles = StyleSheet.create({
-  container: { flex: 1 },
-  viewport: { flex: 1, borderRadius: RADII.medium, overflow: 'hidden' },
+  fill: { flex: 1 },
   frame: { ...StyleSheet.absoluteFill, alignItems: 'center', justifyContent: 'center' },
-  card: { alignItems: 'center', justifyContent: 'center' },
   image: { position: 'absolute' },
   details: { flexDirection: 'row', alignItems: 'center', paddingLeft: SIZES.touchTarget },
   detailsText: { flex: 1, textAlign: 'center' },

@@ -1,8 +1,9 @@
 import { getFootprintBox } from '@/domain/furniture/footprint';
 import { findItemsInBounds } from '@/domain/furniture/stacking';
 
+import type { FurnitureItem } from '@/domain/furniture/types';
 import { isPointInBounds } from '@/domain/geometry/bounds';
-import type { Bounds } from '@/domain/geometry/bounds';
+
 import { createSegmentBox } from '@/domain/geometry/orientedBox';
 import { getRingEdges, isPointInPolygon } from '@/domain/geometry/polygon';
 import { getMidpoint } from '@/domain/geometry/vector';
@@ -19,12 +20,18 @@ import type { LabelSpace, Obstacle } from './labelSpace';
 
 export function createRoomSpace(scene: FloorScene, roomGeometry: RoomGeometry): LabelSpace {
   const { room, measurement, bounds } = roomGeometry;
-  const { transform } = scene;
+  const { geometry, transform } = scene;
+  const items = scene.items.length > 0 ? findItemsInBounds(geometry.floor, bounds) : [];
+  const getItemObstacle = (item: FurnitureItem) => createPlanObstacle(getFootprintBox(item), transform);
   return {
     containsPoint: (point) => isPointInPolygon(toPlanPoint(point, transform), measurement),
     blocked: getEdgeBoxes(roomGeometry).map((box) => createPlanObstacle(box, transform)),
     labels: [],
-    avoided: getItemObstacles(scene, bounds).concat(getOpeningObstacles(scene, room.id)),
+    avoided: items
+      .filter((item) => !isRug(item))
+      .map(getItemObstacle)
+      .concat(getOpeningObstacles(scene, room.id)),
+    rugs: items.filter(isRug).map((item) => getItemObstacle(item).bounds),
   };
 }
 
@@ -62,11 +69,8 @@ export function createWallObstacle(
   return createPlanObstacle(box, transform);
 }
 
-function getItemObstacles({ geometry, items, transform }: FloorScene, bounds: Bounds): Obstacle[] {
-  if (items.length === 0) return [];
-  return findItemsInBounds(geometry.floor, bounds)
-    .filter(({ overlapGroup }) => overlapGroup !== 'rug')
-    .map((item) => createPlanObstacle(getFootprintBox(item), transform));
+function isRug({ overlapGroup }: FurnitureItem): boolean {
+  return overlapGroup === 'rug';
 }
 
 function getOpeningObstacles({ geometry, transform }: FloorScene, roomId: string | null): Obstacle[] {

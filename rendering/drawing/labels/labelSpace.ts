@@ -19,6 +19,8 @@ export type LabelSpace = {
   labels: Obstacle[];
   /** Furniture, door swings and dimension lines. A label covers them only as a last resort, on a backdrop. */
   avoided: Obstacle[];
+  /** A room's name may lie on a rug, but prefers not to straddle its edge. */
+  rugs?: Bounds[];
 };
 
 /** Screen points of penetration that still count as touching. */

@@ -72,9 +72,12 @@ function findCaptionPosition(space: LabelSpace, bounds: Bounds, captions: Captio
     space.containsPoint(getBoundsCenter(rectangle)),
   );
   const freeRectangles = subtractObstacles(roomRectangles, space.avoided.map(getObstacleBounds), minSize);
+  const evenRectangles = subtractObstacles(freeRectangles, space.rugs?.flatMap(getEdgeBounds) ?? [], minSize);
   const roomCenter = getBoundsCenter(bounds);
   for (const caption of fitting) {
-    const rectangle = findBestRectangle(freeRectangles, caption, roomCenter);
+    const rectangle =
+      findBestRectangle(evenRectangles, caption, roomCenter) ??
+      findBestRectangle(freeRectangles, caption, roomCenter);
     if (rectangle) return { caption, center: getBoundsCenter(rectangle) };
   }
   for (const caption of fitting) {
@@ -86,6 +89,16 @@ function findCaptionPosition(space: LabelSpace, bounds: Bounds, captions: Captio
 
 function getObstacleBounds({ bounds }: Obstacle): Bounds {
   return bounds;
+}
+
+function getEdgeBounds(bounds: Bounds): Bounds[] {
+  const { minX, minY, maxX, maxY } = bounds;
+  return [
+    { ...bounds, maxX: minX },
+    { ...bounds, minX: maxX },
+    { ...bounds, maxY: minY },
+    { ...bounds, minY: maxY },
+  ];
 }
 
 function getStepBounds({ box, bounds }: Obstacle): Bounds[] {
