@@ -23,7 +23,7 @@ export const catalog: typeof en = {
     silence: 'Es war nichts zu hören. Tippe auf das Mikrofon und versuche es noch einmal.',
     denied: 'Das Mikrofon ist für diese App aus. Gib zum Suchen einen Namen ein.',
     unavailable:
-      'Dieses Gerät erkennt Deutsch nicht offline. Füge es in den Einstellungen zur Spracheingabe hinzu oder gib einen Namen ein.',
+      'Dieses Gerät erkennt Deutsch nicht offline. Prüfe die Einstellungen zur Spracheingabe oder gib einen Namen ein.',
     failed: 'Das Mikrofon war nicht verfügbar. Versuche es noch einmal oder gib einen Namen ein.',
   },
 };

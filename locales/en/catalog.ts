@@ -20,7 +20,7 @@ export const catalog = {
     silence: 'Nothing was heard. Tap the microphone to try again.',
     denied: 'The microphone is off for this app. Type a name to search.',
     unavailable:
-      'This device can’t recognise English offline. Add it in the device’s voice typing settings, or type a name.',
+      'This device can’t recognise English offline. Check its voice typing settings, or type a name.',
     failed: 'The microphone couldn’t be used. Try again, or type a name.',
   },
 };

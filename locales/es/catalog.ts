@@ -23,7 +23,7 @@ export const catalog: typeof en = {
     silence: 'No se ha oído nada. Toca el micrófono para volver a intentarlo.',
     denied: 'El micrófono está desactivado para esta app. Escribe un nombre para buscar.',
     unavailable:
-      'Este dispositivo no reconoce el español sin conexión. Añádelo en sus ajustes de dictado o escribe un nombre.',
+      'Este dispositivo no reconoce el español sin conexión. Revisa sus ajustes de dictado o escribe un nombre.',
     failed: 'No se ha podido usar el micrófono. Vuelve a intentarlo o escribe un nombre.',
   },
 };

@@ -3,7 +3,7 @@ import type { catalog as en } from '../en/catalog';
 export const catalog: typeof en = {
   title: 'Meubles',
   search: 'Rechercher un meuble',
-  searchPlaceholder: 'Rechercher ({{total}} meubles)',
+  searchPlaceholder: 'Chercher ({{total}} meubles)',
   clearSearch: 'Effacer la recherche',
   categories: 'Catégories',
   all: 'Tout',
@@ -23,7 +23,7 @@ export const catalog: typeof en = {
     silence: 'Rien n’a été entendu. Touchez le micro pour réessayer.',
     denied: 'Le micro est désactivé pour cette app. Saisissez un nom pour chercher.',
     unavailable:
-      'Cet appareil ne reconnaît pas le français hors ligne. Ajoutez-le dans ses réglages de dictée, ou saisissez un nom.',
+      'Cet appareil ne reconnaît pas le français hors ligne. Vérifiez ses réglages de dictée, ou saisissez un nom.',
     failed: 'Le micro n’a pas pu être utilisé. Réessayez, ou saisissez un nom.',
   },
 };

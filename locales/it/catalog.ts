@@ -23,7 +23,7 @@ export const catalog: typeof en = {
     silence: 'Non si è sentito nulla. Tocca il microfono per riprovare.',
     denied: 'Il microfono è disattivato per questa app. Scrivi un nome per cercare.',
     unavailable:
-      'Questo dispositivo non riconosce l’italiano offline. Aggiungilo nelle impostazioni di dettatura o scrivi un nome.',
+      'Questo dispositivo non riconosce l’italiano offline. Controlla le impostazioni di dettatura o scrivi un nome.',
     failed: 'Impossibile usare il microfono. Riprova o scrivi un nome.',
   },
 };

@@ -23,7 +23,7 @@ export const catalog: typeof en = {
     silence: 'Não se ouviu nada. Toque no microfone para tentar de novo.',
     denied: 'O microfone está desativado para esta app. Escreva um nome para procurar.',
     unavailable:
-      'Este dispositivo não reconhece português offline. Adicione-o nas definições de ditado ou escreva um nome.',
+      'Este dispositivo não reconhece português offline. Verifique as definições de ditado ou escreva um nome.',
     failed: 'Não foi possível usar o microfone. Tente de novo ou escreva um nome.',
   },
 };

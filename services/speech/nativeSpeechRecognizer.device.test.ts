@@ -187,6 +187,14 @@ describe.each(['ios', 'android'] as const)('on %s', (os) => {
     expect(speechModule.startOptions).toBeNull();
   });
 
+  test('a microphone that opens after stop is closed again', async () => {
+    const { recognizer } = await startFrenchSession();
+    recognizer.stop();
+    speechModule.isMicrophoneOpen = true;
+    speechModule.emit('start');
+    expect(speechModule.isMicrophoneOpen).toBe(false);
+  });
+
   test("a restart ignores the previous session's abort and end events", async () => {
     const { events, recognizer } = await startFrenchSession();
     recognizer.start('fr');

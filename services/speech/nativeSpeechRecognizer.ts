@@ -29,17 +29,17 @@ async function confirmDenial(): Promise<SpeechEvent> {
   return { type: 'error', code: (await isPermissionDenied()) ? 'denied' : 'unavailable' };
 }
 
-type Session = { isStopped: boolean; close?: () => void };
+type Session = { hasEnded: boolean; close?: () => void };
 
 async function runSession(session: Session, language: Language, emit: SpeechListener): Promise<void> {
   const locale = await findOnDeviceLocale(language);
   if (!locale) return emit({ type: 'error', code: 'unavailable' });
-  if (session.isStopped) return;
+  if (session.hasEnded) return;
 
   // On-device recognition needs no speech permission, whose iOS prompt says that audio goes to Apple.
   const { granted } = await ExpoSpeechRecognitionModule.requestMicrophonePermissionsAsync();
   if (!granted) return emit({ type: 'error', code: 'denied' });
-  if (session.isStopped) return;
+  if (session.hasEnded) return;
 
   session.close = startRecognitionSession({
     locale,
@@ -55,22 +55,27 @@ export function createNativeSpeechRecognizer(): SpeechRecognizer {
   const { emit, addListener } = createSpeechEmitter();
   let currentSession: Session | undefined;
 
+  // iOS runs `start` and `abort` as unordered tasks, so an early abort can precede the start it cancels.
+  ExpoSpeechRecognitionModule.addListener('start', () => {
+    if (currentSession?.hasEnded) ExpoSpeechRecognitionModule.abort();
+  });
+
   function stop(): void {
     if (!currentSession) return;
-    currentSession.isStopped = true;
+    currentSession.hasEnded = true;
     currentSession.close?.();
   }
 
   function start(language: Language): void {
     stop();
-    const session: Session = { isStopped: false };
+    const session: Session = { hasEnded: false };
     currentSession = session;
-    const emitUnlessStopped: SpeechListener = (event) => {
-      if (!session.isStopped) emit(event);
+    const emitUntilEnd: SpeechListener = (event) => {
+      if (session.hasEnded) return;
+      session.hasEnded = event.type === 'final' || event.type === 'error';
+      emit(event);
     };
-    runSession(session, language, emitUnlessStopped).catch(() =>
-      emitUnlessStopped({ type: 'error', code: 'failed' }),
-    );
+    runSession(session, language, emitUntilEnd).catch(() => emitUntilEnd({ type: 'error', code: 'failed' }));
   }
 
   return { start, stop, addListener, isPermissionDenied };

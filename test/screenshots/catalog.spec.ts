@@ -12,7 +12,7 @@ captureOnDevices('catalogue', async ({ page, device, capture }) => {
   await openCatalog(page, language);
   await capture('catalog-all');
 
-  await page.getByRole('tab', { name: getCategoryName('kitchen', language) }).tap();
+  await page.getByRole('tab', { name: getCategoryName('kitchen', language), exact: true }).tap();
   await capture('catalog-category');
 
   await getSearchField(page, language).fill('xylophone');

@@ -146,7 +146,7 @@ export const de: CatalogTerms = {
     washstand: ['Waschtisch', 'Waschbecken'],
     'vanity-unit': ['Waschplatz', 'Waschbecken, Waschtisch, Unterschrank'],
     'vanity-double': ['Doppel-Waschtisch', 'Waschbecken'],
-    'basin-pedestal': ['Standwaschbecken', 'Säule'],
+    'basin-pedestal': ['Säulen-Waschbecken', 'Standwaschbecken'],
     'basin-wall': ['Waschbecken'],
     'basin-cloakroom': ['Gäste-Waschbecken', 'Handwaschbecken, klein'],
     'bathroom-mirror': ['Badspiegel'],

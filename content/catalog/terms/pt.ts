@@ -163,7 +163,7 @@ export const pt: CatalogTerms = {
     'laundry-basket': ['Cesto de roupa'],
     'drying-rack': ['Estendal', 'varal'],
     'ironing-board': ['Tábua de engomar', 'passar, ferro'],
-    'water-heater': ['Termoacumulador', 'cilindro, esquentador'],
+    'water-heater': ['Cilindro de água quente', 'termoacumulador, esquentador'],
     desk: ['Secretária', 'escrivaninha, mesa de trabalho'],
     'desk-with-drawers': ['Secretária com gavetas', 'escrivaninha'],
     'desk-corner': ['Secretária de canto', 'escrivaninha'],
