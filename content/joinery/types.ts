@@ -23,7 +23,7 @@ export type JoineryInfill =
   'flush' | 'panelled' | 'planked' | 'louvred' | 'halfGlazed' | 'glazed' | 'frosted';
 
 /** `casing` is an architrave on both wall sides; `counter` is a worktop on the sill. */
-export type JoineryTrim = 'none' | 'casing' | 'sill' | 'shutters' | 'counter';
+type JoineryTrim = 'none' | 'casing' | 'sill' | 'shutters' | 'counter';
 
 export type JoineryDesign = {
   operation: JoineryOperation;

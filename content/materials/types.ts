@@ -8,7 +8,7 @@ export type PatternLayout =
   'plain' | 'grid' | 'runningBond' | 'planks' | 'slats' | 'herringbone' | 'checker' | 'hexagon';
 
 /** True sizes in metres. A unit is one plank, tile or brick; its length runs along x, or along the wall. */
-export type SurfacePattern = {
+type SurfacePattern = {
   layout: PatternLayout;
   unitLength: number;
   unitWidth: number;

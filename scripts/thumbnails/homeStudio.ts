@@ -11,7 +11,7 @@ import { configureRenderer } from '@/rendering/scene/rendererSettings';
 
 type PictureSize = { width: number; height: number };
 
-export type DollhousePicture = PictureSize & {
+type DollhousePicture = PictureSize & {
   /** The floor to show alone, from 0; by default the lowest. */
   floorIndex?: number;
   showsAllFloors?: boolean;

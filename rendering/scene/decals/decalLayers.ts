@@ -7,7 +7,7 @@ import { findShadowOnWall, getContactShadow } from './furnitureShadows';
 import { FLOOR_PLANE, getCeilingEdgeShadows, getFloorEdgeShadows, getWindowLights } from './wallShadows';
 
 /** A view without walls shows the first layer, the dollhouse the first two, and walk mode all three. */
-export type DecalLayers = Record<'furniture' | 'walls' | 'ceiling', Decal[]>;
+type DecalLayers = Record<'furniture' | 'walls' | 'ceiling', Decal[]>;
 
 /** Just above the top of a rug. */
 const RUG_PLANE: DecalPlane = { kind: 'horizontal', height: 0.02, facing: 'up' };

@@ -8,7 +8,7 @@ import type { HandleType } from './handle';
 import type { Panel } from './panel';
 
 /** The panel's hinge edge is at `x`, `y`, `z`, and it points `angleDeg` from +x towards +z. */
-export type PanelPose = { panel: Panel; x: number; y: number; z: number; angleDeg: number };
+type PanelPose = { panel: Panel; x: number; y: number; z: number; angleDeg: number };
 
 const STILE_WIDTHS = { solid: 0.11, glazedDoor: 0.075, slim: 0.045 };
 const DOOR_OPEN_ANGLE_DEG = 82;

@@ -53,7 +53,8 @@ void main() {
   vEdgeDistances = vec4(along - frame.x, frame.y - along, point.y, cutHeight - point.y);
   vFlags = vec4(frame.zw, flags.xy);
 
-  bool isCap = flags.z > 0.5 && normal.y > 0.5 && position.y >= cutHeight - 0.001;
+  // A parapet has no dark cap, but its footprint takes the cap colour when the walls are hidden.
+  bool isCap = (flags.z > 0.5 || cutHeight == 0.0) && normal.y > 0.5 && position.y >= cutHeight - 0.001;
   if (isCap) {
     vBase = vec4(capColor, 0.0);
     vLight = vec3(1.0);
@@ -99,7 +100,8 @@ void main() {
   if (vIsUpright > 0.5) {
     if (vFlags.z > 0.5) color = shadeIndoorWall(color, wallPixelSize.y);
     color *= getOcclusion(vEdgeDistances.x, 0.26 * vFlags.x, 0.24) * getOcclusion(vEdgeDistances.y, 0.26 * vFlags.y, 0.24);
-    color = mix(color, slabColor, isBelow(vEdgeDistances.z, -0.002 - wallPixelSize.y, wallPixelSize.y));
+    bool isWallHidden = vEdgeDistances.z + vEdgeDistances.w < 0.001;
+    color = mix(color, slabColor, isWallHidden ? 1.0 : isBelow(vEdgeDistances.z, 0.5 * wallPixelSize.y, wallPixelSize.y));
     vec2 edgeDistance = min(vEdgeDistances.xz, vEdgeDistances.yw);
     vec2 width = max(vec2(0.035), 3.0 * wallPixelSize);
     outline = max(isBelow(edgeDistance.x, width.x, wallPixelSize.x), isBelow(edgeDistance.y, width.y, wallPixelSize.y));
