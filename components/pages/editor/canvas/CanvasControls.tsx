@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { useAppSelector } from '@/services/redux/hooks';
 import type { CameraController } from './camera/cameraController';
 import type { CameraScene } from './camera/cameraTarget';
+import { hasSpaceForControls } from './controlLayout';
 import { EmptyFloorGuide } from './EmptyFloorGuide';
 import { usePreviewValue } from './previewChannel';
 import { ToolHint } from './ToolHint';
@@ -14,15 +15,12 @@ type Props = {
   previewChannel: CanvasChannels['toolPreview'];
 };
 
-/** Points. A lower strip, as above a keyboard, is left to the selection. */
-const MIN_VISIBLE_HEIGHT = 220;
-
 /** The hint, the empty state and the zoom buttons, in the part of the canvas that no panel covers. */
 export function CanvasControls({ scene, controller, previewChannel }: Props) {
   const tool = useAppSelector((state) => state.editor.tool);
   const isDragging = usePreviewValue(previewChannel, (preview) => preview !== null);
   const { minX, minY, maxX, maxY } = scene.visibleBounds;
-  if (isDragging || maxY - minY < MIN_VISIBLE_HEIGHT) return null;
+  if (isDragging || !hasSpaceForControls(scene.visibleBounds)) return null;
 
   const isEmpty = scene.floorBounds === null && scene.focus === null;
   return (

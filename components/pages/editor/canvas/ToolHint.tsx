@@ -8,9 +8,6 @@ import { useAppSelector } from '@/services/redux/hooks';
 import { selectActiveFloor } from '@/services/redux/selectors';
 import { MIN_ROOM_POINT_COUNT } from '../tools/draftEdits';
 
-/** Points that the hint takes at the top of the canvas. */
-export const HINT_INSET = 40;
-
 type DrawingTool = Exclude<EditorTool, 'select'>;
 
 function getHintKey(tool: DrawingTool, pointCount: number, hasWalls: boolean) {

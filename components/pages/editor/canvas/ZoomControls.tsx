@@ -1,11 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/common/IconButton';
-import { COLORS, RADII, SHADOWS, SIZES, SPACING } from '@/constants/theme';
+import { COLORS, RADII, SHADOWS, SPACING } from '@/constants/theme';
 import type { CameraController } from './camera/cameraController';
-
-/** Points that the controls take at the foot of the canvas. */
-export const ZOOM_CONTROLS_INSET = SIZES.touchTarget + SPACING.sm;
 
 const ZOOM_FACTOR = 1.6;
 

@@ -3,7 +3,7 @@ import { getDistanceToSegment } from '@/domain/geometry/segment';
 import { getWallFaces } from '@/domain/plan';
 import type { WallFace } from '@/domain/plan/measurementTypes';
 import type { Floor } from '@/domain/plan/types';
-import { annotateGuides, createReadout } from '../canvas/annotations/measurements';
+import { annotateDistance, annotateGuides } from '../canvas/annotations/measurements';
 import { mergeAnnotations } from '../canvas/annotations/types';
 import type { Annotations } from '../canvas/annotations/types';
 import { dropOverlappingPills } from '../canvas/pillLayout';
@@ -28,25 +28,25 @@ export function createWallPreviewer(
   const hasChanged = ({ id, length }: WallFace) =>
     Math.abs((initialLengths.get(id) ?? 0) - length) > MIN_LENGTH_CHANGE;
 
-  /** The opposite walls of a room change alike, and one readout serves both. */
-  const isFirstOfLength = (face: WallFace, index: number, faces: WallFace[]) =>
-    index ===
-    faces.findIndex(
-      (other) => other.roomId === face.roomId && Math.abs(other.length - face.length) < MIN_LENGTH_CHANGE,
-    );
-
   return ({ floor, guides, highlight }, pointer) => {
-    const pills = getWallFaces(floor)
+    const dimensions = getWallFaces(floor)
       .filter(hasChanged)
-      .filter(isFirstOfLength)
       .map((face) => ({ face, distance: getDistanceToSegment(pointer.plan, face) }))
       .sort((a, b) => a.distance - b.distance)
+      .map(({ face }) => face)
+      .filter(isFirstOfLength)
       .slice(0, MAX_READOUT_COUNT)
-      .map(({ face }) =>
-        createReadout(face, { side: face.normal, variant: 'solid', finger: pointer.screen }, context),
-      );
+      .map((face) => annotateDistance(face, { side: face.normal, finger: pointer.screen }, context));
     reportSnaps(guides.length);
-    const parts = [annotateGuides(guides, context), highlight, { pills: dropOverlappingPills(pills) }];
-    context.showPreview({ floor, annotations: mergeAnnotations(parts) });
+    const annotations = mergeAnnotations([annotateGuides(guides, context), highlight, ...dimensions]);
+    context.showPreview({
+      floor,
+      annotations: { ...annotations, pills: dropOverlappingPills(annotations.pills) },
+    });
   };
+}
+
+/** Parallel walls change alike, and one readout serves them all. */
+function isFirstOfLength({ length }: WallFace, index: number, faces: WallFace[]): boolean {
+  return index === faces.findIndex((other) => Math.abs(other.length - length) < MIN_LENGTH_CHANGE);
 }

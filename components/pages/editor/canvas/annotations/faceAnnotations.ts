@@ -9,6 +9,7 @@ import {
 import { getConstraintSpans, getWallFaces } from '@/domain/plan';
 import type { WallFace } from '@/domain/plan/measurementTypes';
 import type { Floor, SegmentEnd } from '@/domain/plan/types';
+import { PLAN_STROKES } from '@/rendering/drawing/planStyle';
 import { toScreenPoint } from '@/rendering/drawing/viewTransform';
 import type { Pill } from '../pillLayout';
 import { createDimensionStrokes, createStroke, getVisibleMidpoint, toScreenSegment } from './measurements';
@@ -69,7 +70,9 @@ export function getFacePill(floor: Floor, face: WallFace, view: AnnotationView):
 }
 
 export function annotateFaceHighlight(face: WallFace, { transform }: AnnotationView): Partial<Annotations> {
-  const points = [face.start, face.end];
+  // The line stands beside a room's face, so that it shows which side of a thin wall is selected.
+  const offset = face.roomId === null ? 0 : PLAN_STROKES.selectedFace / 2 / transform.scale;
+  const points = [face.start, face.end].map((corner) => offsetPoint(corner, face.normal, offset));
   return { strokes: [createStroke('glow', points, transform), createStroke('face', points, transform)] };
 }
 

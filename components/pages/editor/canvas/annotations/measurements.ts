@@ -69,7 +69,7 @@ export function createDimensionStrokes({ start, end }: Segment, side: Point, off
   ].map((points) => ({ kind: 'dimension', points }));
 }
 
-/** The distance from an opening or a new wall to a corner, on the `side` of the wall where it is measured. */
+/** A dimension line and its pill along `edge`, on the `side` where the length is measured. */
 export function annotateDistance(
   edge: Segment,
   { side, finger }: Pick<ReadoutOptions, 'side' | 'finger'>,

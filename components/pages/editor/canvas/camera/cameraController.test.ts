@@ -1,13 +1,16 @@
 import { expandBounds } from '@/domain/geometry/bounds';
 import type { Bounds } from '@/domain/geometry/bounds';
-import { toPlanPoint, toScreenPoint } from '@/rendering/drawing/viewTransform';
+import { createUniformInsets, toPlanPoint, toScreenPoint } from '@/rendering/drawing/viewTransform';
 import { toCoordinates } from '@/test/builders/points';
 import { createCameraController } from './cameraController';
 import { getInitialTransform } from './cameraTarget';
 import type { CameraScene } from './cameraTarget';
 
 const FLOOR_BOUNDS: Bounds = { minX: 0, minY: 0, maxX: 10, maxY: 10 };
-const BOTTOM_WALL_FOCUS = { bounds: { minX: 2, minY: 10, maxX: 6, maxY: 10 }, margin: 40 };
+const BOTTOM_WALL_FOCUS = {
+  bounds: { minX: 2, minY: 10, maxX: 6, maxY: 10 },
+  margins: createUniformInsets(40),
+};
 
 function createScene(
   width: number,
@@ -96,7 +99,10 @@ describe('the camera', () => {
   it('frames the selection on request', () => {
     const { controller, state } = createCamera();
     controller.setScene(
-      createScene(360, 600, 200, { bounds: { minX: 0, minY: 0, maxX: 2.2, maxY: 2 }, margin: 24 }),
+      createScene(360, 600, 200, {
+        bounds: { minX: 0, minY: 0, maxX: 2.2, maxY: 2 },
+        margins: createUniformInsets(24),
+      }),
     );
     controller.frameFocus();
     expect(toCoordinates(toScreenPoint({ x: 1.1, y: 1 }, state.transform))).toEqual([180, 200]);

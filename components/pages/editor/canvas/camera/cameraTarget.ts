@@ -2,8 +2,8 @@ import { expandBounds, getBoundsCenter } from '@/domain/geometry/bounds';
 import type { Bounds } from '@/domain/geometry/bounds';
 import type { Point } from '@/domain/geometry/vector';
 
-import { createUniformInsets, toPlanPoint } from '@/rendering/drawing/viewTransform';
-import type { Size, ViewTransform } from '@/rendering/drawing/viewTransform';
+import { toPlanPoint } from '@/rendering/drawing/viewTransform';
+import type { Insets, Size, ViewTransform } from '@/rendering/drawing/viewTransform';
 import {
   createTransform,
   getFittingScale,
@@ -13,8 +13,8 @@ import {
   zoomToReveal,
 } from './cameraMath';
 
-/** A part of the plan that must stay visible, with `margin` points around it for its handles and pills. */
-export type CameraFocus = { bounds: Bounds; margin: number };
+/** A part of the plan that must stay visible, with `margins` in points for its handles and pills. */
+export type CameraFocus = { bounds: Bounds; margins: Insets };
 
 export type CameraScene = {
   size: Size;
@@ -92,7 +92,7 @@ export function getCameraTarget(
   // A user who zoomed in past the size of the selection keeps that zoom.
   const isLargerThanCanvas = getFittingScale(focus.bounds, getSizeBounds(scene.size)) < baseTransform.scale;
   const keepsZoom = isLargerThanCanvas && !intent.isFitted && !intent.anchor;
-  const revealArea = insetBounds(scene.visibleBounds, createUniformInsets(focus.margin));
+  const revealArea = insetBounds(scene.visibleBounds, focus.margins);
   return (keepsZoom ? panToReveal : zoomToReveal)(baseTransform, focus.bounds, revealArea);
 }
 

@@ -15,8 +15,7 @@ import type { EditorTool, Selection } from '@/services/redux/editorSlice';
 import { useAppSelector } from '@/services/redux/hooks';
 import { selectActiveFloor, selectFloorBelow, selectSelection } from '@/services/redux/selectors';
 import { findRoomMeasurement } from '../annotations/selectionAnnotations';
-import { HINT_INSET } from '../ToolHint';
-import { ZOOM_CONTROLS_INSET } from '../ZoomControls';
+import { hasSpaceForControls, HINT_INSET, ZOOM_CONTROLS_INSET } from '../controlLayout';
 import { getSizeBounds, insetBounds } from './cameraMath';
 import type { CameraFocus, CameraScene } from './cameraTarget';
 
@@ -40,11 +39,21 @@ function getSelectionPoints(floor: Floor, selection: Selection): Point[] {
   }
 }
 
-function getFocus(floor: Floor, selection: Selection | null, draftPoints: Point[]): CameraFocus | null {
+function getFocus(
+  floor: Floor,
+  selection: Selection | null,
+  draftPoints: Point[],
+  showsControls: boolean,
+): CameraFocus | null {
   const points = selection ? getSelectionPoints(floor, selection) : draftPoints;
-  return points.length > 0
-    ? { bounds: getBounds(points), margin: FOCUS_MARGINS[selection?.kind ?? 'draft'] }
-    : null;
+  if (points.length === 0) return null;
+  const margin = FOCUS_MARGINS[selection?.kind ?? 'draft'];
+  const margins = createUniformInsets(margin);
+  if (showsControls) {
+    margins.bottom = Math.max(margin, ZOOM_CONTROLS_INSET + margin / 2);
+    if (!selection) margins.top = HINT_INSET + margin / 2;
+  }
+  return { bounds: getBounds(points), margins };
 }
 
 /** The floor below shows faintly, so the fit includes it. */
@@ -86,7 +95,7 @@ export function useCameraScene(size: Size, { top, right, bottom, left }: Insets)
       fitArea: insetBounds(visibleBounds, getFitInsets(tool)),
       floorBounds: getFloorBounds(floor, floorBelow),
       needsDrawingSpace: isRoomTool(tool),
-      focus: getFocus(floor, selection, draftPoints),
+      focus: getFocus(floor, selection, draftPoints, hasSpaceForControls(visibleBounds)),
     };
   }, [draftPoints, floor, floorBelow, selection, size, tool, visibleBounds]);
 }
