@@ -1,4 +1,4 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { App } from '@/app/App';
 import type { Plan } from '@/domain/plan';
 import { createPlanRepository } from '@/services/storage/planRepository';
@@ -25,7 +25,8 @@ export async function renderApp({
 }
 
 export async function pressButton(name: string | RegExp): Promise<void> {
-  fireEvent.press(await screen.findByRole('button', { name }));
+  const button = await screen.findByRole('button', { name });
+  await act(async () => fireEvent.press(button));
 }
 
 export async function renderEditor(plan: Plan, services?: FakeServices): Promise<FakeServices> {

@@ -1,9 +1,10 @@
-import { useEffect, useState } from 'react';
+import type BottomSheet from '@gorhom/bottom-sheet';
+import { useEffect, useRef, useState } from 'react';
 import type { ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useKeyboardHeight } from '@/components/hooks/useKeyboardHeight';
 import { BaseSheet } from '@/components/sheets/BaseSheet';
-import { SIZES } from '@/constants/theme';
+import { DURATIONS, SIZES } from '@/constants/theme';
 import { PanelScrollView } from './PanelScrollView';
 
 type Props = {
@@ -19,6 +20,7 @@ const INITIAL_CONTENT_HEIGHT = 64;
 
 /** A non-modal sheet over the canvas or the 3D view, as short as its content. */
 export function PanelSheet({ children, maxHeight, onObscuredHeightChange, footerHeight = 0 }: Props) {
+  const sheetRef = useRef<BottomSheet>(null);
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardHeight();
   const [contentHeight, setContentHeight] = useState(INITIAL_CONTENT_HEIGHT);
@@ -29,8 +31,15 @@ export function PanelSheet({ children, maxHeight, onObscuredHeightChange, footer
     [height, keyboardHeight, onObscuredHeightChange],
   );
 
+  // The sheet ignores a snap point that equals its current position, even while it is animating away from it.
+  useEffect(() => {
+    if (keyboardHeight > 0) return;
+    const timeout = setTimeout(() => sheetRef.current?.snapToIndex(0), DURATIONS.medium);
+    return () => clearTimeout(timeout);
+  }, [height, keyboardHeight]);
+
   return (
-    <BaseSheet height={height} animateOnMount={false} enableContentPanningGesture={false}>
+    <BaseSheet ref={sheetRef} height={height} animateOnMount={false} enableContentPanningGesture={false}>
       <PanelScrollView
         bottomInset={keyboardHeight === 0 ? insets.bottom + footerHeight : 0}
         onContentHeightChange={setContentHeight}

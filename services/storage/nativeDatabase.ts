@@ -1,4 +1,4 @@
-import { Directory, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { openDatabaseAsync } from 'expo-sqlite';
 import { excludeFromBackup } from '@/modules/device-privacy';
 import type { Database } from './database';
@@ -6,6 +6,8 @@ import type { Database } from './database';
 const DATABASE_NAME = 'tapewalk.db';
 /** expo-sqlite's default directory on both platforms, under the document directory. */
 const DIRECTORY_NAME = 'SQLite';
+/** The database file comes last: a new database must never find the old write-ahead log. */
+const FILE_SUFFIXES = ['-wal', '-shm', ''];
 
 function getDatabaseDirectory(): Directory {
   return new Directory(Paths.document, DIRECTORY_NAME);
@@ -19,8 +21,11 @@ export const nativeDatabase: Database = {
     return openDatabaseAsync(DATABASE_NAME);
   },
 
-  /** Renaming the directory keeps the file together with its write-ahead log, in one atomic step. */
   async archive() {
-    getDatabaseDirectory().rename(`${DIRECTORY_NAME}-kept-${Date.now()}`);
+    const archiveName = `kept-${Date.now()}-${DATABASE_NAME}`;
+    for (const suffix of FILE_SUFFIXES) {
+      const file = new File(getDatabaseDirectory(), `${DATABASE_NAME}${suffix}`);
+      if (file.exists) file.rename(`${archiveName}${suffix}`);
+    }
   },
 };

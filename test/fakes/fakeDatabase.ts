@@ -9,6 +9,7 @@ export type FakeDatabase = Database & {
   beforeWrite: () => Promise<void>;
   /** Runs SQL on the open connection. */
   exec(source: string): void;
+  close(): void;
 };
 
 /** Real SQLite behind expo-sqlite's interface. */
@@ -25,15 +26,16 @@ export function createFakeDatabase(filePath = ':memory:'): FakeDatabase {
       database.statements.push(source);
       return sqlite.prepare(source).run(parameters);
     },
-    getAllAsync: async (source) => JSON.parse(JSON.stringify(sqlite.prepare(source).all())),
+    getAllAsync: async (source) => sqlite.prepare<[], never>(source).all(),
     isInTransactionAsync: async () => sqlite.inTransaction,
-    closeAsync: async () => void sqlite.close(),
+    closeAsync: async () => database.close(),
   };
 
   const database: FakeDatabase = {
     statements: [],
     beforeWrite: async () => undefined,
     exec: (source) => void sqlite.exec(source),
+    close: () => void sqlite.close(),
     async open() {
       // An in-memory database outlives the app, as a file would.
       if (filePath !== ':memory:' || !sqlite?.open) sqlite = new Sqlite(filePath);
