@@ -102,6 +102,11 @@ describe('moveFurniture', () => {
     expect(moveSofa(floor, 3.3, -2)).toMatchObject(matchPosition(3.1, -0.55));
   });
 
+  it.each([5e-7, 1.5e-6, 5e-6, 1e-4])('enters an exact alcove from %d m beside its mouth', (offset) => {
+    const floor = addItems(buildAlcoveFloor(2.2), { x: 3.1 - offset, y: 0.45 });
+    expect(moveSofa(floor, 3.3, -2).y).toBeCloseTo(-0.55, 6);
+  });
+
   it('stays out of an alcove that is a centimetre too narrow', () => {
     const floor = addItems(buildAlcoveFloor(2.19), { x: 1.5, y: 2 });
     expect(moveSofa(floor, 3.3, -2)).toMatchObject(matchPosition(3.3, 0.45));
@@ -166,6 +171,11 @@ describe('dragItem with a snap distance', () => {
   it('slides into a corner without turning', () => {
     const floor = addItems(buildRectangleFloor(6, 5), { x: 3, y: 0.45 });
     expect(dragSofa(floor, 9, 0.5)).toMatchObject({ ...matchPosition(4.9, 0.45), rotationDeg: 0 });
+  });
+
+  it('finds an alcove of exactly its width that the finger misses slightly', () => {
+    const floor = addItems(buildAlcoveFloor(2.2), { x: 3, y: 2 });
+    expect(dragSofa(floor, 3, -0.6)).toMatchObject({ ...matchPosition(3.1, -0.55), rotationDeg: 0 });
   });
 
   it('does not turn where the turned item would not fit', () => {

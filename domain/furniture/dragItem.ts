@@ -21,9 +21,14 @@ import type { Obstacle } from './obstacle';
 import { findRegionEdges, getRegionAt } from './region';
 import type { Region } from './region';
 import { findCollidableItems } from './stacking';
-import { measureFreeTravel, sweepPosition } from './sweep';
+import { measureFreeTravel, sweepWithDetour } from './sweep';
 import type { FurnitureItem } from './types';
 import { alignItemToWall } from './wallAlignment';
+
+type Drag = { floor: Floor; region: Region; target: Point; snapDistance: number };
+
+/** Metres. A smaller move is rounding error, and returns the same item so that nothing is redrawn. */
+const POSITION_NOISE = 1e-9;
 
 /**
  * Returns `item` after one swept move towards `targetPosition`; pass the result to the next move. With a
@@ -35,22 +40,48 @@ export function dragItem(
   targetPosition: Point,
   snapDistance = 0,
 ): FurnitureItem {
-  const region = getRegionAt(floor, item);
-  const { collisionBox, shortfall } = fitItem(floor, item, region);
-  const target = clampToPlanLimit(targetPosition);
-  const obstacles = createWallObstacles(region, collisionBox, target);
-  const sweptItem = setItemPosition(item, sweepPosition(obstacles, collisionBox.center, target));
-  if (snapDistance === 0 || shortfall) return sweptItem;
+  const drag = {
+    floor,
+    region: getRegionAt(floor, item),
+    target: clampToPlanLimit(targetPosition),
+    snapDistance,
+  };
+  const { sweptItem, movedItem } = advanceDrag(drag, item);
+  if (movedItem.rotationDeg === item.rotationDeg)
+    return arePointsEqual(movedItem, item, POSITION_NOISE) ? item : movedItem;
+  // In a cramped corner two walls can each turn the item to the other. Neither then does.
+  const isTurnStable = advanceDrag(drag, movedItem).movedItem.rotationDeg === movedItem.rotationDeg;
+  return isTurnStable ? movedItem : sweptItem;
+}
 
-  const alignment = alignItemToWall(region, sweptItem, target, snapDistance);
-  if (!alignment) return sweptItem;
+/** Returns the item after the sweep alone, and after the snapping that follows it. */
+function advanceDrag(drag: Drag, item: FurnitureItem) {
+  const { floor, region, target, snapDistance } = drag;
+  const { collisionBox, shortfall } = fitItem(floor, item, region);
+  const obstacles = createWallObstacles(region, collisionBox, target, snapDistance);
+  const sweptItem = setItemPosition(
+    item,
+    sweepWithDetour(obstacles, collisionBox.center, target, snapDistance),
+  );
+  return { sweptItem, movedItem: snapDistance === 0 || shortfall ? sweptItem : snapItem(drag, sweptItem) };
+}
+
+function snapItem({ floor, region, target, snapDistance }: Drag, item: FurnitureItem): FurnitureItem {
+  const alignment = alignItemToWall(region, item, target, snapDistance);
+  if (!alignment) return item;
   const { item: flushItem, direction } = alignment;
-  const targetOffset = getDotProduct(subtractVectors(target, flushItem), direction);
-  const slidItem = slideItem(region, flushItem, direction, targetOffset);
-  const snapOffset = measureNeighborOffset(floor, slidItem, direction, snapDistance);
-  const snappedItem = slideItem(region, slidItem, direction, snapOffset);
-  const isUnchanged = snappedItem.rotationDeg === item.rotationDeg && arePointsEqual(snappedItem, item);
-  return isUnchanged ? item : snappedItem;
+  const slidItem = slideItem(
+    region,
+    flushItem,
+    direction,
+    getDotProduct(subtractVectors(target, flushItem), direction),
+  );
+  return slideItem(
+    region,
+    slidItem,
+    direction,
+    measureNeighborOffset(floor, slidItem, direction, snapDistance),
+  );
 }
 
 /** Moves `item` by `offset` along the unit vector `direction`, stopping at a wall. */
@@ -63,9 +94,9 @@ function slideItem(region: Region, item: FurnitureItem, direction: Point, offset
   return setItemPosition(item, offsetPoint(box.center, heading, travel));
 }
 
-/** A sweep only ever approaches `target`, so it stays within its starting distance from it. */
-function createWallObstacles(region: Region, box: OrientedBox, target: Point): Obstacle[] {
-  const reach = getDistance(box.center, target) + box.halfWidth + box.halfDepth;
+/** A sweep only ever approaches `target`, so it stays within its starting distance, plus a detour. */
+function createWallObstacles(region: Region, box: OrientedBox, target: Point, detourLength = 0): Obstacle[] {
+  const reach = getDistance(box.center, target) + 2 * detourLength + box.halfWidth + box.halfDepth;
   return findRegionEdges(region, expandBounds(getBounds([target]), reach)).map((edge) =>
     createObstacle(edge, box),
   );

@@ -31,8 +31,11 @@ export function editItem(
   return item ? edit(item) : refuseEdit({ code: 'furnitureNotFound' });
 }
 
+/** Returns `floor` itself when the item has not changed, so that the edit adds no undo step. */
 export function storeItem(floor: Floor, item: FurnitureItem): Floor {
-  if (floor.furniture.includes(item)) return floor;
+  const storedItem = findFurnitureItem(floor, item.id);
+  const keys = Object.keys(item) as (keyof FurnitureItem)[];
+  if (keys.every((key) => item[key] === storedItem?.[key])) return floor;
   return { ...floor, furniture: floor.furniture.map((other) => (other.id === item.id ? item : other)) };
 }
 
@@ -124,9 +127,7 @@ export function setFurnitureTint(
   floor: Floor,
   { itemId, tint }: ItemEdit<{ tint: string | null }>,
 ): EditResult {
-  return editItem(floor, itemId, (item) =>
-    acceptEdit(item.tint === tint ? floor : storeItem(floor, { ...item, tint })),
-  );
+  return editItem(floor, itemId, (item) => acceptEdit(storeItem(floor, { ...item, tint })));
 }
 
 export function deleteFurniture(floor: Floor, { itemId }: ItemEdit): EditResult {

@@ -16,7 +16,8 @@ type Slide = { direction: Point; progress: number; edgeLength: number };
 
 /** Each step ends at a contact or at the end of one wall edge. */
 const MAX_STEP_COUNT = 96;
-const MIN_STEP_LENGTH = 10 * EPSILON;
+const MIN_STEP_LENGTH = EPSILON / 10;
+const CONTACT_DISTANCE = 2 * EPSILON;
 
 /** Returns how far `start` can travel along the unit vector `direction`, up to `maxDistance`. */
 export function measureFreeTravel(
@@ -56,10 +57,33 @@ export function sweepPosition(obstacles: Obstacle[], start: Point, target: Point
   return position;
 }
 
+/**
+ * Like `sweepPosition`, but a blocked sweep also tries a detour of `detourLength` to either side. A finger
+ * cannot aim at a recess with no slack, and this lets it miss by that much.
+ */
+export function sweepWithDetour(
+  obstacles: Obstacle[],
+  start: Point,
+  target: Point,
+  detourLength: number,
+): Point {
+  const position = sweepPosition(obstacles, start, target);
+  const distance = getDistance(position, target);
+  if (detourLength === 0 || distance <= detourLength) return position;
+  const normal = getNormal(getDirection(position, target));
+  for (const offset of [detourLength, -detourLength]) {
+    const detour = sweepPosition(obstacles, position, offsetPoint(target, normal, offset));
+    if (getDistance(detour, target) < distance - EPSILON) return sweepPosition(obstacles, detour, target);
+  }
+  return position;
+}
+
 /** Takes the steepest unblocked slide. It stops at the edge's end, where an exact-fit recess may open. */
 function slideAlongContact(obstacles: Obstacle[], position: Point, target: Point): Point | null {
   const slides = findSlides(obstacles, position, subtractVectors(target, position));
-  slides.sort((a, b) => b.progress - a.progress);
+  slides.sort((a, b) =>
+    Math.abs(b.progress - a.progress) > EPSILON ? b.progress - a.progress : a.edgeLength - b.edgeLength,
+  );
   for (const { direction, progress, edgeLength } of slides) {
     const travel = measureFreeTravel(obstacles, position, direction, Math.min(progress, edgeLength));
     if (travel > MIN_STEP_LENGTH) return offsetPoint(position, direction, travel);
@@ -70,9 +94,9 @@ function slideAlongContact(obstacles: Obstacle[], position: Point, target: Point
 function findSlides(obstacles: Obstacle[], position: Point, displacement: Point): Slide[] {
   const slides: Slide[] = [];
   for (const obstacle of obstacles) {
-    if (!isInsideObstacle(position, obstacle, MIN_STEP_LENGTH)) continue;
+    if (!isInsideObstacle(position, obstacle, CONTACT_DISTANCE)) continue;
     for (const slab of obstacle.slabs) {
-      if (Math.abs(getSlabOffset(obstacle, slab, position)) < slab.halfExtent - MIN_STEP_LENGTH) continue;
+      if (Math.abs(getSlabOffset(obstacle, slab, position)) < slab.halfExtent - CONTACT_DISTANCE) continue;
       const tangent = getNormal(slab.normal);
       const signedProgress = getDotProduct(displacement, tangent);
       const direction = scaleVector(tangent, Math.sign(signedProgress));

@@ -42,7 +42,7 @@ export const furniture: typeof en = {
     empty: 'Zeichne zuerst einen Raum und stell das Möbelstück dann hinein.',
   },
   badges: {
-    doesNotFit: '{{shortfall}} fehlen',
+    doesNotFit: '{{shortfall}} zu groß',
     tooTall: '{{shortfall}} zu hoch',
     blocksDoor: 'Tür blockiert',
     overlaps: 'Überschneidung',

@@ -40,7 +40,7 @@ export const furniture = {
     empty: 'Draw a room first, then move the piece into it.',
   },
   badges: {
-    doesNotFit: 'Needs {{shortfall}} more',
+    doesNotFit: '{{shortfall}} too big',
     tooTall: '{{shortfall}} too tall',
     blocksDoor: 'Door blocked',
     overlaps: 'Overlap',

@@ -42,7 +42,7 @@ export const furniture: typeof en = {
     empty: 'Dibuja primero una habitación y luego lleva el mueble a ella.',
   },
   badges: {
-    doesNotFit: 'Faltan {{shortfall}}',
+    doesNotFit: 'No cabe por {{shortfall}}',
     tooTall: '{{shortfall}} demasiado alto',
     blocksDoor: 'Puerta bloqueada',
     overlaps: 'Se solapan',

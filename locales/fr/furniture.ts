@@ -42,7 +42,7 @@ export const furniture: typeof en = {
     empty: 'Dessinez d’abord une pièce, puis placez-y le meuble.',
   },
   badges: {
-    doesNotFit: 'Il manque {{shortfall}}',
+    doesNotFit: 'Trop grand de {{shortfall}}',
     tooTall: 'Trop haut de {{shortfall}}',
     blocksDoor: 'Porte bloquée',
     overlaps: 'Chevauchement',

@@ -42,7 +42,7 @@ export const furniture: typeof en = {
     empty: 'Disegna prima una stanza, poi spostaci l’arredo.',
   },
   badges: {
-    doesNotFit: 'Mancano {{shortfall}}',
+    doesNotFit: 'Troppo grande di {{shortfall}}',
     tooTall: 'Troppo alto di {{shortfall}}',
     blocksDoor: 'Porta bloccata',
     overlaps: 'Sovrapposti',

@@ -42,7 +42,7 @@ export const furniture: typeof en = {
     empty: 'Desenhe primeiro uma divisão e depois mova o móvel para lá.',
   },
   badges: {
-    doesNotFit: 'Faltam {{shortfall}}',
+    doesNotFit: 'Não cabe por {{shortfall}}',
     tooTall: '{{shortfall}} alto demais',
     blocksDoor: 'Porta bloqueada',
     overlaps: 'Sobreposição',

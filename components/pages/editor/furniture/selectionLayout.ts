@@ -1,12 +1,13 @@
 import { SIZES } from '@/constants/theme';
 import { getFootprintBox, getSideDirection } from '@/domain/furniture';
 import type { Clearance, FurnitureItem, FurnitureSide } from '@/domain/furniture/types';
-import { doBoundsOverlap, expandBounds, getBounds } from '@/domain/geometry/bounds';
+import { doBoundsOverlap, expandBounds, getBounds, getBoundsCenter } from '@/domain/geometry/bounds';
 import type { Bounds } from '@/domain/geometry/bounds';
 import { clipSegment } from '@/domain/geometry/clipSegment';
-import { fromBoxPoint, getBoxBounds } from '@/domain/geometry/orientedBox';
+import { doBoxesOverlap, fromBoxPoint, getBoxBounds } from '@/domain/geometry/orientedBox';
 import type { OrientedBox } from '@/domain/geometry/orientedBox';
-import { EPSILON, getDistance, getMidpoint, getNormal, offsetPoint } from '@/domain/geometry/vector';
+import type { Segment } from '@/domain/geometry/segment';
+import { EPSILON, getDistance, getNormal, offsetPoint } from '@/domain/geometry/vector';
 import type { Point } from '@/domain/geometry/vector';
 import { toScreenPoint } from '@/rendering/drawing/viewTransform';
 import type { ScreenPoint, ViewTransform } from '@/rendering/drawing/viewTransform';
@@ -33,7 +34,8 @@ export const ROTATION_HANDLE_OFFSET = 30;
 
 /** The frame is at least this large, so that the handles of a small item leave its body free to drag. */
 const MIN_FRAME_HALF_SIZE = 18;
-const PILL_MARGIN = 6;
+const PILL_MARGIN = 4;
+const MIN_VISIBLE_LINE_LENGTH = 12;
 
 export function getScreenBox(item: FurnitureItem, transform: ViewTransform): OrientedBox {
   const { center, axis, halfWidth, halfDepth } = getFootprintBox(item);
@@ -82,6 +84,9 @@ export function layOutClearances(
 ): ClearanceLayout[] {
   const frame = getFrameBox(item, view.transform);
   const occupiedBounds = [getRotationHandleBounds(frame)];
+  const isFree = (bounds: Bounds) =>
+    !doBoxesOverlap(toBox(bounds), frame, 0) &&
+    !occupiedBounds.some((occupied) => doBoundsOverlap(occupied, bounds));
   const layouts: ClearanceLayout[] = [];
   if (!doBoundsOverlap(getBoxBounds(frame), view.visibleBounds)) return layouts;
   for (const { side, start, end, distance } of clearances) {
@@ -97,42 +102,59 @@ export function layOutClearances(
       view.visibleBounds,
     );
     if (!visiblePart) continue;
-    const candidates = getPillCandidates(visiblePart, line.direction, view.formatLength(distance));
-    const pill = selectFreePill(candidates, occupiedBounds, view.visibleBounds);
+    const text = view.formatLength(distance);
+    const pill = selectFreePill(
+      getPillCenters(visiblePart, line.direction, text),
+      text,
+      isFree,
+      view.visibleBounds,
+    );
     occupiedBounds.push(getPillBounds(pill));
     layouts.push({ ...line, pill });
   }
   return layouts;
 }
 
-/** A pill sits on its line when the line is long enough, and otherwise past the line's far end. */
-function getPillCandidates(
-  line: { start: ScreenPoint; end: ScreenPoint },
-  direction: Point,
-  text: string,
-): Pill[] {
+/** In order of preference: on a long line, beside a shorter one, and past the end of a very short one. */
+function getPillCenters({ start, end }: Segment, direction: Point, text: string): ScreenPoint[] {
   const normal = getNormal(direction);
   const pillWidth = getPillWidth({ text });
   const getReach = ({ x, y }: Point) =>
     (Math.abs(x) * pillWidth + Math.abs(y) * PILL_HEIGHT) / 2 + PILL_MARGIN;
-  const fitsOnLine = getDistance(line.start, line.end) >= 2 * getReach(direction);
-  const center = fitsOnLine
-    ? getMidpoint(line.start, line.end)
-    : offsetPoint(line.end, direction, getReach(direction) + PILL_MARGIN);
-  const sideOffset = getReach(normal) + ROTATION_HANDLE_SIZE / 2;
+  const length = getDistance(start, end);
+  const reach = getReach(direction);
+  const middle = offsetPoint(start, direction, Math.max(length / 2, reach + PILL_MARGIN));
+  const pastEnd = offsetPoint(start, direction, Math.max(length, RESIZE_HANDLE_SIZE / 2) + reach);
+  const getBothSides = (offset: number) => [
+    offsetPoint(middle, normal, -offset),
+    offsetPoint(middle, normal, offset),
+  ];
   return [
-    center,
-    offsetPoint(center, normal, -sideOffset),
-    offsetPoint(center, normal, sideOffset),
-    offsetPoint(center, direction, 2 * getReach(direction)),
-  ].map((candidate) => ({ center: candidate, text, variant: 'outlined' }));
+    ...(length >= 2 * (reach + PILL_MARGIN) ? [middle] : []),
+    ...(length >= MIN_VISIBLE_LINE_LENGTH ? getBothSides(getReach(normal)) : []),
+    pastEnd,
+    ...getBothSides(getReach(normal) + ROTATION_HANDLE_SIZE / 2),
+    offsetPoint(pastEnd, direction, 2 * reach),
+    ...getBothSides(2 * getReach(normal) + ROTATION_HANDLE_SIZE / 2),
+  ];
 }
 
-function selectFreePill(candidates: Pill[], occupiedBounds: Bounds[], visibleBounds: Bounds): Pill {
-  for (const candidate of candidates) {
-    const pill = placeReadout(candidate, null, visibleBounds);
-    const bounds = getPillBounds(pill);
-    if (!occupiedBounds.some((occupied) => doBoundsOverlap(occupied, bounds))) return pill;
-  }
-  return placeReadout(candidates[0], null, visibleBounds);
+function selectFreePill(
+  centers: ScreenPoint[],
+  text: string,
+  isFree: (bounds: Bounds) => boolean,
+  visibleBounds: Bounds,
+): Pill {
+  const createPill = (center: ScreenPoint) =>
+    placeReadout({ center, text, variant: 'outlined' }, null, visibleBounds);
+  return createPill(centers.find((center) => isFree(getPillBounds(createPill(center)))) ?? centers[0]);
+}
+
+function toBox(bounds: Bounds): OrientedBox {
+  return {
+    center: getBoundsCenter(bounds),
+    axis: { x: 1, y: 0 },
+    halfWidth: (bounds.maxX - bounds.minX) / 2,
+    halfDepth: (bounds.maxY - bounds.minY) / 2,
+  };
 }

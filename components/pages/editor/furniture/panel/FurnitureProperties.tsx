@@ -1,9 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { FieldError } from '@/components/common/FieldError';
 import { MeasurementField } from '@/components/common/MeasurementField';
 import { MeasurementRow } from '@/components/common/MeasurementRow';
-import { Text } from '@/components/common/Text';
+
 import { useFloorEdit } from '@/components/hooks/useFloorEdit';
 import { SPACING } from '@/constants/theme';
 import { getBaseElevation, resizeFurniture, setFurnitureElevation } from '@/domain/furniture';
@@ -59,11 +60,7 @@ export function FurnitureProperties({ floor, item }: Props) {
               <TintPicker item={item} />
             </View>
           </View>
-          {angleError && (
-            <Text role="alert" variant="caption" color="error">
-              {angleError}
-            </Text>
-          )}
+          <FieldError message={angleError} />
         </View>
       )}
     </>
