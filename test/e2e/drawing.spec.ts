@@ -30,6 +30,7 @@ import {
   tapPlan,
   tapScreen,
   toPagePoint,
+  watchMutations,
 } from './support/canvas';
 import { expect, test } from './support/fixtures';
 
@@ -68,20 +69,6 @@ async function addOpening(page: Page, styleId: string, position: Coordinates): P
   await tile.tap();
   await expect(tile).toBeHidden();
   await tapPoints(page, position);
-}
-
-/** Returns a function that reads how many DOM changes `selector` has had since this call. */
-async function watchMutations(page: Page, selector: string): Promise<() => Promise<number>> {
-  const counter = await page.evaluateHandle((rootSelector) => {
-    const state = { count: 0 };
-    const options = { subtree: true, childList: true, attributes: true, characterData: true };
-    new MutationObserver((records) => (state.count += records.length)).observe(
-      document.querySelector(rootSelector)!,
-      options,
-    );
-    return state;
-  }, selector);
-  return () => counter.evaluate(({ count }) => count);
 }
 
 test.describe('typed lengths', () => {
@@ -248,8 +235,12 @@ test('a five-room flat is entered by touch and typing, and every typed length re
 }) => {
   const draftLength = getTexts().canvas.draft.length;
   const finishEditing = () => getButton(page, 'Done').tap();
-  /** The keyboard is already on the field. */
-  const typeNext = (text: string) => page.keyboard.type(text);
+
+  /** The field already has the focus, so typing takes no tap. */
+  async function typeNext(text: string): Promise<void> {
+    await getPageTransform(page);
+    await page.keyboard.type(text);
+  }
 
   async function drawSizedRoom(
     start: Coordinates,
@@ -317,12 +308,10 @@ test('a five-room flat is entered by touch and typing, and every typed length re
     await expect(getPills(page)).toHaveText(['0.73 m', '2.25 m']);
     await finishEditing();
   });
-  test
-    .info()
-    .annotations.push({
-      type: 'tap count',
-      description: String(await tapCounter.evaluate(({ count }) => count)),
-    });
+  test.info().annotations.push({
+    type: 'tap count',
+    description: String(await tapCounter.evaluate(({ count }) => count)),
+  });
 
   await test.step('reading back', async () => {
     const expectedLengths: [Coordinates, string][] = [

@@ -132,3 +132,17 @@ export async function drawRectangleRoom(page: Page, start: Point, end: Point): P
 export async function chooseTool(page: Page, label: string): Promise<void> {
   await page.getByRole('toolbar').getByLabel(label, { exact: true }).tap();
 }
+
+/** Returns a function that reads how many DOM changes `selector` has had since this call. */
+export async function watchMutations(page: Page, selector: string): Promise<() => Promise<number>> {
+  const counter = await page.evaluateHandle((rootSelector) => {
+    const state = { count: 0 };
+    const options = { subtree: true, childList: true, attributes: true, characterData: true };
+    new MutationObserver((records) => (state.count += records.length)).observe(
+      document.querySelector(rootSelector)!,
+      options,
+    );
+    return state;
+  }, selector);
+  return () => counter.evaluate(({ count }) => count);
+}

@@ -28,7 +28,7 @@ import {
   getDraftEdges,
   getMeasuredEdge,
   MIN_ROOM_POINT_COUNT,
-  setLastEdgeLength,
+  setDraftEdgeLength,
 } from '../tools/draftEdits';
 import { useEditCommands } from './useEditCommands';
 
@@ -59,9 +59,12 @@ export function DraftPanel() {
     if (length < min || length > max) {
       return t('canvas.draft.lengthOutOfRange', { min: formatLength(min), max: formatLength(max) });
     }
-    // The field also commits as it unmounts, when the draft that it measured is gone.
-    if (selectDraftOutline(store.getState()) !== outline) return null;
-    dispatch(draftChanged(setLastEdgeLength(floor, kind, outline, length)));
+    // The field also commits as it leaves an edge, when the draft may have grown or ended.
+    const currentOutline = selectDraftOutline(store.getState());
+    if (currentOutline.points.length < pointCount) return null;
+    dispatch(
+      draftChanged(setDraftEdgeLength(floor, kind, currentOutline, { edgeIndex: pointCount - 2, length })),
+    );
     markTyped();
     return null;
   }

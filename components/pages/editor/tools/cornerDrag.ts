@@ -1,5 +1,5 @@
-import { addVectors, arePointsEqual, subtractVectors } from '@/domain/geometry/vector';
-import type { Point } from '@/domain/geometry/vector';
+import { addVectors, subtractVectors } from '@/domain/geometry/vector';
+
 import { getWallShapes, moveCorner } from '@/domain/plan';
 
 import { createAxisLines, getWallCentrelines } from '@/domain/plan/snapping/snapLines';
@@ -10,7 +10,8 @@ import { toScreenPoint } from '@/rendering/drawing/viewTransform';
 import { createSnapOptions } from './planToolContext';
 import type { PlanToolContext } from './planToolContext';
 import type { CanvasPointer, DragHandler } from './types';
-import { createWallPreviewer } from './wallPreview';
+import { startWallDrag } from './wallDrag';
+import type { WallDragBehaviour } from './wallDrag';
 
 /** The other walls, and the lines on which the walls at `vertex` stay horizontal or vertical. */
 function getCornerSnapLines({ floor, snapFloors }: PlanToolContext, vertex: Vertex): SnapLine[] {
@@ -28,33 +29,29 @@ function getCornerSnapLines({ floor, snapFloors }: PlanToolContext, vertex: Vert
   ];
 }
 
-/** The corner stays at its last valid position while the finger is where the plan refuses it. */
 export function startCornerDrag(context: PlanToolContext, vertex: Vertex, start: CanvasPointer): DragHandler {
   const options = createSnapOptions(getCornerSnapLines(context, vertex), context);
-  const showWallPreview = createWallPreviewer(context);
-  let lastPosition: Point = vertex;
-  let validPosition: Point = vertex;
-  return {
-    onMove(pointer) {
-      const target = addVectors(vertex, subtractVectors(pointer.plan, start.plan));
-      const { point: position, guides } = snapPoint(target, options, vertex);
-      if (arePointsEqual(position, lastPosition)) return;
-      lastPosition = position;
-      const result = moveCorner(context.floor, { vertexId: vertex.id, position }, { isPreview: true });
-      if (!result.ok) return;
-      validPosition = position;
-      const center = toScreenPoint(position, context.transform);
-      showWallPreview(
-        { floor: result.floor, guides, highlight: { handles: [{ kind: 'active', center }] } },
-        pointer,
-      );
+  const behaviour: WallDragBehaviour = {
+    editKind: 'editWall',
+    snapDisplacement(displacement) {
+      const { point, guides } = snapPoint(addVectors(vertex, displacement), options, vertex);
+      return { displacement: subtractVectors(point, vertex), guides };
     },
-    onRelease() {
-      if (arePointsEqual(validPosition, vertex)) return;
-      context.commitEdit(
-        moveCorner(context.floor, { vertexId: vertex.id, position: validPosition }),
-        'editWall',
-      );
+    applyDisplacement: (displacement, editOptions) =>
+      moveCorner(
+        context.floor,
+        { vertexId: vertex.id, position: addVectors(vertex, displacement) },
+        editOptions,
+      ),
+    locateSubject(floor) {
+      const movedVertex = floor.vertices.find(({ id }) => id === vertex.id);
+      if (!movedVertex) return null;
+      const center = toScreenPoint(movedVertex, context.transform);
+      return {
+        displacement: subtractVectors(movedVertex, vertex),
+        highlight: { handles: [{ kind: 'active', center }] },
+      };
     },
   };
+  return startWallDrag(context, behaviour, start);
 }

@@ -2,12 +2,14 @@ import { DEFAULT_WALL_THICKNESS, WALL_LENGTH_RANGE } from '@/constants/limits';
 import { intersectSegments } from '@/domain/geometry/segment';
 import type { Segment } from '@/domain/geometry/segment';
 import {
+  addVectors,
   EPSILON,
   getDirection,
   getDistance,
   getDotProduct,
   getMidpoint,
   offsetPoint,
+  subtractVectors,
 } from '@/domain/geometry/vector';
 import type { Point } from '@/domain/geometry/vector';
 import { addRoom, addRoomAlongWalls, addWall, setWallLength } from '@/domain/plan';
@@ -75,18 +77,23 @@ export function moveDraftPoint(
   };
 }
 
-/** Moves the last point along the last edge, and locks that edge. `outline` needs two points. */
-export function setLastEdgeLength(floor: Floor, kind: DraftKind, outline: Outline, length: number): Outline {
-  const edgeIndex = outline.points.length - 2;
-  const edge = getDraftEdges(outline.points)[edgeIndex];
+/** Stretches an edge to `length` and locks it. The points after it move with its end. */
+export function setDraftEdgeLength(
+  floor: Floor,
+  kind: DraftKind,
+  { points, lockedEdgeIndices }: Outline,
+  { edgeIndex, length }: { edgeIndex: number; length: number },
+): Outline {
+  const edge = getDraftEdges(points)[edgeIndex];
   const end = offsetPoint(
     getMeasuredEdge(floor, kind, edge).start,
     getDirection(edge.start, edge.end),
     length,
   );
+  const displacement = subtractVectors(end, edge.end);
   return {
-    points: [...outline.points.slice(0, -1), end],
-    lockedEdgeIndices: [...outline.lockedEdgeIndices.filter((index) => index !== edgeIndex), edgeIndex],
+    points: points.map((point, index) => (index > edgeIndex ? addVectors(point, displacement) : point)),
+    lockedEdgeIndices: [...lockedEdgeIndices.filter((index) => index !== edgeIndex), edgeIndex],
   };
 }
 
@@ -96,7 +103,8 @@ export function roundLastEdge(floor: Floor, kind: DraftKind, outline: Outline, l
   if (!edge) return outline;
   const { start } = getMeasuredEdge(floor, kind, edge);
   const length = Math.max(roundToStep(getDistance(start, edge.end), lengthStep), WALL_LENGTH_RANGE.min);
-  return { ...outline, points: setLastEdgeLength(floor, kind, outline, length).points };
+  const edgeIndex = outline.points.length - 2;
+  return { ...outline, points: setDraftEdgeLength(floor, kind, outline, { edgeIndex, length }).points };
 }
 
 export function addClosedRoom(floor: Floor, outline: Outline): EditResult {

@@ -4,14 +4,16 @@ import { buildRectangleFloor } from '@/test/builders/floors';
 import { toCoordinates } from '@/test/builders/points';
 import { createToolDriver } from '@/test/builders/toolDriver';
 import { finishDraft } from './draftCompletion';
-import { setLastEdgeLength } from './draftEdits';
+import { setDraftEdgeLength } from './draftEdits';
 import type { DraftKind } from './draftEdits';
 
 type Driver = ReturnType<typeof createToolDriver>;
 
 function typeLength(driver: Driver, kind: DraftKind, length: number): void {
   const { floor, draft } = driver.getState();
-  driver.store.dispatch(draftChanged(setLastEdgeLength(floor, kind, draft, length)));
+  driver.store.dispatch(
+    draftChanged(setDraftEdgeLength(floor, kind, draft, { edgeIndex: draft.points.length - 2, length })),
+  );
 }
 
 function getLockedLengths(driver: Driver): number[] {

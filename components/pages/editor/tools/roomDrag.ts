@@ -1,19 +1,16 @@
-import { addVectors, arePointsEqual, subtractVectors } from '@/domain/geometry/vector';
-import type { Point } from '@/domain/geometry/vector';
+import { getBounds } from '@/domain/geometry/bounds';
 import { moveRoom } from '@/domain/plan';
-
-import type { RoomMeasurement } from '@/domain/plan/measurementTypes';
+import type { RoomMeasurement } from '@/domain/plan';
 import { snapRoomDisplacement } from '@/domain/plan/snapping/snapDrag';
 import { getWallSideLines } from '@/domain/plan/snapping/snapLines';
-import { createStroke } from '../canvas/annotations/measurements';
+import { findRoomMeasurement } from '../canvas/annotations/selectionAnnotations';
 import { createSnapOptions } from './planToolContext';
 import type { PlanToolContext } from './planToolContext';
 import type { CanvasPointer, DragHandler } from './types';
-import { createWallPreviewer } from './wallPreview';
+import { startWallDrag } from './wallDrag';
+import type { WallDragBehaviour } from './wallDrag';
 
-const NO_DISPLACEMENT: Point = { x: 0, y: 0 };
-
-/** Where the plan refuses the room, a red outline follows the finger and the room stays at its last valid position. */
+/** Drags a free-standing room with its contents. The base drawing already highlights it. */
 export function startRoomDrag(
   context: PlanToolContext,
   room: RoomMeasurement,
@@ -22,29 +19,18 @@ export function startRoomDrag(
   const ownWallIds = new Set<string | null>(room.faces.flatMap((face) => face.wallIds));
   const lines = getWallSideLines(context.snapFloors).filter(({ wallId }) => !ownWallIds.has(wallId));
   const options = createSnapOptions(lines, context);
-  const showWallPreview = createWallPreviewer(context);
-  let lastDisplacement = NO_DISPLACEMENT;
-  let validMove = { displacement: NO_DISPLACEMENT, floor: context.floor };
-  return {
-    onMove(pointer) {
-      const { displacement, guides } = snapRoomDisplacement(
-        room.faces,
-        subtractVectors(pointer.plan, start.plan),
-        options,
-      );
-      if (arePointsEqual(displacement, lastDisplacement)) return;
-      lastDisplacement = displacement;
-      const result = moveRoom(context.floor, { roomId: room.id, displacement }, { isPreview: true });
-      if (result.ok) validMove = { displacement, floor: result.floor };
-      const outline = room.outline.map((corner) => addVectors(corner, displacement));
-      const strokes = [createStroke(result.ok ? 'outline' : 'error', outline, context.transform, true)];
-
-      showWallPreview({ floor: validMove.floor, guides, highlight: { strokes } }, pointer);
-    },
-    onRelease() {
-      const { displacement } = validMove;
-      if (arePointsEqual(displacement, NO_DISPLACEMENT)) return;
-      context.commitEdit(moveRoom(context.floor, { roomId: room.id, displacement }), 'editRoom');
+  const initialBounds = getBounds(room.outline);
+  const behaviour: WallDragBehaviour = {
+    editKind: 'editRoom',
+    snapDisplacement: (displacement) => snapRoomDisplacement(room.faces, displacement, options),
+    applyDisplacement: (displacement, editOptions) =>
+      moveRoom(context.floor, { roomId: room.id, displacement }, editOptions),
+    locateSubject(floor) {
+      const movedRoom = findRoomMeasurement(floor, room.id);
+      if (!movedRoom) return null;
+      const { minX, minY } = getBounds(movedRoom.outline);
+      return { displacement: { x: minX - initialBounds.minX, y: minY - initialBounds.minY }, highlight: {} };
     },
   };
+  return startWallDrag(context, behaviour, start);
 }

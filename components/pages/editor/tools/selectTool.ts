@@ -40,7 +40,16 @@ function pressOpening(context: PlanToolContext, shape: OpeningShape, pointer: Ca
 function pressFace(context: PlanToolContext, face: WallFace, pointer: CanvasPointer): PressHandler {
   return {
     onTap: () => context.select({ kind: 'face', faceId: face.id, position: pointer.plan }),
-    startDrag: () => startFaceDrag(context, { face }, pointer),
+    startDrag() {
+      const { onMove, onRelease } = startFaceDrag(context, face, pointer);
+      return {
+        onMove,
+        onRelease() {
+          onRelease();
+          context.select({ kind: 'face', faceId: face.id });
+        },
+      };
+    },
   };
 }
 

@@ -64,7 +64,7 @@ function pressFacePill(
   const isOnLock = constraintId !== null && x > halfWidth - PILL_LOCK_HIT_WIDTH;
   return {
     onTap: () => (isOnLock ? releaseLock(context, constraintId) : editSelectedLength(context, face)),
-    startDrag: () => startFaceDrag(context, { face }, pointer),
+    startDrag: () => startFaceDrag(context, face, pointer),
   };
 }
 
@@ -83,7 +83,7 @@ function pressFaceHandle(
   return {
     onTap: () => context.dispatch(movingEndChosen(fixedEnd)),
     startDrag: movingFace
-      ? () => startFaceDrag(context, { face: movingFace, selectedFaceId: face.id }, pointer)
+      ? () => startFaceDrag(context, movingFace, pointer)
       : createCornerDrag(context, face, end, pointer),
   };
 }

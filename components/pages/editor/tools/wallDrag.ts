@@ -1,0 +1,107 @@
+import { getDistanceToSegment } from '@/domain/geometry/segment';
+import type { Segment } from '@/domain/geometry/segment';
+import { arePointsEqual, subtractVectors } from '@/domain/geometry/vector';
+import type { Point } from '@/domain/geometry/vector';
+import { getWallFaces } from '@/domain/plan';
+import type { EditResult, Floor, WallFace } from '@/domain/plan';
+import type { SnappedDisplacement } from '@/domain/plan/snapping/snapDrag';
+import type { EditKind } from '@/services/redux/planSlice';
+import { annotateDistance, annotateGuides } from '../canvas/annotations/measurements';
+import { mergeAnnotations } from '../canvas/annotations/types';
+import type { Annotations } from '../canvas/annotations/types';
+import { dropOverlappingPills } from '../canvas/pillLayout';
+import { createSnapFeedback } from './planToolContext';
+import type { PlanToolContext } from './planToolContext';
+import type { CanvasPointer, DragHandler } from './types';
+
+const MAX_READOUT_COUNT = 4;
+
+/** Metres. A smaller change does not show in two decimals. */
+const MIN_LENGTH_CHANGE = 0.001;
+
+const NO_DISPLACEMENT: Point = { x: 0, y: 0 };
+
+/** What differs between the drags of a wall, a corner and a room. */
+export type WallDragBehaviour = {
+  editKind: EditKind;
+  snapDisplacement: (displacement: Point) => SnappedDisplacement;
+  /** Edits the floor at touch-down. The edit stops short of `displacement` at the plan's limits. */
+  applyDisplacement: (displacement: Point, options: { isPreview: boolean }) => EditResult;
+  /** Finds the dragged object on an edited floor: how far it really moved, and its highlight. */
+  locateSubject: (floor: Floor) => { displacement: Point; highlight: Partial<Annotations> } | null;
+};
+
+/** Parallel walls change alike, and one readout serves them all. */
+function isFirstOfLength({ length }: WallFace, index: number, faces: WallFace[]): boolean {
+  return index === faces.findIndex((other) => Math.abs(other.length - length) < MIN_LENGTH_CHANGE);
+}
+
+/** Returns the faces nearest to `point` whose length differs from `initialLengths`. */
+function findChangedFaces(floor: Floor, initialLengths: Map<string, number>, point: Point): WallFace[] {
+  return getWallFaces(floor)
+    .filter(({ id, length }) => Math.abs((initialLengths.get(id) ?? 0) - length) > MIN_LENGTH_CHANGE)
+    .map((face) => ({ face, distance: getDistanceToSegment(point, face) }))
+    .sort((a, b) => a.distance - b.distance)
+    .map(({ face }) => face)
+    .filter(isFirstOfLength)
+    .slice(0, MAX_READOUT_COUNT);
+}
+
+/** Previews the floor with the lengths that change, and commits it on release. */
+export function startWallDrag(
+  context: PlanToolContext,
+  behaviour: WallDragBehaviour,
+  start: CanvasPointer,
+): DragHandler {
+  const initialLengths = new Map(getWallFaces(context.floor).map(({ id, length }) => [id, length]));
+  const reportSnaps = createSnapFeedback(context);
+  let requestedDisplacement: Point | null = null;
+  let appliedDisplacement: Point | null = null;
+  let wasBlocked = false;
+
+  function showPreview(
+    floor: Floor,
+    parts: { guides: Segment[]; highlight: Partial<Annotations> },
+    pointer: CanvasPointer,
+  ) {
+    const dimensions = findChangedFaces(floor, initialLengths, pointer.plan).map((face) =>
+      annotateDistance(face, { side: face.normal, finger: pointer.screen }, context),
+    );
+    const annotations = mergeAnnotations([
+      annotateGuides(parts.guides, context),
+      parts.highlight,
+      ...dimensions,
+    ]);
+    context.showPreview({
+      floor,
+      annotations: { ...annotations, pills: dropOverlappingPills(annotations.pills) },
+    });
+  }
+
+  return {
+    onMove(pointer) {
+      const { displacement, guides } = behaviour.snapDisplacement(subtractVectors(pointer.plan, start.plan));
+      if (requestedDisplacement && arePointsEqual(displacement, requestedDisplacement)) return;
+      requestedDisplacement = displacement;
+      const result = behaviour.applyDisplacement(displacement, { isPreview: true });
+      if (!result.ok) return;
+
+      const subject = behaviour.locateSubject(result.floor) ?? { displacement, highlight: {} };
+      const isBlocked = !arePointsEqual(subject.displacement, displacement, MIN_LENGTH_CHANGE);
+      if (isBlocked && !wasBlocked) context.playContactHaptic();
+      wasBlocked = isBlocked;
+      if (appliedDisplacement && arePointsEqual(subject.displacement, appliedDisplacement)) return;
+      appliedDisplacement = subject.displacement;
+      reportSnaps(isBlocked ? 0 : guides.length);
+      showPreview(result.floor, { guides: isBlocked ? [] : guides, highlight: subject.highlight }, pointer);
+    },
+    onRelease() {
+      if (!requestedDisplacement || arePointsEqual(appliedDisplacement ?? NO_DISPLACEMENT, NO_DISPLACEMENT))
+        return;
+      context.commitEdit(
+        behaviour.applyDisplacement(requestedDisplacement, { isPreview: false }),
+        behaviour.editKind,
+      );
+    },
+  };
+}
