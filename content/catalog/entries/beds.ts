@@ -9,7 +9,7 @@ export const beds = {
   'bed-storage': { model: 'bedStorage', size: [1.5, 2.1, 0.95], color: 'sage' },
   'bed-four-poster': { model: 'bedFourPoster', size: [1.72, 2.15, 2.05], color: 'sand' },
   'bed-metal': { model: 'bedMetal', size: [1.48, 2.08, 1.15], color: 'ochre' },
-  'bed-futon': { model: 'bedFuton', size: [1.8, 2.2, 0.4], color: 'charcoal' },
+  'bed-futon': { model: 'bedFuton', size: [1.8, 2.2, 0.5], color: 'charcoal' },
   daybed: { model: 'daybed', size: [2.05, 0.95, 0.85], color: 'sage' },
   'bedside-table': { model: 'bedsideTable', size: [0.45, 0.4, 0.52], color: 'oak' },
   'bed-bench': { model: 'benchUpholstered', size: [1.2, 0.42, 0.46], color: 'sand', group: 'seat' },

@@ -10,7 +10,7 @@ export const lighting = {
   'pendant-globe': { model: 'pendantGlobe', size: [0.42, 0.42, 0.6], color: 'linen', mount: 'ceiling' },
   'pendant-linear': { model: 'pendantLinear', size: [1.1, 0.22, 0.8], color: 'charcoal', mount: 'ceiling' },
   chandelier: { model: 'chandelier', size: [0.75, 0.75, 0.65], color: 'ochre', mount: 'ceiling' },
-  'ceiling-light': { model: 'ceilingLight', size: [0.4, 0.4, 0.12], color: 'white', mount: 'ceiling' },
+  'ceiling-light': { model: 'ceilingLight', size: [0.36, 0.36, 0.2], color: 'white', mount: 'ceiling' },
   'spotlight-track': { model: 'spotlightTrack', size: [1, 0.12, 0.18], color: 'charcoal', mount: 'ceiling' },
   'ceiling-fan': { model: 'ceilingFan', size: [1.2, 1.2, 0.38], color: 'tabletop', mount: 'ceiling' },
   'wall-light': {

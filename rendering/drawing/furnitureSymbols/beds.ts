@@ -1,4 +1,4 @@
-import { splitPillows } from '@/rendering/scene/furniture/layout';
+import { splitPillows, splitSeats } from '@/rendering/scene/furniture/layout';
 import {
   getLength,
   insetRange,
@@ -84,7 +84,20 @@ function drawCot({ x, z }: Footprint, cornerRadius = 0.02): SymbolShape[] {
   ];
 }
 
+function drawDaybed({ x, z }: Footprint): SymbolShape[] {
+  const mattress = insetRange(x, 0.05);
+  const pillows = splitSeats(mattress).map((seat) =>
+    drawRectangle(shrinkRange(seat, 0.9), takeStart(insetRange(z, 0.08), 0.2), TOP_PART, 0.06),
+  );
+  return [
+    drawRectangle(x, z, SHADED_BODY),
+    drawRectangle(mattress, insetRange(z, 0.05, 0), PART, 0.04),
+    ...pillows,
+  ];
+}
+
 export const BED_SYMBOLS: Record<string, SymbolBuilder> = {
+  daybed: drawDaybed,
   bed: drawBed,
   bedStorage: drawBed,
   bedUpholstered: drawFramedBed,

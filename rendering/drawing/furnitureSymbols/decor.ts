@@ -19,6 +19,7 @@ import {
 import type { SymbolShape } from '../symbolTypes';
 import {
   BODY,
+  BODY_LINE,
   DARK_PART,
   drawCircle,
   drawColumns,
@@ -90,7 +91,7 @@ function drawPictures({ x, z }: Footprint, count = 1): SymbolShape[] {
 function drawZigzag(x: Range, z: Range, foldCount: number): SymbolShape {
   return drawLine(
     spreadOver(x, foldCount + 1).map((fold, index) => [fold, z[index % 2]]),
-    MARK,
+    BODY_LINE,
   );
 }
 
@@ -139,7 +140,7 @@ export const DECOR_SYMBOLS: Record<string, SymbolBuilder> = {
     ...drawKeyboard(sliceRange(x, 0.1, 0.75), sliceRange(z, 0.68, 1)),
   ],
   laptop: ({ x, z }) => [
-    drawRectangle(x, z, BODY, 0.015),
+    drawRectangle(x, z, BODY),
     drawRectangle(x, sliceRange(z, 0, 0.16), DARK_PART),
     ...drawKeyboard(shrinkRange(x, 0.84), sliceRange(z, 0.28, 0.68)),
   ],

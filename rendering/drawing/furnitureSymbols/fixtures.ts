@@ -17,6 +17,7 @@ import {
 import type { SymbolShape } from '../symbolTypes';
 import {
   BODY,
+  BODY_LINE,
   DARK_PART,
   DETAIL,
   drawCircle,
@@ -141,7 +142,7 @@ function drawMirror({ x, z }: Footprint): SymbolShape[] {
 }
 
 function drawRadiator({ x, z }: Footprint): SymbolShape[] {
-  return [drawRectangle(x, z, BODY, 0.015), ...drawColumns(x, z, countParts(x, 0.07, 30))];
+  return [drawRectangle(x, z, BODY), ...drawColumns(x, z, countParts(x, 0.07, 30))];
 }
 
 function drawTowelRail({ x, z }: Footprint): SymbolShape[] {
@@ -153,7 +154,7 @@ function drawTowelRail({ x, z }: Footprint): SymbolShape[] {
       [x[1], rail],
       [x[1], z[0]],
     ],
-    { ...MARK, layer: 0 },
+    BODY_LINE,
   );
   return [bracket, drawRectangle(shrinkRange(x, 0.65), sliceRange(z, 0.4, 1), { ...PART, fill: 'shade' })];
 }

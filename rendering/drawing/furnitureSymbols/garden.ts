@@ -16,10 +16,12 @@ import {
 import type { SymbolShape } from '../symbolTypes';
 import {
   BODY,
+  BODY_LINE,
   DARK_PART,
   DETAIL,
   drawCircle,
   drawColumns,
+  drawDiagonals,
   drawEllipse,
   drawLine,
   drawPolygon,
@@ -38,7 +40,8 @@ import {
   type SymbolBuilder,
 } from './shapes';
 
-const FOLIAGE: ShapeStyle = { layer: 1, fill: 'leaf', stroke: 'outline' };
+const FOLIAGE: ShapeStyle = { layer: 0, fill: 'leaf', stroke: 'outline' };
+const POTTED_FOLIAGE: ShapeStyle = { ...FOLIAGE, layer: 1 };
 
 function drawLeaves(
   { x, z }: Footprint,
@@ -71,18 +74,18 @@ function drawPlant({ x, z }: Footprint, leafCount = 7, widthShare = 0.2): Symbol
   const heart = { x: shrinkRange(x, 0.58), z: shrinkRange(z, 0.58) };
   return [
     ...drawLeaves({ x, z }, leafCount, widthShare, FOLIAGE),
-    ...drawLeaves(heart, 4, widthShare * 1.2, { ...FOLIAGE, layer: 2 }),
+    ...drawLeaves(heart, 4, widthShare * 1.2, POTTED_FOLIAGE),
   ];
 }
 
 /** Draws a scalloped crown with its branches. */
-function drawTree({ x, z }: Footprint, style = FOLIAGE): SymbolShape[] {
+function drawTree({ x, z }: Footprint): SymbolShape[] {
   const crown = traceEllipse(x, z, 44).map(([u, v], index): Point2 => {
     const share = [0.86, 0.97, 1, 0.97][index % 4];
     return [u * share, v * share];
   });
   return [
-    drawPolygon(crown, style),
+    drawPolygon(crown, FOLIAGE),
     ...drawSpokes(shrinkRange(x, 0.6), shrinkRange(z, 0.6), 5),
     drawEllipse(shrinkRange(x, 0.08), shrinkRange(z, 0.08), TOP_PART),
   ];
@@ -90,7 +93,7 @@ function drawTree({ x, z }: Footprint, style = FOLIAGE): SymbolShape[] {
 
 function drawPlanter({ x, z }: Footprint): SymbolShape[] {
   const plants = splitRange(insetRange(x, 0.03), countParts(x, 0.32, 10)).flatMap((bay) =>
-    drawLeaves({ x: bay, z: insetRange(z, 0.03) }, 6, 0.28, FOLIAGE),
+    drawLeaves({ x: bay, z: insetRange(z, 0.03) }, 6, 0.28, POTTED_FOLIAGE),
   );
   return [drawRectangle(x, z, SHADED_BODY), ...plants];
 }
@@ -111,10 +114,11 @@ function drawHedge({ x, z }: Footprint): SymbolShape[] {
   ];
 }
 
-function drawCanopy({ x, z }: Footprint, sideCount: number, style: ShapeStyle): SymbolShape[] {
+/** The canopy has no fill, so that the table below stays visible. */
+function drawParasol({ x, z }: Footprint): SymbolShape[] {
   return [
-    drawPolygon(getRingPoints(x, z, sideCount), style),
-    ...drawSpokes(x, z, sideCount),
+    drawPolygon(getRingPoints(x, z, 8), BODY_LINE),
+    ...drawSpokes(x, z, 8),
     drawCircle([0, 0], 0.04, MARK),
   ];
 }
@@ -125,7 +129,7 @@ function drawPergola({ x, z }: Footprint): SymbolShape[] {
     takeEnds(frame.z, 0.1).map((postZ) => drawRectangle(postX, postZ, DARK_PART)),
   );
   return [
-    drawRectangle(frame.x, frame.z, { ...MARK, layer: 0 }),
+    drawRectangle(frame.x, frame.z, BODY_LINE),
     ...drawColumns(frame.x, z, countParts(x, 0.36, 14)),
     ...posts,
   ];
@@ -162,7 +166,7 @@ function drawHammock({ x, z }: Footprint): SymbolShape[] {
     ),
   );
   return [
-    drawRectangle(bed, shrinkRange(z, 0.85), PART),
+    drawRectangle(bed, shrinkRange(z, 0.85), BODY),
     ...drawRows(bed, shrinkRange(z, 0.85), 5),
     ...cords,
   ];
@@ -189,17 +193,31 @@ export const GARDEN_SYMBOLS: Record<string, SymbolBuilder> = {
   plantRubber: drawPlant,
   plantSmall: drawPlant,
   plantPalm: (footprint) => drawPlant(footprint, 11, 0.12),
-  plantSnake: (footprint) => [drawEllipse(footprint.x, footprint.z, BODY), ...drawPlant(footprint, 6, 0.13)],
+  plantSnake: (footprint) => [
+    drawEllipse(shrinkRange(footprint.x, 0.7), shrinkRange(footprint.z, 0.7), BODY),
+    ...drawPlant(footprint, 6, 0.13),
+  ],
   vase: ({ x, z }) => [
     drawEllipse(shrinkRange(x, 0.6), shrinkRange(z, 0.6), BODY),
-    ...drawLeaves({ x, z }, 5, 0.24, FOLIAGE),
+    ...drawLeaves({ x, z }, 5, 0.24, POTTED_FOLIAGE),
   ],
   plantOlive: drawTree,
-  tree: (footprint) => drawTree(footprint, { ...FOLIAGE, layer: 0 }),
+  tree: drawTree,
   planter: drawPlanter,
   hedge: drawHedge,
-  parasol: (footprint) => drawCanopy(footprint, 8, { ...MARK, layer: 0 }),
-  playTent: (footprint) => drawCanopy(footprint, 6, BODY),
+  parasol: drawParasol,
+  playTent: ({ x, z }) => [
+    drawRectangle(x, z, BODY),
+    ...drawDiagonals(x, z, MARK),
+    drawPolygon(
+      [
+        [0, z[1] * 0.3],
+        [x[1] * 0.5, z[1]],
+        [x[0] * 0.5, z[1]],
+      ],
+      SHADED_PART,
+    ),
+  ],
   pergola: drawPergola,
   swimmingPool: drawPool,
   hotTub: drawHotTub,

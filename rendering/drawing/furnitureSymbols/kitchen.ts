@@ -47,9 +47,16 @@ import {
 } from './shapes';
 import { drawCabinet } from './storage';
 
+function drawBaseUnit({ x, z }: Footprint): SymbolShape[] {
+  const handles = splitRange(x, countDoors(x)).map((door) =>
+    drawRectangle(shrinkRange(door, 0.28), [z[1] - 0.036, z[1] - 0.014], DARK_PART),
+  );
+  return [...drawCabinet({ x, z }), ...handles];
+}
+
 function drawHob({ x, z }: Footprint): SymbolShape[] {
   return [
-    drawRectangle(x, z, SHADED_PART, 0.02),
+    drawRectangle(x, z, SHADED_PART),
     ...getBurners(x, z).map(({ center, radius }) => drawCircle(center, radius, TOP_PART)),
   ];
 }
@@ -146,9 +153,9 @@ function drawIroningBoard({ x, z }: Footprint): SymbolShape[] {
 }
 
 export const KITCHEN_SYMBOLS: Record<string, SymbolBuilder> = {
-  kitchenBase: drawCabinet,
-  kitchenPullOut: drawCabinet,
-  kitchenDrawers: drawCabinet,
+  kitchenBase: drawBaseUnit,
+  kitchenPullOut: drawBaseUnit,
+  kitchenDrawers: drawBaseUnit,
   kitchenWorktop: ({ x, z }) => [
     drawRectangle(x, z, BODY),
     ...insetRange(x, 0.04).map((side) => drawLineAlongZ(side, z)),

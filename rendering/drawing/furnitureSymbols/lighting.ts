@@ -13,6 +13,7 @@ import {
 
 import type { SymbolShape } from '../symbolTypes';
 import {
+  BODY,
   DETAIL,
   drawCircle,
   drawEllipse,
@@ -24,7 +25,6 @@ import {
   getCenterSquare,
   MARK,
   OVERHEAD,
-  PART,
   SHADED_BODY,
   shrinkRange,
   TOP_PART,
@@ -35,7 +35,7 @@ import {
 /** A crossed circle is the drafting mark for a light. */
 function drawLamp({ x, z }: Footprint): SymbolShape[] {
   return [
-    drawEllipse(x, z, PART),
+    drawEllipse(x, z, BODY),
     ...drawSpokes(x, z, 4, { ...DETAIL, layer: 1 }),
     drawEllipse(shrinkRange(x, 0.36), shrinkRange(z, 0.36), TOP_PART),
   ];

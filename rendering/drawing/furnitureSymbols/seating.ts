@@ -21,15 +21,16 @@ import {
 import type { SymbolShape } from '../symbolTypes';
 import {
   BODY,
+  BODY_LINE,
   DETAIL,
+  drawCircle,
   drawColumns,
-  drawDiagonals,
   drawEllipse,
+  drawLine,
   drawLineAlongX,
   drawPolygon,
   drawRectangle,
   drawRows,
-  drawSpokes,
   MARK,
   mirrorSymbol,
   PART,
@@ -53,7 +54,7 @@ function drawScatterCushion([x, z]: Point2, tilt: number): SymbolShape {
 
 function drawSeat(x: Range, z: Range): SymbolShape[] {
   const back = takeStart(insetRange(z, SOFA_BACK_DEPTH * 0.8, 0), BACK_CUSHION_DEPTH);
-  return [drawRectangle(x, back, PART, 0.04), drawRectangle(x, [back[1], z[1]], PART, 0.04)];
+  return [drawRectangle(x, back, PART, 0.025), drawRectangle(x, [back[1], z[1]], PART, 0.04)];
 }
 
 function drawSofa(
@@ -64,7 +65,12 @@ function drawSofa(
   const run = takeStart(z, runDepth);
   const seating = insetRange(x, getArmWidth(x));
   const seats = splitSeats(seating);
-  const shapes = seats.flatMap((seat, index) => drawSeat(seat, isExtended?.(index, seats.length) ? z : run));
+  const shapes = [drawRectangle(x, insetRange(run, 0, 0.02), SHADED_BODY, 0.06)];
+  seats.forEach((seat, index) => {
+    const isChaise = isExtended?.(index, seats.length);
+    if (isChaise) shapes.push(drawRectangle(seat, [run[1] - 0.1, z[1]], SHADED_BODY, 0.04));
+    shapes.push(...drawSeat(seat, isChaise ? z : run));
+  });
   if (seats.length > 1) {
     const cushionZ = z[0] + Math.min(0.42, runDepth * 0.6);
     shapes.push(
@@ -72,7 +78,7 @@ function drawSofa(
       drawScatterCushion([seating[1] - 0.2, cushionZ], 0.44),
     );
   }
-  return [drawRectangle(x, insetRange(run, 0, 0.02), SHADED_BODY, 0.06), ...shapes];
+  return shapes;
 }
 
 function drawChaiseSofa(footprint: Footprint): SymbolShape[] {
@@ -109,7 +115,7 @@ function drawCornerSofa({ x, z }: Footprint): SymbolShape[] {
     drawPolygon(traceCornerRun(x, z, runDepth - 0.02), SHADED_BODY),
     ...[sideSeat, ...splitSeats([sideSeat[1], x[1] - armWidth])].flatMap((seat) => drawSeat(seat, run)),
     ...[insetRange(run, SOFA_BACK_DEPTH * 0.8, 0), ...returnSeats].map((seat) =>
-      drawRectangle(sideBack, seat, PART, 0.04),
+      drawRectangle(sideBack, seat, PART, 0.025),
     ),
     ...returnSeats.map((seat) => drawRectangle(sideSeat, seat, PART, 0.04)),
   ];
@@ -118,7 +124,8 @@ function drawCornerSofa({ x, z }: Footprint): SymbolShape[] {
 function drawChaiseLongue({ x, z }: Footprint): SymbolShape[] {
   const seat = insetRange(x, getArmWidth(x), 0);
   return [
-    drawRectangle(x, sliceRange(z, 0, 0.6), SHADED_BODY, 0.06),
+    drawRectangle(x, z, SHADED_BODY, 0.06),
+    drawLineAlongX([x[0], seat[0]], interpolateRange(z, 0.6), MARK),
     ...drawSeat(seat, z),
     drawLineAlongX(seat, interpolateRange(z, 0.7)),
     drawLineAlongX(seat, interpolateRange(z, 0.88)),
@@ -135,6 +142,7 @@ function drawRecliner({ x, z }: Footprint): SymbolShape[] {
   ];
   return [
     drawRectangle(x, sliceRange(z, 0.18, 0.72), SHADED_BODY, 0.06),
+    drawRectangle(seat, z, SHADED_BODY, 0.05),
     ...sections.map((section) => drawRectangle(seat, section, PART, 0.05)),
   ];
 }
@@ -168,7 +176,7 @@ function drawRoundBackChair({ x, z }: Footprint, thickness = 0.045): SymbolShape
 }
 
 function drawArmedChair({ x, z }: Footprint): SymbolShape[] {
-  const arms = takeEnds(x, 0.055).map((arm) => drawRectangle(arm, sliceRange(z, 0.2, 0.85), PART, 0.02));
+  const arms = takeEnds(x, 0.055).map((arm) => drawRectangle(arm, sliceRange(z, 0.2, 0.85), PART));
   return [...drawChair({ x: insetRange(x, 0.04), z }), ...arms];
 }
 
@@ -185,9 +193,9 @@ function drawRockingChair({ x, z }: Footprint): SymbolShape[] {
 }
 
 function drawOfficeChair({ x, z }: Footprint): SymbolShape[] {
-  const seat = { x: shrinkRange(x, 0.74), z: sliceRange(z, 0.2, 0.9) };
+  const seat = { x: shrinkRange(x, 0.74), z: sliceRange(z, 0.2, 0.86) };
   return [
-    ...drawSpokes(x, z, 5, { ...MARK, layer: 0 }),
+    drawEllipse(x, z, { ...BODY, stroke: 'detail', fill: 'shade' }),
     drawRectangle(seat.x, seat.z, PART, 0.13),
     drawRectangle(seat.x, sliceRange(z, 0.1, 0.25), { ...TOP_PART, fill: 'shade' }, 0.05),
     ...takeEnds(shrinkRange(x, 0.9), 0.06).map((arm) =>
@@ -219,7 +227,6 @@ export const SEATING_SYMBOLS: Record<string, SymbolBuilder> = {
   sofa: drawSofa,
   sofaChesterfield: drawSofa,
   gardenSofa: drawSofa,
-  daybed: drawSofa,
   armchair: drawSofa,
   armchairWingback: drawSofa,
   sofaChaiseRight: drawChaiseSofa,
@@ -247,7 +254,15 @@ export const SEATING_SYMBOLS: Record<string, SymbolBuilder> = {
   highChair: ({ x, z }) => [
     ...drawArmedChair({ x: shrinkRange(x, 0.8), z: sliceRange(z, 0.1, 0.7) }),
     drawRectangle(shrinkRange(x, 0.85), sliceRange(z, 0.6, 0.95), TOP_PART, 0.06),
-    ...drawDiagonals(x, z, { ...MARK, layer: 0 }),
+    ...traceRectangle(x, z).map(([u, v]) =>
+      drawLine(
+        [
+          [u, v],
+          [u * 0.72, v * 0.72],
+        ],
+        BODY_LINE,
+      ),
+    ),
   ],
   gardenChair: drawSlattedSeat,
   gardenBench: drawSlattedSeat,
@@ -256,7 +271,7 @@ export const SEATING_SYMBOLS: Record<string, SymbolBuilder> = {
   executiveChair: drawOfficeChair,
   barStool: drawRoundSeat,
   stool: drawRoundSeat,
-  pouf: ({ x, z }) => [drawEllipse(x, z, BODY), ...drawSpokes(x, z, 10)],
+  pouf: (footprint) => [...drawRoundSeat(footprint), drawCircle([0, 0], 0.025, DETAIL)],
   beanbag: ({ x, z }) => [
     drawEllipse(x, z, SHADED_BODY),
     drawEllipse(shrinkRange(x, 0.64), sliceRange(z, 0.36, 0.92), PART),

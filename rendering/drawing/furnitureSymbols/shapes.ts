@@ -14,6 +14,7 @@ import {
   type Point2,
   type Range,
 } from '@/rendering/scene/parts/range';
+import { clamp } from '@/utils/numbers';
 
 import type { SymbolFill, SymbolShape, SymbolStroke } from '../symbolTypes';
 
@@ -23,10 +24,12 @@ export type SymbolBuilder = (footprint: Footprint) => SymbolShape[];
 
 export type ShapeStyle = { layer: SymbolShape['layer']; fill: SymbolFill; stroke: SymbolStroke };
 
+/** Layer 0 is all that a zoomed-out plan shows, so every symbol puts its silhouette there. */
 export const BODY: ShapeStyle = { layer: 0, fill: 'base', stroke: 'outline' };
 export const SHADED_BODY: ShapeStyle = { layer: 0, fill: 'shade', stroke: 'outline' };
 /** For what hangs above the plan's cutting plane. */
 export const OVERHEAD: ShapeStyle = { layer: 0, fill: 'none', stroke: 'dashed' };
+export const BODY_LINE: ShapeStyle = { layer: 0, fill: 'none', stroke: 'outline' };
 export const PART: ShapeStyle = { layer: 1, fill: 'base', stroke: 'outline' };
 export const SHADED_PART: ShapeStyle = { layer: 1, fill: 'shade', stroke: 'detail' };
 export const DARK_PART: ShapeStyle = { layer: 1, fill: 'dark', stroke: 'none' };
@@ -34,6 +37,9 @@ export const WATER: ShapeStyle = { layer: 1, fill: 'water', stroke: 'outline' };
 export const TOP_PART: ShapeStyle = { layer: 2, fill: 'base', stroke: 'outline' };
 export const DETAIL: ShapeStyle = { layer: 2, fill: 'none', stroke: 'detail' };
 export const MARK: ShapeStyle = { layer: 2, fill: 'none', stroke: 'outline' };
+
+const CORNER_RADIUS_PER_SEGMENT = 0.019;
+const MAX_CORNER_SEGMENT_COUNT = 6;
 
 function createShape(points: Outline, isClosed: boolean, { layer, fill, stroke }: ShapeStyle): SymbolShape {
   return { points: points.map((point) => ({ x: point[0], y: point[1] })), isClosed, layer, fill, stroke };
@@ -49,7 +55,11 @@ export function drawLine(points: Outline, style = DETAIL): SymbolShape {
 
 export function drawRectangle(x: Range, z: Range, style: ShapeStyle, cornerRadius = 0): SymbolShape {
   if (cornerRadius === 0) return createShape(traceRectangle(x, z), true, style);
-  const segmentCount = cornerRadius > 0.12 ? 6 : cornerRadius > 0.04 ? 2 : 1;
+  const segmentCount = clamp(
+    Math.round(cornerRadius / CORNER_RADIUS_PER_SEGMENT),
+    1,
+    MAX_CORNER_SEGMENT_COUNT,
+  );
   return createShape(traceRoundedRectangle(x, z, cornerRadius, segmentCount), true, style);
 }
 

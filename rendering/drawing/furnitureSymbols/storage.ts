@@ -13,6 +13,7 @@ import {
 import type { SymbolShape } from '../symbolTypes';
 import {
   BODY,
+  BODY_LINE,
   DARK_PART,
   DETAIL,
   drawColumns,
@@ -40,9 +41,9 @@ export function drawCabinet({ x, z }: Footprint, count = countDoors(x)): SymbolS
   return [drawRectangle(x, z, BODY), drawLineAlongX(x, fronts[0]), ...drawColumns(x, fronts, count)];
 }
 
-function drawChest({ x, z }: Footprint): SymbolShape[] {
+function drawChest({ x, z }: Footprint, pitch = 0.75): SymbolShape[] {
   const body = insetRange(z, 0, 0.025);
-  const columns = splitRange(x, countParts(x, 0.75, 6));
+  const columns = splitRange(x, countParts(x, pitch, 12));
   const handles = columns.map((column) =>
     drawRectangle(spanAround(getCenter(column), 0.14), [body[1], z[1]], DARK_PART),
   );
@@ -121,14 +122,21 @@ export const STORAGE_SYMBOLS: Record<string, SymbolBuilder> = {
   wardrobe: drawWardrobe,
   wardrobeSliding: drawSlidingWardrobe,
   wardrobeOpen: drawOpenWardrobe,
-  clothesRail: ({ x, z }) => [...x.map((end) => drawLineAlongZ(end, z, MARK)), ...drawHangers({ x, z })],
+  clothesRail: ({ x, z }) => [
+    ...x.map((end) => drawLineAlongZ(end, z, BODY_LINE)),
+    drawLineAlongX(x, 0, BODY_LINE),
+    ...drawHangers({ x, z }),
+  ],
   bedsideTable: drawChest,
   chestOfDrawers: drawChest,
   drawerPedestal: drawChest,
   filingCabinet: drawChest,
   shoeCabinet: drawChest,
-  sideboard: (footprint) => drawCabinet(footprint, countParts(footprint.x, 0.4, 12)),
-  tvUnit: (footprint) => drawCabinet(footprint, 3),
+  sideboard: (footprint) => drawChest(footprint, 0.4),
+  tvUnit: ({ x, z }) => [
+    ...drawCabinet({ x, z }, 3),
+    drawRectangle(shrinkRange(x, 0.2), sliceRange(z, 0.3, 0.7), SHADED_PART),
+  ],
   displayCabinet: ({ x, z }) => [
     ...drawCabinet({ x, z }),
     drawRectangle(insetRange(x, 0.04), insetRange(z, 0.04, 0.09), { ...WATER, stroke: 'detail' }),

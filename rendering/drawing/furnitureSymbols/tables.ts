@@ -2,6 +2,7 @@ import {
   getCornerRunDepth,
   getPlateCenters,
   getRingPoints,
+  splitSeats,
   traceCornerRun,
 } from '@/rendering/scene/furniture/layout';
 import { traceArc } from '@/rendering/scene/parts/outline';
@@ -30,6 +31,7 @@ import {
   drawPolygon,
   drawRectangle,
   drawRows,
+  MARK,
   PART,
   SHADED_BODY,
   SHADED_PART,
@@ -100,7 +102,7 @@ function drawDeskItems({ x, z }: Footprint): SymbolShape[] {
 }
 
 function drawDesk(footprint: Footprint): SymbolShape[] {
-  return [drawRectangle(footprint.x, footprint.z, BODY, 0.02), ...drawDeskItems(footprint)];
+  return [drawRectangle(footprint.x, footprint.z, BODY), ...drawDeskItems(footprint)];
 }
 
 function drawCornerDesk({ x, z }: Footprint): SymbolShape[] {
@@ -144,8 +146,14 @@ export const TABLE_SYMBOLS: Record<string, SymbolBuilder> = {
   barTable: drawRimmedTable,
   consoleTable: drawRimmedTable,
   kidsTable: drawRimmedTable,
-  barCart: drawRimmedTable,
-  breakfastBar: drawRimmedTable,
+  barCart: ({ x, z }) => [
+    ...drawRimmedTable({ x: insetRange(x, 0, 0.07), z }),
+    drawRectangle(takeEnd(x, 0.07), shrinkRange(z, 0.75), MARK),
+  ],
+  breakfastBar: ({ x, z }) => [
+    drawRectangle(x, z, BODY),
+    ...splitSeats(x).map((seat) => drawPlate([getCenter(seat), 0])),
+  ],
   coffeeTable: drawCoffeeTable,
   coffeeTableGlass: drawGlassTable,
   coffeeTableRound: drawRoundTable,
@@ -153,10 +161,10 @@ export const TABLE_SYMBOLS: Record<string, SymbolBuilder> = {
   bistroTable: drawRoundTable,
   nestingTables: ({ x, z }) => [
     drawRectangle(sliceRange(x, 0.42, 1), shrinkRange(z, 0.8), BODY, 0.04),
-    drawRectangle(sliceRange(x, 0, 0.66), z, PART, 0.04),
+    ...[BODY, PART].map((style) => drawRectangle(sliceRange(x, 0, 0.66), z, style, 0.04)),
   ],
   dressingTable: ({ x, z }) => [
-    drawRectangle(x, z, BODY, 0.02),
+    drawRectangle(x, z, BODY),
     drawRectangle(shrinkRange(x, 0.6), takeStart(insetRange(z, 0.02), 0.04), WATER),
     drawCircle([x[1] - 0.12, z[0] + 0.13], 0.045, DETAIL),
   ],

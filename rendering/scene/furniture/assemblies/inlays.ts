@@ -25,7 +25,7 @@ export function createRectangleInlay(u: Range, v: Range, color: string, inlays?:
 }
 
 export function createDiscInlay(center: Point2, radius: number, color: string, inlays?: Inlay[]): Inlay {
-  return { outline: traceCircle(center, radius, radius < 0.03 ? 8 : 14), color, inlays };
+  return { outline: traceCircle(center, radius, radius < 0.02 ? 8 : 14), color, inlays };
 }
 
 /** Returns `count` stripes that repeat along `v`, as wide as the gaps between them. */
@@ -42,10 +42,13 @@ export function createPlateInlay(center: Point2): Inlay {
 
 /** Returns a magazine that lies at an angle on a table. */
 export function createMagazineInlay([u, v]: Point2, color: string): Inlay {
-  const place = (outline: Outline) =>
+  const toParentFrame = (outline: Outline) =>
     outline.map(([a, b]): Point2 => [u + a * 0.96 - b * 0.28, v + a * 0.28 + b * 0.96]);
-  const title = { outline: place(traceRectangle([-0.055, 0.055], [-0.08, 0.01])), color: COLORS.linen };
-  return { outline: place(traceRectangle([-0.08, 0.08], [-0.105, 0.105])), color, inlays: [title] };
+  const title = {
+    outline: toParentFrame(traceRectangle([-0.055, 0.055], [-0.08, 0.01])),
+    color: COLORS.linen,
+  };
+  return { outline: toParentFrame(traceRectangle([-0.08, 0.08], [-0.105, 0.105])), color, inlays: [title] };
 }
 
 type Panel = Box & Finish & { cornerRadius?: number; inlays?: Inlay[]; holes?: Outline[] };
@@ -112,9 +115,9 @@ type LandscapeColors = { sky: string; sun: string; farHill: string; nearHill: st
 
 /** Returns a picture of two hills under a sun. */
 export function createLandscapeInlay(x: Range, y: Range, colors: LandscapeColors): Inlay {
-  const place = (points: Point2[]) =>
+  const toParentFrame = (points: Point2[]) =>
     points.map(([u, v]): Point2 => [interpolateRange(x, u), interpolateRange(y, v)]);
-  const farHill = place([
+  const farHill = toParentFrame([
     [0.01, 0.02],
     [0.99, 0.02],
     [0.99, 0.42],
@@ -125,7 +128,7 @@ export function createLandscapeInlay(x: Range, y: Range, colors: LandscapeColors
     [0.14, 0.56],
     [0.01, 0.44],
   ]);
-  const nearHill = place([
+  const nearHill = toParentFrame([
     [0.015, 0.03],
     [0.985, 0.03],
     [0.985, 0.3],

@@ -32,7 +32,7 @@ export function addTap(mesh: MeshBuilder, { base, height, reach, color = COLORS.
   const radius = 0.012;
   const bend = Math.min(reach / 2, height * 0.45);
   const center: Point2 = [z + reach / 2, y + height - bend - radius];
-  const neck = traceArc({ center, radius: reach / 2, radiusV: bend, angles: [180, 0], segmentCount: 4 });
+  const neck = traceArc({ center, radius: reach / 2, radiusV: bend, angles: [180, 0], segmentCount: 6 });
   addTube(mesh, {
     path: [base, ...neck.map(([neckZ, neckY]): Point3 => [x, neckY, neckZ])],
     radius,

@@ -2,7 +2,6 @@ import {
   addBox,
   addCushion,
   addCylinder,
-  addEllipsoid,
   addLathe,
   addPillow,
   addPrism,
@@ -22,7 +21,7 @@ import {
   type Point2,
   type Range,
 } from '../../parts';
-import { addDisc, addLegs } from '../assemblies';
+import { addDisc, addLegs, addRadially } from '../assemblies';
 import { COLORS } from '../colors';
 import { scaleToBox, type ModelFamily, type ModelSpec } from '../model';
 
@@ -189,64 +188,64 @@ function buildUpholsteredBench(mesh: MeshBuilder, { x, z, height, color }: Model
 }
 
 function addPouf(mesh: MeshBuilder, color: string): void {
-  const coils = splitRange([0, 0.3], 4);
-  coils.forEach(([bottom, top], index) => {
-    const radius = 0.25 - Math.abs(index - 1.3) * 0.012;
-    const profile: Point2[] = [
-      [radius - 0.022, bottom],
-      [radius, (bottom + top) / 2],
-      [radius - 0.022, top],
-    ];
-    addLathe(mesh, { profile, color: index === 2 ? COLORS.linen : color, segmentCount: 16, darkening: 0.3 });
-  });
+  const segmentCount = 20;
+  const seamColor = darkenColor(color, 0.22);
+  const profile: Point2[] = [
+    [0.225, 0.05],
+    [0.245, 0.09],
+    [0.25, 0.2],
+    [0.245, 0.3],
+    [0.225, 0.35],
+    [0.17, 0.375],
+    [0.08, 0.378],
+    [0, 0.36],
+  ];
   addLathe(mesh, {
     profile: [
-      [0.205, 0.3],
-      [0.215, 0.33],
-      [0.18, 0.368],
-      [0.1, 0.38],
-      [0, 0.36],
+      [0.21, 0],
+      [0.225, 0.05],
     ],
-    color,
-    segmentCount: 16,
-    darkening: 0.3,
+    color: COLORS.oak,
+    segmentCount,
   });
-  addDisc(mesh, {
-    center: [0, 0.36, 0],
-    radius: 0.025,
-    height: 0.016,
-    color: darkenColor(color, 0.25),
-    segmentCount: 8,
-  });
+  addLathe(mesh, { profile, color, segmentCount, darkening: 0.4 });
+  addDisc(mesh, { center: [0, 0.36, 0], radius: 0.022, height: 0.02, color: seamColor, segmentCount: 8 });
+  addRadially(mesh, 10, () =>
+    addTube(mesh, {
+      path: profile.map(([radius, y]) => [0, y, radius]),
+      radius: 0.005,
+      color: seamColor,
+      segmentCount: 3,
+      isOpen: true,
+    }),
+  );
 }
 
 function addBeanbag(mesh: MeshBuilder, color: string): void {
   const profile: Point2[] = [
     [0.3, 0],
-    [0.4, 0.07],
-    [0.425, 0.18],
-    [0.38, 0.3],
-    [0.28, 0.35],
-    [0.15, 0.31],
-    [0, 0.28],
+    [0.39, 0.05],
+    [0.425, 0.16],
+    [0.41, 0.28],
+    [0.36, 0.37],
+    [0.29, 0.39],
+    [0.2, 0.33],
+    [0.1, 0.28],
+    [0, 0.27],
   ];
-  addLathe(mesh, { profile, color, segmentCount: 14, darkening: 0.42 });
-  mesh.addTransformed({ pitch: -18, position: [0, 0.36, -0.2] }, () =>
-    addEllipsoid(mesh, {
-      x: [-0.37, 0.37],
-      y: [-0.3, 0.35],
-      z: [-0.2, 0.18],
-      color,
-      segmentCount: 12,
-      darkening: 0.35,
-    }),
-  );
+  const backLift = 2.7;
+  addLathe(mesh, { profile, color, segmentCount: 20, darkening: 0.5 });
+  // The filling is pushed up behind the sitter: heights grow towards the back.
+  const { positions, vertexCount } = mesh.solid;
+  for (let index = 0; index < vertexCount * 3; index += 3) {
+    positions[index + 1] *= 1 + backLift * Math.max(0, 0.25 - positions[index + 2]) ** 2;
+  }
   addPillow(mesh, {
-    position: [0.04, 0.43, 0.04],
+    position: [0.02, 0.48, -0.03],
     width: 0.3,
-    height: 0.24,
-    pitch: -35,
-    roll: 10,
+    height: 0.26,
+    pitch: -42,
+    roll: 8,
     color: COLORS.linen,
   });
 }

@@ -11,8 +11,10 @@ import {
   getCenter,
   getLength,
   insetRange,
+  interpolateRange,
   sliceRange,
   spanAround,
+  splitRange,
   takeEnd,
   takeEnds,
   takeStart,
@@ -28,12 +30,14 @@ import {
 import {
   addBasin,
   addFrame,
+  addPanel,
   addPole,
   addShowerColumn,
   addSlab,
   addTap,
   addWater,
   createDiscInlay,
+  createRectangleInlay,
 } from '../assemblies';
 import { COLORS } from '../colors';
 import { traceQuadrant } from '../layout';
@@ -101,7 +105,7 @@ function buildFreestandingBath(mesh: MeshBuilder, { x, z, height, color }: Model
 
 function buildCornerBath(mesh: MeshBuilder, { x, z, height, color }: ModelSpec): void {
   const rimHeight = height - BATH_TAP_HEIGHT;
-  const well = traceQuadrant(insetRange(x, 0.14, 0.1), insetRange(z, 0.14, 0.1), 0.72);
+  const well = traceQuadrant(sliceRange(x, 0.1, 0.93), sliceRange(z, 0.1, 0.93), 0.72);
   addPrism(mesh, {
     axis: 'y',
     range: [0, rimHeight],
@@ -111,7 +115,11 @@ function buildCornerBath(mesh: MeshBuilder, { x, z, height, color }: ModelSpec):
     darkening: 0.36,
   });
   addWater(mesh, well, rimHeight - 0.1);
-  addTap(mesh, { base: [x[0] + 0.35, rimHeight, z[0] + 0.07], height: BATH_TAP_HEIGHT, reach: 0.16 });
+  addTap(mesh, {
+    base: [x[0] + 0.35, rimHeight, interpolateRange(z, 0.05)],
+    height: BATH_TAP_HEIGHT,
+    reach: 0.16,
+  });
   addRoundedBox(mesh, {
     x: takeStart(insetRange(x, 0.01), 0.13),
     y: [rimHeight, rimHeight + 0.05],
@@ -244,6 +252,18 @@ function buildWalkInShower(mesh: MeshBuilder, spec: ModelSpec): void {
   });
 }
 
+function buildOpenShower(mesh: MeshBuilder, spec: ModelSpec): void {
+  const { x, z, height, color } = spec;
+  const panel = { x: sliceRange(x, 0, 0.7), y: [TRAY_HEIGHT, height] as const };
+  const tiles = splitRange(insetRange(panel.x, 0.01), 3, 0.012).flatMap((column) =>
+    splitRange(insetRange(panel.y, 0.01), 7, 0.012).map((row) =>
+      createRectangleInlay(column, row, COLORS.glass),
+    ),
+  );
+  addRectangularTray(mesh, spec, color);
+  addPanel(mesh, { ...panel, z: takeStart(z, 0.014), color: COLORS.white, inlays: tiles });
+}
+
 export const BATH_MODELS: ModelFamily = {
   fullShadow: { bathtub: buildBathtub, showerBath: buildShowerBath },
   lightShadow: {
@@ -252,6 +272,6 @@ export const BATH_MODELS: ModelFamily = {
     showerEnclosure: buildShowerEnclosure,
     showerQuadrant: buildQuadrantShower,
     showerWalkIn: buildWalkInShower,
-    showerTray: (mesh, spec) => addRectangularTray(mesh, spec, spec.color),
+    showerTray: buildOpenShower,
   },
 };

@@ -193,7 +193,7 @@ function buildMetalBed(mesh: MeshBuilder, spec: ModelSpec): void {
 }
 
 function buildFuton(mesh: MeshBuilder, { x, z, height, color }: ModelSpec): void {
-  const deck = Math.max(0.04, height - 0.3);
+  const deck = Math.max(0.07, height - 0.35);
   addBox(mesh, { x: insetRange(x, 0.15), y: [0, deck / 2], z: insetRange(z, 0.15), color: COLORS.walnut });
   addSlats(mesh, { x, y: [deck / 2, deck], z, along: 'z', pitch: 0.16, gap: 0.025, color: COLORS.oak });
   addBedding(mesh, {

@@ -379,10 +379,10 @@ function buildStool(mesh: MeshBuilder, spec: ModelSpec): void {
   const { x, z, width, depth, height, color } = spec;
   addRoundSeat(mesh, spec);
   addLegs(mesh, {
-    x: insetRange(x, 0.01),
-    z: insetRange(z, 0.01),
+    x,
+    z,
     height: height - 0.03,
-    splay: Math.min(width, depth) * 0.17,
+    splay: Math.min(width, depth) * 0.2,
     radius: 0.02,
     color: darkenColor(color, 0.08),
   });

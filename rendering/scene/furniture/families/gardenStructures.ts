@@ -203,10 +203,10 @@ function buildHotTub(mesh: MeshBuilder, { x, z, height, color }: ModelSpec): voi
       z,
       cornerRadius,
       profile: [
-        [0.03, bottom],
+        [0.02, bottom],
         [0.02, top],
       ],
-      color: index % 2 ? color : lightenColor(color, 0.08),
+      color: index % 2 ? color : lightenColor(color, 0.12),
     }),
   );
   addShell(mesh, {

@@ -19,6 +19,8 @@ import {
   takeEnds,
   takeStart,
   traceArc,
+  traceRectangle,
+  traceRoundedRectangle,
   type Box,
   type MeshBuilder,
   type Point2,
@@ -75,9 +77,12 @@ function buildPanelRadiator(mesh: MeshBuilder, { x, y, z, color }: ModelSpec): v
 function buildColumnRadiator(mesh: MeshBuilder, { x, y, z, color }: ModelSpec): void {
   const body = insetRange(x, 0, 0.07);
   const fins = insetRange(y, 0.07, 0);
-  const finColor = lightenColor(color, 0.08);
-  for (const fin of splitRange(body, countParts(body, 0.07, 30), 0.022))
-    addRoundedBox(mesh, { x: fin, y: fins, z, radius: 0.035, color: finColor, darkening: 0.35 });
+  const finColor = lightenColor(color, 0.16);
+  const outline = traceRoundedRectangle(z, fins, 0.06, 2);
+  const slot = traceRectangle(sliceRange(z, 0.36, 0.64), insetRange(fins, 0.09));
+  for (const range of splitRange(body, countParts(body, 0.08, 30), 0.042)) {
+    addPrism(mesh, { axis: 'x', range, outline, holes: [slot], color: finColor, darkening: 0.35 });
+  }
   for (const level of insetRange(fins, 0.06))
     addRail(mesh, { x: insetRange(body, 0.01), y: level, z: 0, radius: 0.025, color });
   addLegs(mesh, { x: body, z, height: fins[0] + 0.03, radius: 0.02, splay: 0.005, color });
@@ -101,7 +106,7 @@ function buildVerticalRadiator(mesh: MeshBuilder, { x, y, z, color }: ModelSpec)
 }
 
 function buildTowelRadiator(mesh: MeshBuilder, { x, y, z, color }: ModelSpec): void {
-  const railZ = z[1] - 0.035;
+  const railZ = z[1] - 0.031;
   for (const side of insetRange(x, 0.017)) {
     addPole(mesh, { x: side, y, z: railZ, radius: 0.017, color });
     for (const level of insetRange(y, 0.12))
@@ -119,7 +124,7 @@ function buildTowelRadiator(mesh: MeshBuilder, { x, y, z, color }: ModelSpec): v
   addTowel(mesh, {
     x: sliceRange(x, 0.2, 0.72),
     top: y[1] * 0.72,
-    z: railZ + 0.01,
+    z: railZ + 0.006,
     length: y[1] * 0.36,
     color: COLORS.blue,
   });
@@ -213,7 +218,7 @@ function buildBoiler(mesh: MeshBuilder, { x, y, z, color }: ModelSpec): void {
   const body = sliceRange(y, 0.14, 0.88);
   const strip = sliceRange(body, 0.05, 0.2);
   const dials = sliceRange(x, 0.2, 0.8).map((center) =>
-    createDiscInlay([center, getCenter(strip)], getLength(strip) * 0.24, COLORS.mist),
+    createDiscInlay([center, getCenter(strip)], Math.min(0.024, getLength(strip) * 0.24), COLORS.mist),
   );
   const controls = createRectangleInlay(insetRange(x, 0.025), strip, COLORS.graphite, [
     ...dials,
@@ -257,7 +262,7 @@ function buildAirConditioner(mesh: MeshBuilder, { x, y, z, height, color }: Mode
     color: COLORS.graphite,
   });
   addBand(mesh, {
-    x: insetRange(x, 0.04),
+    x: insetRange(x, 0.05),
     path: [
       [lip, height * 0.2],
       [front - 0.004, height * 0.06],

@@ -13,6 +13,7 @@ import {
   getLength,
   insetRange,
   interpolateRange,
+  lightenColor,
   sliceRange,
   spanAround,
   splitRange,
@@ -231,7 +232,7 @@ function buildDishwasher(mesh: MeshBuilder, { x, z, height, color }: ModelSpec):
   const face = addCarcass(mesh, { x, y, z, color });
   const strip = sliceRange(y, 0.86, 0.98);
   const buttons = spreadOver(sliceRange(x, 0.6, 0.88), 4).map((center) =>
-    createDiscInlay([center, getCenter(strip)], getLength(strip) * 0.14, COLORS.mist),
+    createDiscInlay([center, getCenter(strip)], 0.011, COLORS.mist),
   );
   const display = createRectangleInlay(sliceRange(x, 0.1, 0.34), sliceRange(strip, 0.3, 0.7), COLORS.water);
   const plateRadius = Math.min(getLength(x), getLength(y)) * 0.13;
@@ -258,11 +259,17 @@ function addHood(mesh: MeshBuilder, { x, z, height, color }: ModelSpec, flueZ: R
   const flueX = spanAround(0, Math.min(0.26, getLength(x) * 0.45));
   const canopyTop = Math.min(0.26, height * 0.4);
   const buttons = spreadOver([-0.06, 0.06], 4).map((center) =>
-    createDiscInlay([center, 0.025], 0.009, COLORS.black),
+    createDiscInlay([center, 0.025], 0.009, COLORS.mist),
   );
-  addPanel(mesh, { x, y: [0, 0.05], z, color, inlays: buttons });
+  addPanel(mesh, { x, y: [0, 0.05], z, color: COLORS.graphite, inlays: buttons });
   addFrustum(mesh, { bottom: { x, z }, top: { x: flueX, z: flueZ }, y: [0.05, canopyTop], color });
-  addBox(mesh, { x: flueX, y: [canopyTop, height], z: flueZ, color, darkening: 0.15 });
+  addBox(mesh, {
+    x: flueX,
+    y: [canopyTop, height],
+    z: flueZ,
+    color: lightenColor(color, 0.2),
+    darkening: 0.15,
+  });
 }
 
 function addMicrowave(mesh: MeshBuilder, color: string): void {

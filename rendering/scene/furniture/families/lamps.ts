@@ -19,10 +19,12 @@ import {
   type Point2,
   type Point3,
 } from '../../parts';
-import { addBall, addDisc, addPole, addRadially } from '../assemblies';
+import { addBall, addDisc, addPanel, addPole, addRadially } from '../assemblies';
 import { COLORS } from '../colors';
 import { scaleToBox, type ModelFamily, type ModelSpec } from '../model';
 
+const SHADE_SEGMENT_COUNT = 18;
+const LIT_GLASS_COLOR = '#FFDFA3';
 const GLOW = { color: COLORS.glow, material: 'unlit', darkening: 0.12 } as const;
 
 type Shade = { center: Point3; radius: number; height: number; color: string };
@@ -36,9 +38,9 @@ function addFabricShade(mesh: MeshBuilder, { center, radius, height, color }: Sh
       [radius, 0],
       [topRadius, height],
     ],
-    color: mixColors(color, '#FFDFA3', 0.45),
+    color: mixColors(color, LIT_GLASS_COLOR, 0.45),
     material: 'unlit',
-    segmentCount: 14,
+    segmentCount: SHADE_SEGMENT_COUNT,
   });
   addLathe(mesh, {
     ...GLOW,
@@ -47,7 +49,7 @@ function addFabricShade(mesh: MeshBuilder, { center, radius, height, color }: Sh
       [0, 0],
       [radius, 0],
     ],
-    segmentCount: 14,
+    segmentCount: SHADE_SEGMENT_COUNT,
   });
   addLathe(mesh, {
     ...GLOW,
@@ -56,7 +58,7 @@ function addFabricShade(mesh: MeshBuilder, { center, radius, height, color }: Sh
       [topRadius, height],
       [0, height],
     ],
-    segmentCount: 14,
+    segmentCount: SHADE_SEGMENT_COUNT,
   });
 }
 
@@ -69,17 +71,26 @@ function addDomeShade(mesh: MeshBuilder, { center, radius, height, color }: Shad
     [radius * 0.22, height * 0.97],
     [0, height],
   ];
-  addLathe(mesh, { center, profile, color, segmentCount: 14 });
+  addLathe(mesh, { center, profile, color, segmentCount: SHADE_SEGMENT_COUNT });
   addLathe(mesh, {
     ...GLOW,
     center,
     profile: [
-      [0, -radius * 0.28],
-      [radius * 0.22, -radius * 0.18],
-      [radius * 0.3, 0],
+      [0, 0],
       [radius, 0],
     ],
-    segmentCount: 14,
+    segmentCount: SHADE_SEGMENT_COUNT,
+  });
+}
+
+/** Adds a bulb that hangs from `top` down to y = 0. */
+function addBulb(mesh: MeshBuilder, x: number, top: number, radius: number): void {
+  addEllipsoid(mesh, {
+    ...GLOW,
+    color: LIT_GLASS_COLOR,
+    x: spanAround(x, radius * 2),
+    y: [0, top * 1.1],
+    z: spanAround(0, radius * 2),
   });
 }
 
@@ -167,12 +178,20 @@ function addDeskLamp(mesh: MeshBuilder, color: string): void {
 
 function buildDomePendant(mesh: MeshBuilder, { width, height, color, depth }: ModelSpec): void {
   const radius = width / 2;
-  const shadeHeight = Math.min(radius, height * 0.5);
-  const rim = shadeHeight * 0.28;
+  const shadeHeight = Math.min(radius * 0.85, height * 0.35);
+  const rim = shadeHeight * 0.75;
   addCord(mesh, 0, rim + shadeHeight, height);
-  mesh.addTransformed({ scale: [1, shadeHeight / radius, depth / width], position: [0, rim, 0] }, () =>
-    addDomeShade(mesh, { center: [0, 0, 0], radius, height: radius, color }),
-  );
+  addDisc(mesh, {
+    center: [0, rim + shadeHeight - 0.01, 0],
+    radius: 0.025,
+    height: 0.05,
+    color: COLORS.oak,
+    segmentCount: 8,
+  });
+  mesh.addTransformed({ scale: [1, 1, depth / width] }, () => {
+    addDomeShade(mesh, { center: [0, rim, 0], radius, height: shadeHeight, color });
+    addBulb(mesh, 0, rim, radius * 0.33);
+  });
 }
 
 function buildGlobePendant(mesh: MeshBuilder, { x, z, width, height, color }: ModelSpec): void {
@@ -189,7 +208,7 @@ function buildGlobePendant(mesh: MeshBuilder, { x, z, width, height, color }: Mo
     x,
     y: [0, top],
     z,
-    color: mixColors(color, '#FFDFA3', 0.5),
+    color: mixColors(color, LIT_GLASS_COLOR, 0.5),
     material: 'unlit',
     segmentCount: 16,
     darkening: 0.3,
@@ -202,7 +221,8 @@ function buildLinearPendant(mesh: MeshBuilder, { x, y, depth, height, color }: M
   addBox(mesh, { x, y: takeEnd(y, 0.025), z: spanAround(0, 0.06), color });
   for (const bay of bays) {
     addPole(mesh, { x: getCenter(bay), y: [radius, height - 0.02], z: 0, radius: 0.005, color });
-    addDomeShade(mesh, { center: [getCenter(bay), radius * 0.28, 0], radius, height: radius * 1.4, color });
+    addDomeShade(mesh, { center: [getCenter(bay), radius * 0.8, 0], radius, height: radius * 1.1, color });
+    addBulb(mesh, getCenter(bay), radius * 0.8, radius * 0.42);
   }
 }
 
@@ -235,7 +255,7 @@ function addChandelier(mesh: MeshBuilder, color: string): void {
     });
     addLathe(mesh, {
       ...GLOW,
-      color: '#FBE3B4',
+      color: LIT_GLASS_COLOR,
       center: [0, 0.22, 0.31],
       profile: [
         [0, 0],
@@ -249,25 +269,33 @@ function addChandelier(mesh: MeshBuilder, color: string): void {
 }
 
 function addCeilingLight(mesh: MeshBuilder, color: string): void {
-  addDisc(mesh, { center: [0, 0.1, 0], radius: 0.15, height: 0.02, color, segmentCount: 20 });
-  addDisc(mesh, {
-    center: [0, 0.082, 0],
-    radius: 0.2,
-    height: 0.018,
-    color: mixColors(color, COLORS.brass, 0.75),
-    segmentCount: 20,
+  const segmentCount = SHADE_SEGMENT_COUNT;
+  const globe: Point2[] = [
+    [0, 0],
+    [0.09, 0.008],
+    [0.16, 0.035],
+    [0.18, 0.075],
+    [0.16, 0.115],
+    [0.07, 0.14],
+  ];
+  addLathe(mesh, {
+    profile: globe,
+    color: mixColors(color, LIT_GLASS_COLOR, 0.6),
+    material: 'unlit',
+    segmentCount,
+    darkening: 0.25,
   });
   addLathe(mesh, {
-    ...GLOW,
-    color: '#FDE6B8',
     profile: [
-      [0, 0],
-      [0.15, 0.005],
-      [0.19, 0.03],
-      [0.195, 0.082],
+      [0.075, 0.135],
+      [0.07, 0.155],
+      [0.03, 0.165],
+      [0.03, 0.19],
     ],
-    segmentCount: 20,
+    color: COLORS.brass,
+    segmentCount,
   });
+  addDisc(mesh, { center: [0, 0.19, 0], radius: 0.085, height: 0.015, color: COLORS.brass, segmentCount });
 }
 
 function buildSpotlightTrack(mesh: MeshBuilder, { x, y, height, color }: ModelSpec): void {
@@ -327,18 +355,27 @@ function addCeilingFan(mesh: MeshBuilder, color: string): void {
 }
 
 function addWallLight(mesh: MeshBuilder, color: string): void {
-  addCylinder(mesh, { from: [0, 0.06, -0.11], to: [0, 0.06, -0.095], radius: 0.06, color, segmentCount: 12 });
+  addPanel(mesh, { x: [-0.05, 0.05], y: [0.1, 0.3], z: [-0.11, -0.095], cornerRadius: 0.05, color });
   addTube(mesh, {
     path: [
-      [0, 0.06, -0.1],
-      [0, 0.04, -0.03],
-      [0, 0.07, 0.01],
-      [0, 0.15, 0.01],
+      [0, 0.21, -0.1],
+      [0, 0.27, -0.05],
+      [0, 0.28, -0.01],
+      [0, 0.25, 0.02],
+      [0, 0.18, 0.02],
     ],
-    radius: 0.009,
+    radius: 0.007,
     color,
   });
-  addFabricShade(mesh, { center: [0, 0.14, 0.01], radius: 0.1, height: 0.16, color: COLORS.linen });
+  addDomeShade(mesh, { center: [0, 0.15, 0.02], radius: 0.045, height: 0.04, color });
+  addBall(mesh, {
+    ...GLOW,
+    color: LIT_GLASS_COLOR,
+    center: [0, 0.085, 0.02],
+    radius: 0.085,
+    segmentCount: 16,
+    darkening: 0.3,
+  });
 }
 
 function addBollardLight(mesh: MeshBuilder, color: string): void {
@@ -354,7 +391,7 @@ function addBollardLight(mesh: MeshBuilder, color: string): void {
   });
   addLathe(mesh, {
     ...GLOW,
-    color: '#FDE0A6',
+    color: LIT_GLASS_COLOR,
     profile: [
       [0.05, 0.6],
       [0.05, 0.76],

@@ -129,13 +129,13 @@ function buildTopLoader(mesh: MeshBuilder, { x, z, height, color }: ModelSpec): 
 
 function addLaundryBasket(mesh: MeshBuilder, color: string): void {
   const shades = [color, darkenColor(color, 0.14)];
+  const getRadius = (height: number) => 0.16 + height * 0.08;
   splitRange([0, 0.48], 8).forEach(([bottom, top], index) => {
-    const radius = 0.16 + bottom * 0.08;
     addLathe(mesh, {
       profile: [
-        [radius - 0.006, bottom],
-        [radius + 0.006, (bottom + top) / 2],
-        [radius, top],
+        [getRadius(bottom), bottom],
+        [getRadius(top) + 0.005, (bottom + top) / 2],
+        [getRadius(top), top],
       ],
       color: shades[index % 2],
     });

@@ -72,8 +72,8 @@ function addUprightPiano(mesh: MeshBuilder, color: string): void {
 function addGrandPiano(mesh: MeshBuilder, color: string): void {
   const x: Range = [-0.75, 0.75];
   const body: Range = [-0.875, 0.67];
-  const soundboard = traceGrandPiano(insetRange(x, 0.06), insetRange(body, 0.06, 0.2));
-  const strings = createStripeInlays([-0.6, 0.05], [-0.3, 0.4], 7, COLORS.tabletop);
+  const soundboard = traceGrandPiano(insetRange(x, 0.06, 0.16), insetRange(body, 0.1, 0.08));
+  const strings = createStripeInlays([-0.62, -0.02], [-0.3, 0.45], 7, COLORS.tabletop);
   addPrism(mesh, {
     axis: 'y',
     range: [0.64, 0.96],

@@ -1,12 +1,11 @@
 import { mixColors } from '@/utils/mixColors';
+import { clamp } from '@/utils/numbers';
 
 import {
   addCylinder,
-  addEllipsoid,
   addFace,
   addLathe,
   addLeaf,
-  addRoundedBox,
   addShell,
   addTube,
   countParts,
@@ -14,11 +13,13 @@ import {
   getCenter,
   getLength,
   insetRange,
+  lightenColor,
   spanAround,
   splitRange,
   spreadOver,
   traceRectangle,
   type MeshBuilder,
+  type Point2,
   type Point3,
 } from '../../parts';
 import {
@@ -50,8 +51,8 @@ function addRubberPlant(mesh: MeshBuilder, color: string): void {
       azimuth: index * LEAF_TURN_DEGREES,
       elevation: 32 + level * level * 48,
       droop: 48,
-      length: 0.34 - level * 0.05,
-      width: 0.17,
+      length: 0.36 - level * 0.05,
+      width: 0.19,
       color: getLeafColor(index),
     }),
   );
@@ -71,7 +72,7 @@ function addPalmFrond(mesh: MeshBuilder, height: number, reach: number, colorInd
     segmentCount: 3,
     isOpen: true,
   });
-  const leaflet = { width: 0.062, droop: 50, color: getLeafColor(colorIndex) };
+  const leaflet = { width: 0.085, droop: 50, color: getLeafColor(colorIndex) };
   for (const share of spreadOver([0.5, 0.95], 3)) {
     for (const side of [-1, 1])
       addLeaf(mesh, {
@@ -119,8 +120,11 @@ function addSmallPlant(mesh: MeshBuilder, color: string): void {
 }
 
 function addOliveTree(mesh: MeshBuilder, color: string): void {
+  const wood = { color: COLORS.walnut, isOpen: true };
+  const leafColors = [COLORS.olive, darkenColor(COLORS.olive, 0.22), lightenColor(COLORS.olive, 0.18)];
   addPot(mesh, { radius: 0.19, height: 0.36, color });
   addTube(mesh, {
+    ...wood,
     path: [
       [0, 0.3, 0],
       [0.025, 0.6, 0],
@@ -128,33 +132,30 @@ function addOliveTree(mesh: MeshBuilder, color: string): void {
       [0, 1.3, 0],
     ],
     radius: 0.028,
-    endRadius: 0.014,
-    color: COLORS.walnut,
+    endRadius: 0.012,
     segmentCount: 5,
-    isOpen: true,
   });
-  spreadOver([0, 1], 9).forEach((level, index) =>
+  spreadOver([0, 1], 11).forEach((level, index) =>
     mesh.addTransformed({ yaw: index * LEAF_TURN_DEGREES }, () => {
-      const center: Point3 = [0, 1.08 + level * 0.44, 0.23 * Math.cos(level * 1.5)];
+      const base: Point3 = [0, 1 + level * 0.5, 0.2 * Math.cos(level * 1.45)];
       addCylinder(mesh, {
-        from: [0, 0.85 + level * 0.3, 0],
-        to: center,
-        radius: 0.009,
-        color: COLORS.walnut,
+        ...wood,
+        from: [0, 0.8 + level * 0.4, 0],
+        to: base,
+        radius: 0.008,
         segmentCount: 3,
-        isOpen: true,
       });
-      addFoliageClump(mesh, { center, radius: 0.135, color: COLORS.olive, index });
-      for (const azimuth of [-65, 0, 65])
+      spreadOver([-10, 80], 6).forEach((elevation, leaf) =>
         addLeaf(mesh, {
-          base: center,
-          azimuth,
-          elevation: 50 - Math.abs(azimuth) * 0.7,
-          droop: 15,
-          length: 0.23,
-          width: 0.05,
-          color: COLORS.olive,
-        });
+          base,
+          azimuth: leaf * LEAF_TURN_DEGREES,
+          elevation,
+          droop: 12,
+          length: 0.22,
+          width: 0.065,
+          color: leafColors[(index + leaf) % 3],
+        }),
+      );
     }),
   );
 }
@@ -231,25 +232,22 @@ function buildPlanter(mesh: MeshBuilder, { x, z, height, color }: ModelSpec): vo
 }
 
 function buildHedge(mesh: MeshBuilder, { x, z, depth, height, color }: ModelSpec): void {
-  addRoundedBox(mesh, {
-    x: insetRange(x, 0.05),
-    y: [0, height - 0.06],
-    z: insetRange(z, depth * 0.1),
-    radius: 0.12,
-    color: darkenColor(color, 0.12),
-    darkening: 0.5,
+  splitRange(x, countParts(x, 0.4, 14)).forEach((bay, index) => {
+    const radius = getLength(bay) * 0.68;
+    const top = height * (0.92 + 0.08 * getVariation(index));
+    const widths = [0.6, 0.92, 0.88, 1, 0.9, 0.94, 0.74, 0.42, 0];
+    const levels = [0, 0.12, 0.28, 0.42, 0.58, 0.72, 0.88, 0.97, 1];
+    const profile = widths.map((share, level): Point2 => [radius * share, top * levels[level]]);
+    const center = clamp(getCenter(bay), x[0] + radius, x[1] - radius);
+    mesh.addTransformed({ scale: [1, 1, depth / 2 / radius], position: [center, 0, getCenter(z)] }, () =>
+      addLathe(mesh, {
+        profile,
+        color: mixColors(color, COLORS.lime, 0.2 + (index % 2) * 0.3),
+        segmentCount: 8,
+        darkening: 0.6,
+      }),
+    );
   });
-  splitRange(x, countParts(x, 0.4, 12)).forEach((bay, column) =>
-    splitRange([0, height], 3).forEach((y, row) => {
-      const shade = mixColors(color, COLORS.lime, row * 0.16 + getVariation(column * 3 + row) * 0.22);
-      const overlap = getLength(y) * 0.25;
-      const clump = {
-        x: [Math.max(x[0], bay[0] - 0.1), Math.min(x[1], bay[1] + 0.1)],
-        y: [Math.max(0, y[0] - overlap), y[1]],
-      } as const;
-      addEllipsoid(mesh, { ...clump, z, color: shade, darkening: 0.4 });
-    }),
-  );
 }
 
 function addTree(mesh: MeshBuilder, color: string): void {

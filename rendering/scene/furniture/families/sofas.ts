@@ -224,7 +224,7 @@ function buildChesterfield(mesh: MeshBuilder, { x, y, z, height, color }: ModelS
     addRoundedBox(mesh, {
       x: [seating[1], x[1] - 0.05],
       y: [LEG_HEIGHT, rollHeight],
-      z: insetRange(z, 0.04, 0.016),
+      z: insetRange(z, 0.04, 0.024),
       radius: 0.02,
       color,
       darkening: 0.38,

@@ -1,4 +1,4 @@
-import { toDegrees } from '@/domain/geometry/angle';
+import { toDegrees, toRadians } from '@/domain/geometry/angle';
 
 import {
   addBox,
@@ -15,6 +15,7 @@ import {
   takeEnds,
   takeStart,
   traceArc,
+  traceCircle,
   traceEllipse,
   traceRibbon,
   type Box,
@@ -155,33 +156,30 @@ function buildFloorMirror(mesh: MeshBuilder, { x, z, depth, height, color }: Mod
   }
 }
 
-function buildWallClock(mesh: MeshBuilder, { x, y, z, width, height, color }: ModelSpec): void {
-  const toDial = (turns: number, share: number): Point2 => [
-    (Math.sin(turns * 2 * Math.PI) * share * width) / 2,
-    ((1 + Math.cos(turns * 2 * Math.PI) * share) * height) / 2,
+function buildWallClock(mesh: MeshBuilder, { z, width, height, color }: ModelSpec): void {
+  const getDialPoint = (hour: number, radius: number): Point2 => [
+    Math.sin(toRadians(hour * 30)) * radius,
+    Math.cos(toRadians(hour * 30)) * radius,
   ];
-  const stroke = Math.min(width, height) * 0.03;
   const createStroke = (path: Point2[], thickness: number) => ({
     outline: traceRibbon(path, thickness),
     color: COLORS.black,
   });
-  const marks = spreadOver([0, 11 / 12], 12).map((turns) =>
-    createStroke([toDial(turns, 0.68), toDial(turns, 0.8)], stroke * 0.7),
+  const marks = spreadOver([1, 12], 12).map((hour) =>
+    createStroke([getDialPoint(hour, 0.34), getDialPoint(hour, 0.4)], 0.02),
   );
-  const hands = createStroke([toDial(0.84, 0.4), toDial(0, 0), toDial(0.16, 0.6)], stroke * 1.2);
-  const dial = {
-    outline: traceEllipse(sliceRange(x, 0.055, 0.945), sliceRange(y, 0.055, 0.945), 24),
-    color: COLORS.white,
-    inlays: [...marks, hands],
-  };
-  addPrism(mesh, {
-    axis: 'z',
-    range: takeStart(z, 0.045),
-    outline: traceEllipse(x, y, 24),
-    color,
-    inlays: [dial],
-    darkening: 0.1,
-  });
+  const hands = createStroke([getDialPoint(10, 0.2), [0, 0], getDialPoint(2, 0.3)], 0.036);
+  const dial = { outline: traceCircle([0, 0], 0.445, 24), color: COLORS.white, inlays: [...marks, hands] };
+  mesh.addTransformed({ scale: [width, height, 1], position: [0, height / 2, 0] }, () =>
+    addPrism(mesh, {
+      axis: 'z',
+      range: takeStart(z, 0.045),
+      outline: traceCircle([0, 0], 0.5, 24),
+      color,
+      inlays: [dial],
+      darkening: 0.1,
+    }),
+  );
 }
 
 function buildRoomDivider(mesh: MeshBuilder, { x, z, height, color }: ModelSpec): void {

@@ -188,7 +188,7 @@ function buildCoatRack(mesh: MeshBuilder, { x, y, z, height, color }: ModelSpec)
   const hookHeight = height - 0.09;
   addBox(mesh, { x, y: takeEnd(y, 0.022), z, color });
   addBox(mesh, { x, y: [height - 0.14, height - 0.022], z: takeStart(z, 0.02), color });
-  splitRange(insetRange(x, 0.07), countParts(x, 0.16, 11)).forEach((slot, index) => {
+  splitRange(insetRange(x, 0.1), countParts(x, 0.16, 11)).forEach((slot, index) => {
     const center = getCenter(slot);
     addCylinder(mesh, {
       from: [center, hookHeight, z[0]],
@@ -198,7 +198,7 @@ function buildCoatRack(mesh: MeshBuilder, { x, y, z, height, color }: ModelSpec)
     });
     if (index % 3 === 2) return;
     addCoat(mesh, {
-      top: [center + 0.03, hookHeight, z[0] + 0.062 + (index % 2) * 0.02],
+      top: [center, hookHeight, z[0] + 0.062 + (index % 2) * 0.02],
       length: hookHeight * (index % 3 ? 0.8 : 1),
       color: getAccentColor(index * 2),
     });

@@ -15,6 +15,7 @@ import {
   takeStart,
   traceEllipse,
   traceRectangle,
+  traceRoundedRectangle,
   type MeshBuilder,
   type Outline,
   type Point2,
@@ -51,15 +52,16 @@ function addSeat(mesh: MeshBuilder, z: Range, height: number): void {
     [0.06, height],
   ];
   addShell(mesh, { x: PAN_X, z, cornerRadius: 0.18, profile, color: COLORS.oak, segmentCount: 4 });
-  addWater(mesh, traceEllipse([-0.1, 0.1], insetRange(z, 0.09), 10), height - 0.16);
+  addWater(mesh, traceRoundedRectangle(insetRange(PAN_X, 0.04), insetRange(z, 0.04), 0.14), height - 0.09);
 }
 
 function addToilet(mesh: MeshBuilder, color: string): void {
   const pan: Range = [-0.15, 0.33];
+  addRoundedBox(mesh, { x: [-0.1, 0.1], y: [0, 0.2], z: [-0.3, 0.05], radius: 0.04, color, darkening: 0.38 });
   addRoundedBox(mesh, {
     x: [-0.12, 0.12],
     y: [0, 0.39],
-    z: [-0.31, 0.02],
+    z: [-0.31, -0.115],
     radius: 0.04,
     color,
     darkening: 0.38,
@@ -95,7 +97,7 @@ function addWallHungToilet(mesh: MeshBuilder, color: string): void {
   addRoundedBox(mesh, {
     x: [-0.17, 0.17],
     y: [0.13, 0.41],
-    z: [-0.21, -0.06],
+    z: [-0.21, -0.105],
     radius: 0.03,
     color,
     darkening: 0.36,
@@ -200,8 +202,14 @@ function buildVanity(mesh: MeshBuilder, spec: ModelSpec, basinCount = 1): void {
 function addLedgedBasin(mesh: MeshBuilder, { x, z, height, color }: ModelSpec, cornerRadius: number): number {
   const y: Range = [height - TAP_HEIGHT - Math.min(0.16, height * 0.25), height - TAP_HEIGHT];
   const ledge = sliceRange(z, 0, 0.27);
-  const bowl = sliceRange(z, 0.14, 1);
-  addRoundedBox(mesh, { x, y: [y[0] + 0.02, y[1] + 0.01], z: ledge, radius: 0.015, color });
+  const bowl = sliceRange(z, 0.02, 1);
+  addRoundedBox(mesh, {
+    x: insetRange(x, 0.01 + cornerRadius * 0.2),
+    y: [y[0] + 0.02, y[1] + 0.012],
+    z: ledge,
+    radius: 0.015,
+    color,
+  });
   addBasin(mesh, {
     x,
     y,
