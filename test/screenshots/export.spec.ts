@@ -1,11 +1,11 @@
-import { buildFlatFloor } from '../builders/flat';
+import { buildFurnishedFlat } from '../builders/furnishedFlat';
 import { getButton, getTexts, openBlankPlan, openFloor } from '../e2e/support/app';
 import { openExport, waitForPreview } from '../e2e/support/export';
 import { captureOnDevices } from './support';
 
 captureOnDevices('export', async ({ page, device, capture }) => {
   const texts = getTexts(device.language).export;
-  await openFloor(page, buildFlatFloor(), device);
+  await openFloor(page, buildFurnishedFlat(), device);
   await openExport(page, device.language);
   await capture('export-2d');
   await getButton(page, texts.zoomIn).tap();
@@ -23,7 +23,7 @@ captureOnDevices('export', async ({ page, device, capture }) => {
 
 captureOnDevices('export failures', async ({ page, device, capture }) => {
   const texts = getTexts(device.language);
-  await openFloor(page, buildFlatFloor(), {
+  await openFloor(page, buildFurnishedFlat(), {
     ...device,
     query: [device.query, 'photosDenied'].filter(Boolean).join('&'),
   });

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, PixelRatio, StyleSheet, View } from 'react-native';
 import type { LayoutChangeEvent } from 'react-native';
@@ -7,6 +7,7 @@ import Animated from 'react-native-reanimated';
 import { Card } from '@/components/common/Card';
 import { IconButton } from '@/components/common/IconButton';
 import { Text } from '@/components/common/Text';
+import { useAppNavigation } from '@/components/hooks/useAppNavigation';
 import { SIZES } from '@/constants/theme';
 import type { Size } from '@/rendering/drawing/viewTransform';
 import type { ImageFile } from '@/services/export/types';
@@ -21,6 +22,14 @@ export function ImagePreview({ image }: { image: ImageFile }) {
   const fitScale = Math.min(viewportSize.width / fullSize.width, viewportSize.height / fullSize.height);
   const fittedSize = { width: fullSize.width * fitScale, height: fullSize.height * fitScale };
   const { gesture, zoomStyle, isZoomed, toggleZoom } = usePreviewZoom(fittedSize, viewportSize);
+
+  const navigation = useAppNavigation();
+
+  // Swipe-back covers the whole screen on iOS 26, and would take a pan of the zoomed image.
+  useEffect(() => {
+    navigation.setOptions({ gestureEnabled: !isZoomed });
+    return () => navigation.setOptions({ gestureEnabled: true });
+  }, [navigation, isZoomed]);
 
   function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent) {
     setViewportSize({ width: layout.width, height: layout.height });

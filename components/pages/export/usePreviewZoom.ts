@@ -53,6 +53,7 @@ export function usePreviewZoom(fittedSize: Size, viewportSize: Size) {
     zoom.set(getZoomAround(zoom.get().scale * scaleChange, focalX, focalY));
   });
   const pan = Gesture.Pan()
+    .enabled(isZoomed)
     .averageTouches(true)
     .onChange(({ changeX, changeY }) => {
       const { scale, x, y } = zoom.get();

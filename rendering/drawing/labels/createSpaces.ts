@@ -5,12 +5,13 @@ import type { FurnitureItem } from '@/domain/furniture/types';
 import { isPointInBounds } from '@/domain/geometry/bounds';
 
 import { createSegmentBox } from '@/domain/geometry/orientedBox';
-import { getRingEdges, isPointInPolygon } from '@/domain/geometry/polygon';
+import { getRingEdges, isPointInPolygon, isPointInRing } from '@/domain/geometry/polygon';
 import { getMidpoint } from '@/domain/geometry/vector';
+import type { Point } from '@/domain/geometry/vector';
 import type { OpeningShape, WallShape } from '@/domain/plan/measurementTypes';
 import { groupBy } from '@/utils/groupBy';
 import { memoizeByIdentity } from '@/utils/memoize';
-import type { RoomGeometry } from '../floorGeometry';
+import type { FloorGeometry, RoomGeometry } from '../floorGeometry';
 import type { FloorScene } from '../floorScene';
 import { getFrontSide, getOpeningBox } from '../layers/openingLayer';
 import { toPlanPoint } from '../viewTransform';
@@ -38,17 +39,19 @@ export function createRoomSpace(scene: FloorScene, roomGeometry: RoomGeometry): 
 export function createOutsideSpace(scene: FloorScene): LabelSpace {
   const { geometry, transform } = scene;
   return {
-    containsPoint(screenPoint) {
-      const point = toPlanPoint(screenPoint, transform);
-      if (!geometry.bounds || !isPointInBounds(point, geometry.bounds)) return true;
-      return !geometry.rooms.some(
-        ({ bounds, measurement }) => isPointInBounds(point, bounds) && isPointInPolygon(point, measurement),
-      );
-    },
+    containsPoint: (point) => isOutside(geometry, toPlanPoint(point, transform)),
     blocked: geometry.wallShapes.filter(isExteriorWall).map((shape) => createWallObstacle(shape, transform)),
     labels: [],
     avoided: getOpeningObstacles(scene, null),
   };
+}
+
+function isOutside({ bounds, rooms, wallShapes }: FloorGeometry, point: Point): boolean {
+  if (!bounds || !isPointInBounds(point, bounds)) return true;
+  const isInRoom = rooms.some(
+    (room) => isPointInBounds(point, room.bounds) && isPointInPolygon(point, room.measurement),
+  );
+  return !isInRoom && !wallShapes.some(({ outline }) => isPointInRing(point, outline));
 }
 
 export function isExteriorWall({ inside, outside }: WallShape): boolean {
