@@ -284,7 +284,7 @@ test('a five-room flat is entered by touch and typing, and every typed length re
     await getField(page, draftLength).tap();
     await typeNext('0.95');
     await tapPoints(page, [6.4, 7.45]);
-    await typeNext('1.5');
+    await typeNext('1.62');
     await tapPoints(page, [4.6, 7.4]);
     await finishEditing();
   });
@@ -324,7 +324,7 @@ test('a five-room flat is entered by touch and typing, and every typed length re
       [[7.45, 4.6], '1.26'],
       [[6.8, 5.22], '2.96'],
       [[7.45, 5.9], '0.95'],
-      [[6.95, 6.85], '1.50'],
+      [[6.85, 6.85], '1.62'],
     ];
     for (const [position, length] of expectedLengths) {
       await tapPoints(page, position);

@@ -27,8 +27,8 @@ function findNearest<Item>(items: Item[], getItemDistance: (item: Item) => numbe
 }
 
 /** Negative inside the body. */
-function getDistanceToBody(point: Point, centreline: Segment, thickness: number): number {
-  return getDistanceToSegment(point, centreline) - thickness / 2;
+function getDistanceToBody(point: Point, centerline: Segment, thickness: number): number {
+  return getDistanceToSegment(point, centerline) - thickness / 2;
 }
 
 export function pickWall(floor: Floor, point: Point, tolerance: number): WallPick | null {

@@ -33,7 +33,7 @@ const getSideLinesOfShapes = memoizeByIdentity((shapes: WallShape[]): SnapLine[]
   ]),
 );
 
-const getCentrelinesOfShapes = memoizeByIdentity((shapes: WallShape[]): SnapLine[] =>
+const getCenterlinesOfShapes = memoizeByIdentity((shapes: WallShape[]): SnapLine[] =>
   shapes.map((shape) => createWallLine(shape, shape.direction, shape.normal, shape.wall.id)),
 );
 
@@ -47,8 +47,8 @@ export function getWallSideLines(floors: Floor[]): SnapLine[] {
 }
 
 /** The targets of a wall's centreline. */
-export function getWallCentrelines(floors: Floor[]): SnapLine[] {
-  return floors.flatMap((floor) => getCentrelinesOfShapes(getWallShapes(floor)));
+export function getWallCenterlines(floors: Floor[]): SnapLine[] {
+  return floors.flatMap((floor) => getCenterlinesOfShapes(getWallShapes(floor)));
 }
 
 /** The two lines through `point` that are parallel and perpendicular to the unit vector `axis`. */

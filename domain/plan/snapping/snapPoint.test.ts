@@ -10,7 +10,7 @@ function snapNext(chain: Coordinates[], finger: Coordinates, floors: Floor[] = [
   const options = {
     lines: getWallSideLines(floors),
     resolution: getSnapResolution(40),
-    isCentreline: false,
+    isCenterline: false,
   };
   const { point, guides } = snapChainPoint(chain.map(toPoint), toPoint(finger), options);
   return { point: toCoordinates(point), guideCount: guides.length };

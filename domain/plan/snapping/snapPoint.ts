@@ -20,7 +20,7 @@ export type SnappedPoint = { point: Point; guides: Segment[] };
 
 export type ChainSnapOptions = SnapOptions & {
   /** True when the chain and `lines` are centrelines. Otherwise an edge stops only at a wall side that faces it. */
-  isCentreline: boolean;
+  isCenterline: boolean;
 };
 
 export const X_AXIS: Point = { x: 1, y: 0 };
@@ -100,7 +100,7 @@ export function findAngleStepRay(origin: Point, point: Point, axes: Point[], tol
 function snapAlongRay(ray: Line, point: Point, options: ChainSnapOptions): SnappedPoint {
   const length = getDistanceAlong(ray.origin, ray.direction, point);
   const match = findMatchAt(offsetPoint(ray.origin, ray.direction, length), options, (line) => {
-    const isOriented = !options.isCentreline && line.wallId !== null;
+    const isOriented = !options.isCenterline && line.wallId !== null;
     const isFacingAway = isOriented && getDotProduct(line.normal, ray.direction) > 0;
     return !isFacingAway && isCrossing(line.direction, ray.direction);
   });
@@ -116,7 +116,7 @@ function snapAlongRay(ray: Line, point: Point, options: ChainSnapOptions): Snapp
 function snapFirstPoint(point: Point, options: ChainSnapOptions): SnappedPoint {
   const matches = findMatches(point, options);
   if (matches.length === 0) return snapPoint(point, options, { x: 0, y: 0 });
-  const inset = options.isCentreline ? DEFAULT_WALL_THICKNESS : 0;
+  const inset = options.isCenterline ? DEFAULT_WALL_THICKNESS : 0;
   return snapToMatches(point, matches, options.resolution.lengthStep, inset);
 }
 

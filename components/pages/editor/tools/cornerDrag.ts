@@ -2,7 +2,7 @@ import { addVectors, subtractVectors } from '@/domain/geometry/vector';
 
 import { getWallShapes, moveCorner } from '@/domain/plan';
 
-import { createAxisLines, getWallCentrelines } from '@/domain/plan/snapping/snapLines';
+import { createAxisLines, getWallCenterlines } from '@/domain/plan/snapping/snapLines';
 import type { SnapLine } from '@/domain/plan/snapping/snapLines';
 import { snapPoint, X_AXIS } from '@/domain/plan/snapping/snapPoint';
 import type { Vertex } from '@/domain/plan/types';
@@ -11,7 +11,7 @@ import { createSnapOptions } from './planToolContext';
 import type { PlanToolContext } from './planToolContext';
 import type { CanvasPointer, DragHandler } from './types';
 import { startWallDrag } from './wallDrag';
-import type { WallDragBehaviour } from './wallDrag';
+import type { WallDragBehavior } from './wallDrag';
 
 /** The other walls, and the lines on which the walls at `vertex` stay horizontal or vertical. */
 function getCornerSnapLines({ floor, snapFloors }: PlanToolContext, vertex: Vertex): SnapLine[] {
@@ -22,7 +22,7 @@ function getCornerSnapLines({ floor, snapFloors }: PlanToolContext, vertex: Vert
     wall.startVertexId === vertex.id ? end : start,
   );
   return [
-    ...getWallCentrelines(snapFloors).filter(
+    ...getWallCenterlines(snapFloors).filter(
       ({ wallId }) => !attachedShapes.some(({ wall }) => wall.id === wallId),
     ),
     ...farEnds.flatMap((farEnd) => createAxisLines(farEnd, X_AXIS)),
@@ -31,7 +31,7 @@ function getCornerSnapLines({ floor, snapFloors }: PlanToolContext, vertex: Vert
 
 export function startCornerDrag(context: PlanToolContext, vertex: Vertex, start: CanvasPointer): DragHandler {
   const options = createSnapOptions(getCornerSnapLines(context, vertex), context);
-  const behaviour: WallDragBehaviour = {
+  const behavior: WallDragBehavior = {
     editKind: 'editWall',
     snapDisplacement(displacement) {
       const { point, guides } = snapPoint(addVectors(vertex, displacement), options, vertex);
@@ -53,5 +53,5 @@ export function startCornerDrag(context: PlanToolContext, vertex: Vertex, start:
       };
     },
   };
-  return startWallDrag(context, behaviour, start);
+  return startWallDrag(context, behavior, start);
 }

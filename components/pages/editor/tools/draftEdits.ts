@@ -8,7 +8,6 @@ import {
   getDistance,
   getDotProduct,
   getMidpoint,
-  offsetPoint,
   subtractVectors,
 } from '@/domain/geometry/vector';
 import type { Point } from '@/domain/geometry/vector';
@@ -19,6 +18,10 @@ import type { WallFace } from '@/domain/plan/measurementTypes';
 import { alignClosedOutline, alignOpenOutline } from '@/domain/plan/snapping/alignOutline';
 import type { Outline } from '@/domain/plan/snapping/alignOutline';
 import { pickFace, pickWall } from '@/domain/plan/snapping/picking';
+import { createAxisLines, getWallCenterlines, getWallSideLines } from '@/domain/plan/snapping/snapLines';
+import type { SnapLine } from '@/domain/plan/snapping/snapLines';
+import { X_AXIS } from '@/domain/plan/snapping/snapPoint';
+import { getStretchedEnd } from '@/domain/plan/snapping/stretchEdge';
 import type { Floor } from '@/domain/plan/types';
 import { roundToStep } from '@/utils/numbers';
 
@@ -29,6 +32,10 @@ export const MIN_ROOM_POINT_COUNT = 3;
 
 /** Metres. Absorbs the rounding of a point snapped to a wall side. */
 const WALL_CONTACT_TOLERANCE = 0.001;
+
+export function getDraftSnapLines(floors: Floor[], kind: DraftKind): SnapLine[] {
+  return kind === 'wall' ? getWallCenterlines(floors) : getWallSideLines(floors);
+}
 
 export function getDraftEdges(points: Point[]): Segment[] {
   return points.slice(1).map((end, index) => ({ start: points[index], end }));

@@ -3,7 +3,7 @@ import type { Segment } from '@/domain/geometry/segment';
 import { EPSILON, getDistance, getMidpoint } from '@/domain/geometry/vector';
 import type { Point } from '@/domain/geometry/vector';
 import type { Outline } from '@/domain/plan/snapping/alignOutline';
-import { createAxisLines, getWallCentrelines, getWallSideLines } from '@/domain/plan/snapping/snapLines';
+import { createAxisLines } from '@/domain/plan/snapping/snapLines';
 import { snapChainPoint, snapPoint, X_AXIS } from '@/domain/plan/snapping/snapPoint';
 import type { ChainSnapOptions } from '@/domain/plan/snapping/snapPoint';
 import { draftChanged } from '@/services/redux/draftSlice';
@@ -15,6 +15,7 @@ import {
   addWallChain,
   appendDraftPoint,
   getDraftEdges,
+  getDraftSnapLines,
   isOnWall,
   MIN_ROOM_POINT_COUNT,
   moveDraftPoint,
@@ -125,9 +126,8 @@ export function pressDraftTool(
   kind: DraftKind,
   pointer: CanvasPointer,
 ): PressHandler {
-  const lines =
-    kind === 'wall' ? getWallCentrelines(context.snapFloors) : getWallSideLines(context.snapFloors);
-  const options = { ...createSnapOptions(lines, context), isCentreline: kind === 'wall' };
+  const lines = getDraftSnapLines(context.snapFloors, kind);
+  const options = { ...createSnapOptions(lines, context), isCenterline: kind === 'wall' };
   const tool = { context, kind, options };
   const pointIndex = findPointIndex(tool, context.draft.points, pointer.plan);
   const isEarlierPoint = pointIndex >= 0 && pointIndex < context.draft.points.length - 1;

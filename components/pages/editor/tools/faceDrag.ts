@@ -9,7 +9,7 @@ import { createSnapOptions } from './planToolContext';
 import type { PlanToolContext } from './planToolContext';
 import type { CanvasPointer, DragHandler } from './types';
 import { startWallDrag } from './wallDrag';
-import type { WallDragBehaviour } from './wallDrag';
+import type { WallDragBehavior } from './wallDrag';
 
 /** Drags the wall behind `face` along its normal. */
 export function startFaceDrag(context: PlanToolContext, face: WallFace, start: CanvasPointer): DragHandler {
@@ -19,7 +19,7 @@ export function startFaceDrag(context: PlanToolContext, face: WallFace, start: C
   );
   const options = createSnapOptions(lines, context);
   const referencePoint = findAdjoiningFace(context.floor, face, 'end')?.end ?? face.start;
-  const behaviour: WallDragBehaviour = {
+  const behavior: WallDragBehavior = {
     editKind: 'editWall',
     snapDisplacement(displacement) {
       const drag = { distance: getDotProduct(displacement, normal), referencePoint };
@@ -42,5 +42,5 @@ export function startFaceDrag(context: PlanToolContext, face: WallFace, start: C
       };
     },
   };
-  return startWallDrag(context, behaviour, start);
+  return startWallDrag(context, behavior, start);
 }

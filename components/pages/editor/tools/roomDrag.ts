@@ -8,7 +8,7 @@ import { createSnapOptions } from './planToolContext';
 import type { PlanToolContext } from './planToolContext';
 import type { CanvasPointer, DragHandler } from './types';
 import { startWallDrag } from './wallDrag';
-import type { WallDragBehaviour } from './wallDrag';
+import type { WallDragBehavior } from './wallDrag';
 
 /** Drags a free-standing room with its contents. The base drawing already highlights it. */
 export function startRoomDrag(
@@ -20,7 +20,7 @@ export function startRoomDrag(
   const lines = getWallSideLines(context.snapFloors).filter(({ wallId }) => !ownWallIds.has(wallId));
   const options = createSnapOptions(lines, context);
   const initialBounds = getBounds(room.outline);
-  const behaviour: WallDragBehaviour = {
+  const behavior: WallDragBehavior = {
     editKind: 'editRoom',
     snapDisplacement: (displacement) => snapRoomDisplacement(room.faces, displacement, options),
     applyDisplacement: (displacement, editOptions) =>
@@ -32,5 +32,5 @@ export function startRoomDrag(
       return { displacement: { x: minX - initialBounds.minX, y: minY - initialBounds.minY }, highlight: {} };
     },
   };
-  return startWallDrag(context, behaviour, start);
+  return startWallDrag(context, behavior, start);
 }

@@ -22,7 +22,7 @@ const MIN_LENGTH_CHANGE = 0.001;
 const NO_DISPLACEMENT: Point = { x: 0, y: 0 };
 
 /** What differs between the drags of a wall, a corner and a room. */
-export type WallDragBehaviour = {
+export type WallDragBehavior = {
   editKind: EditKind;
   snapDisplacement: (displacement: Point) => SnappedDisplacement;
   /** Edits the floor at touch-down. The edit stops short of `displacement` at the plan's limits. */
@@ -50,7 +50,7 @@ function findChangedFaces(floor: Floor, initialLengths: Map<string, number>, poi
 /** Previews the floor with the lengths that change, and commits it on release. */
 export function startWallDrag(
   context: PlanToolContext,
-  behaviour: WallDragBehaviour,
+  behavior: WallDragBehavior,
   start: CanvasPointer,
 ): DragHandler {
   const initialLengths = new Map(getWallFaces(context.floor).map(({ id, length }) => [id, length]));
@@ -80,13 +80,13 @@ export function startWallDrag(
 
   return {
     onMove(pointer) {
-      const { displacement, guides } = behaviour.snapDisplacement(subtractVectors(pointer.plan, start.plan));
+      const { displacement, guides } = behavior.snapDisplacement(subtractVectors(pointer.plan, start.plan));
       if (requestedDisplacement && arePointsEqual(displacement, requestedDisplacement)) return;
       requestedDisplacement = displacement;
-      const result = behaviour.applyDisplacement(displacement, { isPreview: true });
+      const result = behavior.applyDisplacement(displacement, { isPreview: true });
       if (!result.ok) return;
 
-      const subject = behaviour.locateSubject(result.floor) ?? { displacement, highlight: {} };
+      const subject = behavior.locateSubject(result.floor) ?? { displacement, highlight: {} };
       const isBlocked = !arePointsEqual(subject.displacement, displacement, MIN_LENGTH_CHANGE);
       if (isBlocked && !wasBlocked) context.playContactHaptic();
       wasBlocked = isBlocked;
@@ -99,8 +99,8 @@ export function startWallDrag(
       if (!requestedDisplacement || arePointsEqual(appliedDisplacement ?? NO_DISPLACEMENT, NO_DISPLACEMENT))
         return;
       context.commitEdit(
-        behaviour.applyDisplacement(requestedDisplacement, { isPreview: false }),
-        behaviour.editKind,
+        behavior.applyDisplacement(requestedDisplacement, { isPreview: false }),
+        behavior.editKind,
       );
     },
   };
