@@ -1,5 +1,5 @@
 import { EditorPage } from '@/components/pages/editor/EditorPage';
-import { useHomeViewerPreload } from '@/components/pages/viewer/loadHomeViewer';
+import { useHomeViewerPreload } from '@/components/pages/viewer/useHomeViewerPreload';
 
 export function EditorScreen() {
   useHomeViewerPreload();

@@ -3,10 +3,9 @@ import { getUnitVector } from '../geometry/angle';
 import { scaleVector } from '../geometry/vector';
 import type { Point } from '../geometry/vector';
 import { resolveCollisions } from './collision';
-import { WALKER_RADIUS } from './constants';
 import { getTargetSpeed, getTargetTurnSpeedDeg } from './joystick';
 import type { Obstacles } from './obstacles';
-import { doesCrossPassage, steerIntoPassage, STEERING_DEPTH } from './passages';
+import { doesCrossPassage, steerIntoPassage } from './passages';
 import type { JoystickInput, Walker } from './types';
 
 export type WalkStep = { walker: Walker; hasCrossedPassage: boolean };
@@ -18,8 +17,6 @@ const EASING_SECONDS = 0.12;
 /** Below these speeds a walker without input stops. */
 const MIN_SPEED = 0.02;
 const MIN_TURN_SPEED_DEG = 1;
-/** Metres. Holds the walker's circle after one substep and its pushes. */
-const EDGE_SEARCH_DISTANCE = WALKER_RADIUS * 2;
 const MAX_PITCH_DEG = 75;
 
 /** Advances `walker` by `seconds`. The path does not depend on how a duration is divided into calls. */
@@ -43,7 +40,7 @@ export function stepWalker(
     const distance = targetSpeed * substepSeconds + (speed - targetSpeed) * lagSeconds;
     const turnDeg = targetTurnSpeedDeg * substepSeconds + (turnSpeedDeg - targetTurnSpeedDeg) * lagSeconds;
     const displacement = scaleVector(getUnitVector(headingDeg + turnDeg / 2), distance);
-    const passages = obstacles.findPassagesNear(position, STEERING_DEPTH);
+    const passages = obstacles.findPassagesNear(position);
     const end = moveAmongWalls(obstacles, position, steerIntoPassage(passages, position, displacement));
 
     hasCrossedPassage ||= doesCrossPassage(passages, position, end);
@@ -66,7 +63,7 @@ function moveAmongWalls({ findEdgesNear, walkableBounds }: Obstacles, start: Poi
     x: clamp(target.x, walkableBounds.minX, walkableBounds.maxX),
     y: clamp(target.y, walkableBounds.minY, walkableBounds.maxY),
   };
-  return resolveCollisions(findEdgesNear(boundedTarget, EDGE_SEARCH_DISTANCE), boundedTarget) ?? start;
+  return resolveCollisions(findEdgesNear(boundedTarget), boundedTarget) ?? start;
 }
 
 /** Returns whether `stepWalker` would move or turn `walker`. */

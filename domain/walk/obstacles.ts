@@ -1,5 +1,6 @@
 import Flatbush from 'flatbush';
 import { memoizeByIdentity } from '@/utils/memoize';
+import { roundToStep } from '@/utils/numbers';
 import { expandBounds, getBounds } from '../geometry/bounds';
 import type { Bounds } from '../geometry/bounds';
 import { getRingEdges } from '../geometry/polygon';
@@ -9,6 +10,7 @@ import type { Point } from '../geometry/vector';
 import { getFloorBounds, getOpeningShapes, getWallShapes } from '../plan';
 import type { OpeningShape, WallShape } from '../plan/measurementTypes';
 import type { Floor, Opening } from '../plan/types';
+import { STEERING_DEPTH, WALKER_RADIUS } from './constants';
 
 /** An opening that the walker can pass through. */
 export type Passage = {
@@ -21,9 +23,10 @@ export type Passage = {
 };
 
 export type Obstacles = {
-  /** The outlines of the wall bodies, with the passages cut out. */
-  findEdgesNear(point: Point, distance: number): Segment[];
-  findPassagesNear(point: Point, distance: number): Passage[];
+  /** Returns the wall outline edges, with the passages cut out, that a walker at `point` can touch. */
+  findEdgesNear(point: Point): Segment[];
+  /** Returns at least the passages within `STEERING_DEPTH` of `point`. */
+  findPassagesNear(point: Point): Passage[];
   walkableBounds: Bounds;
 };
 
@@ -32,6 +35,9 @@ const MAX_PASSAGE_SILL_HEIGHT = 0.6;
 const MIN_PASSAGE_TOP_HEIGHT = 1.2;
 /** Metres that the walker may go beyond the outer walls. */
 const OUTDOOR_MARGIN = 4;
+/** Metres. Holds the walker's circle after the pushes of one collision. */
+const EDGE_SEARCH_DISTANCE = WALKER_RADIUS * 2;
+const CELL_SIZE = 0.25;
 
 export const getObstacles = memoizeByIdentity((floor: Floor): Obstacles => {
   const passableShapes = getOpeningShapes(floor).filter(({ opening }) => isPassable(opening));
@@ -42,10 +48,15 @@ export const getObstacles = memoizeByIdentity((floor: Floor): Obstacles => {
     return cutWallOutline(wallShape, openings).flatMap(getRingEdges);
   });
   return {
-    findEdgesNear: createProximitySearch(edges, ({ start, end }) => getBounds([start, end])),
+    findEdgesNear: createProximitySearch(
+      edges,
+      ({ start, end }) => getBounds([start, end]),
+      EDGE_SEARCH_DISTANCE,
+    ),
     findPassagesNear: createProximitySearch(
       passableShapes.map(createPassage),
       ({ center, halfWidth, halfThickness }) => expandBounds(getBounds([center]), halfWidth + halfThickness),
+      STEERING_DEPTH,
     ),
     walkableBounds: expandBounds(getFloorBounds(floor) ?? getBounds([{ x: 0, y: 0 }]), OUTDOOR_MARGIN),
   };
@@ -95,12 +106,30 @@ function clipRing(ring: Point[], getSignedDistance: (point: Point) => number): P
   });
 }
 
-function createProximitySearch<Item>(items: Item[], getItemBounds: (item: Item) => Bounds) {
+/** Returns a search for at least the items within `distance` of a point. It keeps the last grid cell's result. */
+function createProximitySearch<Item>(
+  items: Item[],
+  getItemBounds: (item: Item) => Bounds,
+  distance: number,
+): (point: Point) => Item[] {
   // Flatbush rejects an item count of 0.
-  if (items.length === 0) return (): Item[] => [];
+  if (items.length === 0) return () => items;
   const index = new Flatbush(items.length);
   items.map(getItemBounds).forEach(({ minX, minY, maxX, maxY }) => index.add(minX, minY, maxX, maxY));
   index.finish();
-  return ({ x, y }: Point, distance: number): Item[] =>
-    index.search(x - distance, y - distance, x + distance, y + distance).map((itemIndex) => items[itemIndex]);
+
+  const reach = distance + CELL_SIZE / 2;
+  let cell = { x: NaN, y: NaN, items };
+  return (point) => {
+    const x = roundToStep(point.x, CELL_SIZE);
+    const y = roundToStep(point.y, CELL_SIZE);
+    if (x !== cell.x || y !== cell.y) {
+      cell = {
+        x,
+        y,
+        items: index.search(x - reach, y - reach, x + reach, y + reach).map((itemIndex) => items[itemIndex]),
+      };
+    }
+    return cell.items;
+  };
 }

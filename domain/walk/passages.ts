@@ -1,11 +1,10 @@
 import { clamp } from '@/utils/numbers';
 import { addVectors, getDotProduct, getMagnitude, offsetPoint, subtractVectors } from '../geometry/vector';
 import type { Point } from '../geometry/vector';
-import { EYE_HEIGHT, WALKER_RADIUS } from './constants';
+import { EYE_HEIGHT, STEERING_DEPTH, WALKER_RADIUS } from './constants';
 import type { Obstacles, Passage } from './obstacles';
 
-/** Metres in front of a passage, and beside it, within which the walker is steered into it. */
-export const STEERING_DEPTH = 0.9;
+/** Metres beside a passage within which the walker is steered into it. */
 const STEERING_WIDTH = 0.3;
 /** Cosine of the widest approach angle that counts as heading for the passage. */
 const MIN_APPROACH_COSINE = 0.5;
@@ -59,7 +58,7 @@ export function doesCrossPassage(passages: Passage[], start: Point, end: Point):
 
 /** Returns the eye's height above the floor, which dips under a low lintel so that the camera stays out of the wall. */
 export function getEyeHeight(obstacles: Obstacles, position: Point): number {
-  return obstacles.findPassagesNear(position, STEERING_DEPTH).reduce((eyeHeight, passage) => {
+  return obstacles.findPassagesNear(position).reduce((eyeHeight, passage) => {
     const offset = subtractVectors(position, passage.center);
     const distance = Math.max(
       0,

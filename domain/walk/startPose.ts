@@ -43,7 +43,7 @@ export function findStartWalker(floor: Floor, roomId: string | null): Walker {
 /** Returns whether the walker fits at `position`, which a plan edit may have put in a wall. */
 export function isWalkablePosition(floor: Floor, position: Point): boolean {
   const { findEdgesNear, walkableBounds } = getObstacles(floor);
-  const edges = findEdgesNear(position, WALKER_RADIUS);
+  const edges = findEdgesNear(position);
   return (
     isPointInBounds(position, walkableBounds) &&
     !findContact(edges, position, WALKER_RADIUS - 2 * EPSILON) &&

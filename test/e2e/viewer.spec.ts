@@ -10,6 +10,7 @@ import { expect, test } from './support/fixtures';
 import { readGlActivity, waitForSceneRest } from './support/glActivity';
 import {
   chooseMode,
+  closeViewer,
   dragStage,
   expectCurrentRoom,
   FORWARD,
@@ -52,12 +53,6 @@ async function startWalkInLeftRoom(page: Page): Promise<void> {
   await openFloorIn3d(page, TWO_ROOM_FLOOR);
   await chooseMode(page, 'walk');
   await tapMinimap(page, TWO_ROOM_FLOOR, { x: 1.5, y: 1.5 });
-}
-
-async function returnToEditor(page: Page): Promise<void> {
-  await page.getByRole('tab', { name: '2D' }).tap();
-  await expect(getStage(page)).toHaveCount(0);
-  await waitForEditor(page);
 }
 
 test.describe('walk mode', () => {
@@ -203,7 +198,7 @@ test.describe('continuity', () => {
     await dragStage(page, { x: 120, y: 30 });
     const orbited = await captureStage(page);
 
-    await returnToEditor(page);
+    await closeViewer(page);
     await openViewer(page);
 
     expect(measureDifference(await captureStage(page), orbited)).toBeLessThan(0.5);
@@ -236,7 +231,7 @@ test.describe('continuity', () => {
   test('leaving the 3D view releases its GL context', async ({ page }) => {
     await openFloorIn3d(page, FURNISHED_FLOOR);
 
-    await returnToEditor(page);
+    await closeViewer(page);
 
     await expect.poll(async () => (await readGlActivity(page)).liveContextCount).toBe(0);
   });

@@ -5,7 +5,7 @@ import { buildGridFloor } from '../builders/workloads';
 import { getButton, openFloor } from './support/app';
 import { expect, test } from './support/fixtures';
 import { waitForSceneRest } from './support/glActivity';
-import { chooseMode, dragStage, getStage, openViewer, tapStage } from './support/viewer';
+import { chooseMode, closeViewer, dragStage, openViewer, tapStage } from './support/viewer';
 import { captureStage, countPixels, measureDifference } from './support/viewerImages';
 import type { Rgb } from './support/viewerImages';
 
@@ -72,8 +72,7 @@ test('chosen from the editor, the 3D PNG uses the last camera', async ({ page })
   await openViewer(page);
   await dragStage(page, { x: -90, y: 40 });
   const screen = await captureStage(page);
-  await page.getByRole('tab', { name: '2D' }).tap();
-  await expect(getStage(page)).toHaveCount(0);
+  await closeViewer(page);
 
   expect(measureDifference(await scaleToStage(await exportScene(page)), screen)).toBeLessThan(1.5);
 });

@@ -9,7 +9,11 @@ import { captureOnDevices } from './support';
 captureOnDevices('3D view', async ({ page, device, capture }) => {
   const { common, viewer } = getTexts(device.language);
   const hideWalls = page.getByRole('switch', { name: viewer.hideWalls });
-  await openPlan(page, buildPlan([buildGridFloor(2, 3), buildGridFloor(2, 2)]), device);
+  await openPlan(
+    page,
+    buildPlan([buildGridFloor(2, 3), { ...buildGridFloor(2, 2), floorType: 'first' }]),
+    device,
+  );
   await openViewer(page);
   await capture('viewer-dollhouse');
 

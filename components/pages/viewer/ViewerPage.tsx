@@ -1,14 +1,14 @@
-import { createElement, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/common/Button';
-import { EmptyState, LoadingState } from '@/components/common/EmptyState';
+import { EmptyState } from '@/components/common/EmptyState';
 import { ErrorBoundary } from '@/components/common/ErrorBoundary';
 import { useAppNavigation } from '@/components/hooks/useAppNavigation';
 import { useAppDispatch, useAppSelector } from '@/services/redux/hooks';
 import { selectPlan } from '@/services/redux/selectors';
 import { sheetOpened } from '@/services/redux/sheetSlice';
 import { isViewerContentEmpty, selectViewerContent } from '@/services/redux/viewerSlice';
-import { useHomeViewer } from './loadHomeViewer';
+import { loadHomeViewer } from './loadHomeViewer';
 import { ViewerFrame } from './ViewerFrame';
 
 /** The 3D view, or the state that stands in for it. Nothing here imports three. */
@@ -21,20 +21,14 @@ export function ViewerPage() {
       onError={(error) => setIsUnsupported(error.name === 'SceneUnsupportedError')}
       renderFallback={(retry) => <FailureState isUnsupported={isUnsupported} onRetry={retry} />}
     >
-      <LoadedHomeViewer />
+      <LazyHomeViewer />
     </ErrorBoundary>
   );
 }
 
-function LoadedHomeViewer() {
-  const { t } = useTranslation();
-  const homeViewer = useHomeViewer();
-  if (homeViewer) return createElement(homeViewer);
-  return (
-    <ViewerFrame>
-      <LoadingState message={t('viewer.loading')} />
-    </ViewerFrame>
-  );
+function LazyHomeViewer() {
+  const { HomeViewer } = loadHomeViewer();
+  return <HomeViewer />;
 }
 
 function EmptyFloorState() {

@@ -51,6 +51,11 @@ export async function openViewer(page: Page): Promise<void> {
   await waitForSceneRest(page);
 }
 
+export async function closeViewer(page: Page): Promise<void> {
+  await page.getByRole('tab', { name: '2D' }).tap();
+  await expect(getStage(page)).toHaveCount(0);
+}
+
 export async function chooseMode(page: Page, mode: 'dollhouse' | 'walk', language?: Language): Promise<void> {
   await page.getByRole('tab', { name: getTexts(language).viewer.modes[mode] }).tap();
   await waitForSceneRest(page);
