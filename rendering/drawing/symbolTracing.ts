@@ -10,7 +10,7 @@ export type SymbolOutline = { points: Point[]; isClosed: boolean };
 export type SymbolPart<Paint> = { paint: Paint; outlines: SymbolOutline[] };
 
 /** `isMirrored` flips the symbol's y axis before the rotation. */
-export type SymbolPose = { x: number; y: number; rotationDeg: number; isMirrored?: boolean };
+type SymbolPose = { x: number; y: number; rotationDeg: number; isMirrored?: boolean };
 
 type Basis = { xAxis: Point; yAxis: Point };
 

@@ -3,7 +3,7 @@ import { useServices } from '@/components/hooks/useServices';
 import type { ImageFile } from '@/services/export/types';
 import { isStorageFullError } from '@/utils/storageErrors';
 
-export type RenderFailure = 'storageFull' | 'unsupported' | 'unknown';
+type RenderFailure = 'storageFull' | 'unsupported' | 'unknown';
 
 export type ExportImageState =
   | { status: 'rendering' }

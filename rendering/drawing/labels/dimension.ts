@@ -44,7 +44,7 @@ type DimensionLabel = {
   isClear: boolean;
 };
 
-export type DimensionChoice = { dimension: Dimension; label: DimensionLabel };
+type DimensionChoice = { dimension: Dimension; label: DimensionLabel };
 
 /** Screen points. */
 const TEXT_PADDING = 2;

@@ -1,5 +1,5 @@
 import { doBoundsOverlap, getBounds } from '@/domain/geometry/bounds';
-import { getWallShapes, isOutdoorRoom } from '@/domain/plan';
+import { getWallSilhouette, isOutdoorRoom } from '@/domain/plan';
 import type { WallShape } from '@/domain/plan/measurementTypes';
 import type { Floor } from '@/domain/plan/types';
 import { memoizeByIdentity } from '@/utils/memoize';
@@ -10,24 +10,20 @@ import { createPath } from '../pathBatch';
 import { traceRing } from '../pathData';
 import { PLAN_COLORS } from '../planStyle';
 
-const getWallBounds = memoizeByIdentity(({ outline }: WallShape) => getBounds(outline));
-const traceWall = memoizeByTransform(({ outline }: WallShape, transform) => traceRing(outline, transform));
+const getRingBounds = memoizeByIdentity(getBounds);
+const traceSilhouetteRing = memoizeByTransform(traceRing);
 
 export function buildWallLayer(geometry: FloorGeometry, viewport: Viewport): DrawingPath[] {
-  const fullWalls = getFullHeightWalls(geometry);
-  const hasLowWalls = fullWalls !== geometry.wallShapes;
+  const { floor } = geometry;
+  if (!floor.rooms.some(isOutdoorRoom)) return buildSilhouette('walls', floor, PLAN_COLORS.wall, viewport);
   return [
-    ...(hasLowWalls
-      ? createPath('low-walls', traceWalls(geometry.wallShapes, viewport), { fill: PLAN_COLORS.lowWall })
-      : []),
-    ...createPath('walls', traceWalls(fullWalls, viewport), { fill: PLAN_COLORS.wall }),
+    ...buildSilhouette('low-walls', floor, PLAN_COLORS.lowWall, viewport),
+    ...buildSilhouette('walls', removeLowWalls(geometry), PLAN_COLORS.wall, viewport),
   ];
 }
 
 export function buildFloorBelowLayer(floorBelow: Floor, viewport: Viewport): DrawingPath[] {
-  return createPath('floor-below', traceWalls(getWallShapes(floorBelow), viewport), {
-    fill: PLAN_COLORS.floorBelow,
-  });
+  return buildSilhouette('floor-below', floorBelow, PLAN_COLORS.floorBelow, viewport);
 }
 
 /** A low wall, such as a parapet or a fence, borders outdoor rooms only. */
@@ -36,20 +32,21 @@ function isLowWall({ roomsById }: FloorGeometry, { inside, outside }: WallShape)
   return rooms.length > 0 && rooms.every(isOutdoorRoom);
 }
 
-/** Mitres the walls again without the low ones, whose junctions would notch the building's outline. */
-const getFullHeightWalls = memoizeByIdentity((geometry: FloorGeometry): WallShape[] => {
-  const { floor, wallShapes } = geometry;
-  if (!floor.rooms.some(isOutdoorRoom)) return wallShapes;
-  const walls = wallShapes.filter((shape) => !isLowWall(geometry, shape)).map(({ wall }) => wall);
-  return getWallShapes({ ...floor, walls, rooms: [], openings: [], lengthConstraints: [] });
+/** The remaining walls are mitred again, so that the junctions of the low ones leave no notch in the building. */
+const removeLowWalls = memoizeByIdentity((geometry: FloorGeometry): Floor => {
+  const walls = geometry.wallShapes.filter((shape) => !isLowWall(geometry, shape)).map(({ wall }) => wall);
+  return { ...geometry.floor, walls, rooms: [], openings: [], lengthConstraints: [] };
 });
 
-/** The mitred bodies share their edges, so as one path they fill a seamless silhouette. */
-function traceWalls(shapes: WallShape[], { transform, bounds }: Viewport): string {
-  const rings: string[] = [];
-  for (let index = 0; index < shapes.length; index++) {
-    if (doBoundsOverlap(getWallBounds(shapes[index]), bounds))
-      rings.push(traceWall(shapes[index], transform));
-  }
-  return rings.join('');
+function buildSilhouette(
+  key: string,
+  floor: Floor,
+  fill: string,
+  { transform, bounds }: Viewport,
+): DrawingPath[] {
+  const data = getWallSilhouette(floor)
+    .filter((ring) => doBoundsOverlap(getRingBounds(ring), bounds))
+    .map((ring) => traceSilhouetteRing(ring, transform))
+    .join('');
+  return createPath(key, data, { fill, fillRule: 'evenodd' });
 }

@@ -2,7 +2,7 @@ import type { Bounds } from '@/domain/geometry/bounds';
 import type { Drawing, DrawingText } from '../drawingTypes';
 import type { Size } from '../viewTransform';
 
-export type SheetTerm =
+type SheetTerm =
   | 'opening'
   | 'width'
   | 'height'
