@@ -10,9 +10,10 @@ import {
   WINDOW_STYLE,
 } from '../builders/floors';
 import { getButton, getTexts, openFloor, typeInField } from '../e2e/support/app';
-import { dragFingers, dragPlan, getPageTransform, tapPlan } from '../e2e/support/canvas';
+import { dragFingers, dragPlan, getPageTransform, pinchPlan, tapPlan } from '../e2e/support/canvas';
 import { captureOnDevices } from './support';
 
+const ZOOM_FACTOR = 1.5;
 const SOFA = { x: 3, y: 0.95 };
 const SHELF = { x: 0.175, y: 2.6 };
 const BED = { x: 6.6, y: 1 };
@@ -39,11 +40,12 @@ function buildFurnishedFloor(): Floor {
 }
 
 captureOnDevices('furniture', async ({ page, device, capture }) => {
-  const { furniture: texts, common } = getTexts(device.language);
+  const { furniture: texts, canvas, common } = getTexts(device.language);
   const closePanel = () => getButton(page, common.done).tap();
   await openFloor(page, buildFurnishedFloor(), device);
   await capture('furniture-warnings');
 
+  await pinchPlan(page, { x: 2, y: 2 }, ZOOM_FACTOR);
   await tapPlan(page, SOFA);
   await capture('furniture-selected');
   await typeInField(page, texts.width, '6');
@@ -68,6 +70,7 @@ captureOnDevices('furniture', async ({ page, device, capture }) => {
   await getButton(page, common.close).tap();
   await closePanel();
 
+  await getButton(page, canvas.fit).tap();
   await tapPlan(page, BED);
   await capture('furniture-does-not-fit');
   await closePanel();

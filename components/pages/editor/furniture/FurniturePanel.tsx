@@ -17,6 +17,7 @@ import { FocusedAngleField } from './panel/FocusedField';
 import { FurnitureActions } from './panel/FurnitureActions';
 import { FurnitureProperties } from './panel/FurnitureProperties';
 import { FurnitureThumbnail } from './panel/FurnitureThumbnail';
+import { useFieldGroup } from './panel/useFieldGroup';
 import { useFurnitureTexts } from './useFurnitureTexts';
 
 export function FurniturePanel({ itemId }: { itemId: string }) {
@@ -25,6 +26,7 @@ export function FurniturePanel({ itemId }: { itemId: string }) {
   const floor = useAppSelector(selectActiveFloor);
   const view = useAppSelector((state) => state.furnitureEditor.panelView);
   const { getItemName, getItemRoomName } = useFurnitureTexts();
+  const fieldGroup = useFieldGroup();
   const item = findFurnitureItem(floor, itemId);
   if (!item) return null;
 
@@ -61,8 +63,8 @@ export function FurniturePanel({ itemId }: { itemId: string }) {
       {showsProperties && (
         <>
           <ItemWarnings floor={floor} item={item} />
-          <FurnitureProperties floor={floor} item={item} />
-          <FurnitureActions item={item} />
+          <FurnitureProperties floor={floor} item={item} fieldGroup={fieldGroup} />
+          <FurnitureActions item={item} fieldGroup={fieldGroup} />
         </>
       )}
     </>

@@ -7,7 +7,15 @@ import { clipSegment } from '@/domain/geometry/clipSegment';
 import { doBoxesOverlap, fromBoxPoint, getBoxBounds } from '@/domain/geometry/orientedBox';
 import type { OrientedBox } from '@/domain/geometry/orientedBox';
 import type { Segment } from '@/domain/geometry/segment';
-import { EPSILON, getDistance, getNormal, offsetPoint } from '@/domain/geometry/vector';
+import {
+  EPSILON,
+  getDistance,
+  getDotProduct,
+  getNormal,
+  offsetPoint,
+  scaleVector,
+  subtractVectors,
+} from '@/domain/geometry/vector';
 import type { Point } from '@/domain/geometry/vector';
 import { toScreenPoint } from '@/rendering/drawing/viewTransform';
 import type { ScreenPoint, ViewTransform } from '@/rendering/drawing/viewTransform';
@@ -104,7 +112,7 @@ export function layOutClearances(
     if (!visiblePart) continue;
     const text = view.formatLength(distance);
     const pill = selectFreePill(
-      getPillCenters(visiblePart, line.direction, text),
+      getPillCenters(visiblePart, line.direction, text, frame.center),
       text,
       isFree,
       view.visibleBounds,
@@ -116,8 +124,15 @@ export function layOutClearances(
 }
 
 /** In order of preference: on a long line, beside a shorter one, and past the end of a very short one. */
-function getPillCenters({ start, end }: Segment, direction: Point, text: string): ScreenPoint[] {
-  const normal = getNormal(direction);
+function getPillCenters(
+  { start, end }: Segment,
+  direction: Point,
+  text: string,
+  itemCenter: ScreenPoint,
+): ScreenPoint[] {
+  // An off-centre line tries its outer side first, which is the farther from the rotation handle.
+  const isLeftOfCenter = getDotProduct(subtractVectors(start, itemCenter), getNormal(direction)) < -1;
+  const normal = scaleVector(getNormal(direction), isLeftOfCenter ? -1 : 1);
   const pillWidth = getPillWidth({ text });
   const getReach = ({ x, y }: Point) =>
     (Math.abs(x) * pillWidth + Math.abs(y) * PILL_HEIGHT) / 2 + PILL_MARGIN;
@@ -126,8 +141,8 @@ function getPillCenters({ start, end }: Segment, direction: Point, text: string)
   const middle = offsetPoint(start, direction, Math.max(length / 2, reach + PILL_MARGIN));
   const pastEnd = offsetPoint(start, direction, Math.max(length, RESIZE_HANDLE_SIZE / 2) + reach);
   const getBothSides = (offset: number) => [
-    offsetPoint(middle, normal, -offset),
     offsetPoint(middle, normal, offset),
+    offsetPoint(middle, normal, -offset),
   ];
   return [
     ...(length >= 2 * (reach + PILL_MARGIN) ? [middle] : []),

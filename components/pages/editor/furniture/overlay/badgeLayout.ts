@@ -48,6 +48,8 @@ export function layOutBadge(
     { y: anchor.minY - ANCHOR_GAP - BADGE_HEIGHT, tailSide: 'bottom' },
     { y: anchor.maxY + ANCHOR_GAP, tailSide: 'top' },
     { y: center.y - BADGE_HEIGHT / 2, tailSide: 'none' },
+    { y: anchor.minY - 2 * (ANCHOR_GAP + BADGE_HEIGHT), tailSide: 'bottom' },
+    { y: anchor.maxY + 2 * ANCHOR_GAP + BADGE_HEIGHT, tailSide: 'top' },
   ] as const;
 
   for (const { y, tailSide } of rows) {

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import { Button } from '@/components/common/Button';
 import { ButtonRow } from '@/components/common/ButtonRow';
 import { useFloorEdit } from '@/components/hooks/useFloorEdit';
@@ -8,8 +9,9 @@ import { selectionChanged } from '@/services/redux/editorSlice';
 import { useAppDispatch } from '@/services/redux/hooks';
 import { sheetOpened } from '@/services/redux/sheetSlice';
 import { useFurnitureTexts } from '../useFurnitureTexts';
+import type { FieldGroup } from './useFieldGroup';
 
-export function FurnitureActions({ item }: { item: FurnitureItem }) {
+export function FurnitureActions({ item, fieldGroup }: { item: FurnitureItem; fieldGroup: FieldGroup }) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { applyEdit } = useFloorEdit();
@@ -17,13 +19,21 @@ export function FurnitureActions({ item }: { item: FurnitureItem }) {
   const itemId = item.id;
 
   function duplicateItem(): void {
+    if (!fieldGroup.commitFields()) return;
     const result = applyEdit('addFurniture', (floor) => duplicateFurniture(floor, { itemId }));
     if (!result?.ok) return;
     const { furniture } = result.floor;
     dispatch(selectionChanged({ kind: 'furniture', itemId: furniture[furniture.length - 1].id }));
   }
 
+  function chooseRoom(): void {
+    if (!fieldGroup.commitFields()) return;
+    Keyboard.dismiss();
+    dispatch(sheetOpened({ key: 'moveToRoom', itemId }));
+  }
+
   function deleteItem(): void {
+    fieldGroup.resetFields();
     const message = t('furniture.deleted', { name: getItemName(item) });
     applyEdit('editFurniture', (floor) => deleteFurniture(floor, { itemId }), { message });
   }
@@ -42,7 +52,7 @@ export function FurnitureActions({ item }: { item: FurnitureItem }) {
         variant="secondary"
         icon="location-enter"
         label={t('furniture.moveToRoom')}
-        onPress={() => dispatch(sheetOpened({ key: 'moveToRoom', itemId }))}
+        onPress={chooseRoom}
       />
       <Button
         isSmall

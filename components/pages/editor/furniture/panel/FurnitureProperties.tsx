@@ -12,22 +12,25 @@ import type { FurnitureItem } from '@/domain/furniture/types';
 import type { Floor } from '@/domain/plan/types';
 import { TintPicker } from './TintPicker';
 import { useAngleFieldProps } from './useAngleFieldProps';
+import type { FieldGroup } from './useFieldGroup';
 
-type Props = { floor: Floor; item: FurnitureItem };
+type Props = { floor: Floor; item: FurnitureItem; fieldGroup: FieldGroup };
 
 const DIMENSIONS = ['width', 'depth', 'height'] as const;
 const ANGLE_FIELD_WIDTH = 72;
 
-export function FurnitureProperties({ floor, item }: Props) {
+export function FurnitureProperties({ floor, item, fieldGroup }: Props) {
   const { t } = useTranslation();
   const { applyFieldEdit } = useFloorEdit();
-  const angleField = useAngleFieldProps(item);
+  const ref = fieldGroup.registerField;
+  const angleField = { ...useAngleFieldProps(item), ref };
   const [angleError, setAngleError] = useState<string | null>(null);
   const itemId = item.id;
 
   const sizeFields = DIMENSIONS.map((dimension) => ({
     label: t(`furniture.${dimension}`),
     value: item[dimension],
+    ref,
     subjectId: itemId,
     onCommit: (size: number) =>
       applyFieldEdit('resizeFurniture', (currentFloor) =>
@@ -37,6 +40,7 @@ export function FurnitureProperties({ floor, item }: Props) {
   const elevationField = {
     label: t('furniture.elevation'),
     value: getBaseElevation(floor, item),
+    ref,
     subjectId: itemId,
     onCommit: (elevation: number) =>
       applyFieldEdit('editFurniture', (currentFloor) =>
