@@ -14,7 +14,8 @@ declare const setModule: { thumbnailSet: ThumbnailSet };
 
 const SETS_DIRECTORY = path.join(__dirname, 'sets');
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../assets/thumbnails');
-const WEBP_OPTIONS = { quality: 84, alphaQuality: 85, smartSubsample: true };
+/** A lower `alphaQuality` shows bands in the contact shadows. */
+const WEBP_OPTIONS = { quality: 80, alphaQuality: 88, effort: 5, smartSubsample: true };
 
 async function loadSet(page: Page, setName: string): Promise<Omit<ThumbnailSet, 'renderThumbnail'>> {
   const { outputFiles } = await build({

@@ -20,7 +20,7 @@ export function getLayoutLength(length: number, defaultLength: number): number {
 }
 
 export const SOFA_BACK_DEPTH = 0.16;
-export const COUNTER_DEPTH = 0.6;
+const COUNTER_DEPTH = 0.6;
 export const ISLAND_OVERHANG = 0.28;
 
 export function getArmWidth(x: Range): number {

@@ -11,6 +11,8 @@ export type ModelFamily = {
   fullShadow?: Record<string, ModelBuilder>;
   /** Open frames, and shapes that leave much of their footprint free. */
   lightShadow?: Record<string, ModelBuilder>;
+  /** Canopies and spreading plants, which touch little of their footprint. */
+  faintShadow?: Record<string, ModelBuilder>;
   noShadow?: Record<string, ModelBuilder>;
 };
 

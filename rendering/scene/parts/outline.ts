@@ -5,7 +5,7 @@ import { getCenter, getLength, type Point2, type Range } from './range';
 /** A closed 2D polygon. The functions here return it with a positive signed area. */
 export type Outline = readonly Point2[];
 
-export type Arc = {
+type Arc = {
   center: Point2;
   radius: number;
   /** Radius along v, for an elliptical arc. */

@@ -19,15 +19,15 @@ type TemplateVertex = {
   brightness: number;
 };
 
-const GRID_STEPS = [-1, -0.74, 0, 0.74, 1];
+const GRID_STEPS = [-1, -0.8, -0.32, 0.32, 0.8, 1];
 /** How far the middle of each seam is pulled in, as a share of the half size. */
-const SEAM_PINCH = 0.01;
-const CORNER_ROUNDING = 0.1;
+const SEAM_PINCH = 0.03;
+const CORNER_ROUNDING = 0.09;
 
 function createVertex(u: number, v: number, side: number): TemplateVertex {
-  const fullness = ((1 - u * u) * (1 - v * v)) ** 0.42;
+  const fullness = ((1 - u * u) * (1 - v * v)) ** 0.5;
   const shrink = 1 - CORNER_ROUNDING * (u * v) ** 2;
-  const normal = [u * Math.abs(u), v * Math.abs(v), side * (fullness + 0.3)];
+  const normal = [u * 0.7, v * 0.7, side * (fullness + 0.45)];
   const length = Math.hypot(...normal);
   return {
     x: (u * shrink * (1 - SEAM_PINCH * (1 - v * v))) / 2,
@@ -36,7 +36,7 @@ function createVertex(u: number, v: number, side: number): TemplateVertex {
     nx: normal[0] / length,
     ny: normal[1] / length,
     nz: normal[2] / length,
-    brightness: 0.78 + 0.12 * v + 0.16 * fullness,
+    brightness: 0.8 + 0.12 * v + 0.14 * fullness,
   };
 }
 
@@ -61,7 +61,7 @@ function createTemplate(): { vertices: TemplateVertex[]; indices: number[] } {
 
 let template: ReturnType<typeof createTemplate> | undefined;
 
-/** Adds a plump pillow of 64 triangles with a seam around it. */
+/** Adds a plump pillow of 100 triangles with a seam around it. */
 export function addPillow(mesh: MeshBuilder, pillow: Pillow): void {
   const { width, height = width, thickness = height * 0.48 } = pillow;
   const { vertices, indices } = (template ??= createTemplate());

@@ -67,11 +67,11 @@ export function addBedding(mesh: MeshBuilder, { x, y, z, color, hasCushions = tr
     const position: Point3 = [center, sheetHeight + pillowDepth * 0.26, z[0] + pillowDepth * 0.52];
     addPillow(mesh, { position, width, height: pillowDepth, pitch: -58, color: COLORS.white });
     if (!hasCushions) continue;
-    const cushionPosition: Point3 = [center, sheetHeight + pillowDepth * 0.36, z[0] + pillowDepth * 1.02];
+    const cushionPosition: Point3 = [center, sheetHeight + pillowDepth * 0.36, z[0] + pillowDepth * 1.1];
     addPillow(mesh, {
       position: cushionPosition,
-      width: width * 0.58,
-      height: pillowDepth * 0.72,
+      width: width * 0.54,
+      height: pillowDepth * 0.78,
       pitch: -42,
       color: lightenColor(color, 0.15),
     });

@@ -17,6 +17,7 @@ import { addHandle } from './fronts';
 import { addPanel, createDiscInlay, createRectangleInlay } from './inlays';
 
 export const WORKTOP_THICKNESS = 0.04;
+export const APPLIANCE_FOOT_HEIGHT = 0.05;
 export const KITCHEN_PLINTH_HEIGHT = 0.1;
 
 /** Returns a black glass hob with its cooking zones, flush with the top. */

@@ -1,4 +1,5 @@
 export * from './bedding';
+export * from './chairParts';
 export * from './counters';
 export * from './flames';
 export * from './foliage';
@@ -7,3 +8,5 @@ export * from './fronts';
 export * from './inlays';
 export * from './plumbing';
 export * from './shelves';
+export * from './shades';
+export * from './upholstery';

@@ -55,7 +55,7 @@ type Panel = Box & Finish & { cornerRadius?: number; inlays?: Inlay[]; holes?: O
 
 function tracePanel(u: Range, v: Range, cornerRadius?: number): Outline {
   return cornerRadius
-    ? traceRoundedRectangle(u, v, cornerRadius, cornerRadius > 0.1 ? 5 : 2)
+    ? traceRoundedRectangle(u, v, cornerRadius, cornerRadius > 0.1 ? 6 : cornerRadius > 0.04 ? 3 : 2)
     : traceRectangle(u, v);
 }
 

@@ -1,17 +1,13 @@
 import {
-  addBox,
   addPrism,
   countParts,
   getCenter,
   getLength,
   insetRange,
-  lightenColor,
   sliceRange,
   spanAround,
   splitRange,
   takeEnd,
-  takeEnds,
-  takeStart,
   traceRectangle,
   traceRoundedRectangle,
   type Box,
@@ -22,25 +18,19 @@ import {
 } from '../../parts';
 import {
   addCarcass,
-  addCastors,
-  addDisc,
   addDoors,
   addDrawers,
   addGlassDoors,
   addInsetBowl,
   addOvenFront,
   addPlinth,
-  addPole,
-  addPosts,
   addShelfCase,
   addSlab,
   addTap,
-  CASTOR_HEIGHT,
   createHobInlay,
   createPlateInlay,
   createStripeInlays,
   fillCells,
-  fillWithBasket,
   fillWithCrockery,
   FRONT_DEPTH,
   KITCHEN_PLINTH_HEIGHT,
@@ -48,14 +38,7 @@ import {
   type FrontArea,
 } from '../assemblies';
 import { COLORS } from '../colors';
-import {
-  countDoors,
-  getCornerRunDepth,
-  getSinkRange,
-  ISLAND_OVERHANG,
-  splitSeats,
-  traceCornerRun,
-} from '../layout';
+import { countDoors, getCornerRunDepth, getSinkRange, ISLAND_OVERHANG, traceCornerRun } from '../layout';
 import { addFacingRight, type ModelBuilder, type ModelFamily, type ModelSpec } from '../model';
 
 const TAP_HEIGHT = 0.28;
@@ -192,19 +175,6 @@ function buildHobAndOven(mesh: MeshBuilder, spec: ModelSpec): void {
   addOvenFront(mesh, { ...area, y: sliceRange(area.y, 0.22, 1), color: COLORS.steel });
 }
 
-function buildWorktop(mesh: MeshBuilder, { x, y, z, color }: ModelSpec): void {
-  const top = takeEnd(y, WORKTOP_THICKNESS);
-  addSlab(mesh, {
-    x,
-    y: top,
-    z,
-    color,
-    inlays: createStripeInlays(insetRange(x, 0.01), insetRange(z, 0.06), 4, lightenColor(color, 0.1)),
-  });
-  for (const end of takeEnds(x, 0.02))
-    addBox(mesh, { x: end, y: [0, top[0]], z: insetRange(z, 0, 0.02), color: COLORS.linen });
-}
-
 function buildIsland(mesh: MeshBuilder, spec: ModelSpec): void {
   const inlays = [
     createChoppingBoardInlay(sliceRange(spec.x, 0.5, 1), insetRange(spec.z, ISLAND_OVERHANG, 0)),
@@ -218,32 +188,6 @@ function buildSinkIsland(mesh: MeshBuilder, spec: ModelSpec): void {
     ...addSinkCounter(mesh, spec, sliceRange(spec.x, 0.25, 0.75), 1, ISLAND_OVERHANG),
     handleAt: 'top',
   });
-}
-
-function buildBreakfastBar(mesh: MeshBuilder, { x, y, z, color }: ModelSpec): void {
-  const top = takeEnd(y, 0.05);
-  const plates = splitSeats(x).map((seat) => createPlateInlay([getCenter(seat), 0]));
-  addSlab(mesh, { x, y: top, z, color, inlays: plates });
-  addBox(mesh, { x: takeEnd(x, 0.05), y: [0, top[0]], z, color });
-  addPole(mesh, { x: x[0] + 0.12, y: [0, top[0]], z: 0, radius: 0.03, color: COLORS.charcoal });
-  addDisc(mesh, { center: [x[0] + 0.12, 0, 0], radius: 0.09, height: 0.015, color: COLORS.charcoal });
-}
-
-function buildTrolley(mesh: MeshBuilder, { x, y, z, color }: ModelSpec): void {
-  const top = takeEnd(y, 0.05);
-  const drawer: Range = [top[0] - 0.13, top[0]];
-  const frame = { x: insetRange(x, 0.02), z: insetRange(z, 0.02) };
-  const inner = { x: insetRange(frame.x, 0.012), z: insetRange(frame.z, 0.012) };
-  addCastors(mesh, x, z);
-  addPosts(mesh, { ...frame, y: [CASTOR_HEIGHT - 0.01, top[0]], thickness: 0.04, color: COLORS.white });
-  addSlab(mesh, { x, y: top, z, color, cornerRadius: 0.02 });
-  const face = addCarcass(mesh, { x: inner.x, y: drawer, z: [inner.z[0], z[1]], color: COLORS.white });
-  addDrawers(mesh, { x: insetRange(frame.x, 0.04), y: drawer, face, color: COLORS.white, rowCount: 1 });
-  const cells = splitRange([0.12, drawer[0]], 2).map((level) => {
-    addBox(mesh, { ...inner, y: takeStart(level, 0.02), color });
-    return { ...inner, x: insetRange(inner.x, 0.04), y: insetRange(level, 0.02, 0) };
-  });
-  fillCells(mesh, cells, [fillWithBasket, fillWithCrockery]);
 }
 
 function buildWallUnit(mesh: MeshBuilder, { x, y, z, color }: ModelSpec): void {
@@ -311,11 +255,6 @@ export const KITCHEN_UNIT_MODELS: ModelFamily = {
     kitchenIslandSink: buildSinkIsland,
     kitchenIslandHob: (mesh, spec) =>
       addDrawers(mesh, { ...addHobCounter(mesh, spec, ISLAND_OVERHANG), handleColor: COLORS.brass }),
-  },
-  lightShadow: {
-    kitchenWorktop: buildWorktop,
-    breakfastBar: buildBreakfastBar,
-    kitchenTrolley: buildTrolley,
   },
   noShadow: {
     kitchenWall: buildWallUnit,

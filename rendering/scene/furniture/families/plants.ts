@@ -280,7 +280,7 @@ function addTree(mesh: MeshBuilder, color: string): void {
 
 export const PLANT_MODELS: ModelFamily = {
   fullShadow: { planter: buildPlanter, hedge: buildHedge },
-  lightShadow: {
+  faintShadow: {
     plantRubber: scaleToBox(addRubberPlant),
     plantPalm: scaleToBox(addPalm),
     plantSnake: scaleToBox(addSnakePlant),

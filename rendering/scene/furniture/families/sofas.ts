@@ -5,131 +5,32 @@ import {
   addRoundedBox,
   countParts,
   darkenColor,
-  getCenter,
-  getLength,
   insetRange,
-  lightenColor,
   sliceRange,
   spreadOver,
   takeEnd,
   takeEnds,
   takeStart,
-  type Box,
   type MeshBuilder,
   type Range,
 } from '../../parts';
-import { addLegs, addPanel, createDiscInlay } from '../assemblies';
+import {
+  addBackCushion,
+  addPanel,
+  addScatterCushions,
+  addSeatCushion,
+  addSofaArm,
+  addSofaBack,
+  addSofaBase,
+  BACK_CUSHION_DEPTH,
+  createDiscInlay,
+  getSeatHeight,
+  SOFA_LEG_HEIGHT,
+  type Upholstery,
+} from '../assemblies';
 import { COLORS } from '../colors';
 import { getArmWidth, getSofaRunDepth, SOFA_BACK_DEPTH, splitSeats } from '../layout';
 import { addFacingRight, mirrorModel, type ModelFamily, type ModelSpec } from '../model';
-
-const LEG_HEIGHT = 0.1;
-const BACK_CUSHION_DEPTH = 0.18;
-
-type Upholstery = Box & { color: string };
-
-function getSeatHeight(y: Range): number {
-  return Math.min(0.46, y[1] * 0.54);
-}
-
-function addBase(mesh: MeshBuilder, { x, y, z, color }: Upholstery): void {
-  addLegs(mesh, {
-    x: insetRange(x, 0.04),
-    z: insetRange(z, 0.05),
-    height: LEG_HEIGHT + 0.01,
-    radius: 0.028,
-    color: COLORS.walnut,
-  });
-  const baseY: Range = [LEG_HEIGHT, getSeatHeight(y) - 0.12];
-  addRoundedBox(mesh, {
-    x: insetRange(x, 0.015),
-    y: baseY,
-    z: insetRange(z, 0.015, 0.025),
-    radius: 0.025,
-    color: darkenColor(color, 0.12),
-  });
-}
-
-function addArm(mesh: MeshBuilder, { x, y, z, color }: Upholstery): void {
-  const seatHeight = getSeatHeight(y);
-  addCushion(mesh, { x, y: [LEG_HEIGHT, seatHeight + (y[1] - seatHeight) * 0.45], z, color });
-}
-
-function addBack(mesh: MeshBuilder, { x, y, z, color }: Upholstery): void {
-  addRoundedBox(mesh, {
-    x: insetRange(x, 0.03),
-    y: [LEG_HEIGHT, y[1] - 0.09],
-    z: takeStart(z, SOFA_BACK_DEPTH),
-    radius: 0.045,
-    color,
-    darkening: 0.38,
-  });
-}
-
-function addSeatCushion(mesh: MeshBuilder, { x, y, z, color }: Upholstery): void {
-  const seatHeight = getSeatHeight(y);
-  addCushion(mesh, {
-    x,
-    y: [seatHeight - 0.14, seatHeight],
-    z: insetRange(z, SOFA_BACK_DEPTH, 0),
-    radius: 0.05,
-    color: lightenColor(color, 0.05),
-  });
-}
-
-function addBackCushion(mesh: MeshBuilder, { x, y, z, color }: Upholstery): void {
-  const bottom = getSeatHeight(y) - 0.03;
-  const cushionHeight = y[1] - bottom;
-  const pitch = -Math.min(12, 5 / cushionHeight);
-  mesh.addTransformed({ pitch, position: [0, bottom, z[0] + SOFA_BACK_DEPTH] }, () =>
-    addCushion(mesh, {
-      x,
-      y: [0, cushionHeight - 0.02],
-      z: [0, BACK_CUSHION_DEPTH],
-      radius: 0.075,
-      color: lightenColor(color, 0.05),
-    }),
-  );
-}
-
-/** Leans scatter cushions against the back: one on an armchair, three on a sofa. */
-function addScatterCushions(mesh: MeshBuilder, { x, y, z }: Box): void {
-  const seatHeight = getSeatHeight(y);
-  const width = Math.min(0.38, (y[1] - seatHeight) * 0.95, getLength(x) * 0.62);
-  const centerY = seatHeight + width * 0.44;
-  const centerZ = z[0] + SOFA_BACK_DEPTH + BACK_CUSHION_DEPTH + 0.07;
-  if (getLength(x) < 0.95) {
-    addPillow(mesh, {
-      position: [getCenter(x), centerY - 0.03, centerZ],
-      width,
-      height: width * 0.85,
-      pitch: -22,
-      color: COLORS.linen,
-    });
-    return;
-  }
-  addPillow(mesh, {
-    position: [x[0] + 0.2, centerY, centerZ],
-    width,
-    pitch: -20,
-    yaw: 22,
-    color: COLORS.linen,
-  });
-  addPillow(mesh, {
-    position: [x[0] + 0.42, centerY - 0.03, centerZ + 0.08],
-    width: width * 0.84,
-    pitch: -26,
-    yaw: 8,
-    color: COLORS.clay,
-  });
-  addPillow(mesh, {
-    position: [x[1] - 0.2, centerY, centerZ],
-    width,
-    pitch: -20,
-    yaw: -24,
-    color: COLORS.ochre,
-  });
-}
 
 /** A sofa whose seats reach the front of the box where `isExtended` says so, and otherwise end at `runDepth`. */
 function addSofa(
@@ -142,12 +43,12 @@ function addSofa(
   const z = takeStart(sofa.z, runDepth);
   const armWidth = getArmWidth(x);
   const seating = insetRange(x, armWidth);
-  addBase(mesh, { x, y, z, color });
-  addBack(mesh, { x, y, z, color });
-  for (const arm of takeEnds(x, armWidth)) addArm(mesh, { x: arm, y, z: insetRange(z, 0.012), color });
+  addSofaBase(mesh, { x, y, z, color });
+  addSofaBack(mesh, { x, y, z, color });
+  for (const arm of takeEnds(x, armWidth)) addSofaArm(mesh, { x: arm, y, z: insetRange(z, 0.012), color });
   splitSeats(seating).forEach((seat, index, seats) => {
     const isChaise = isExtended(index, seats.length);
-    if (isChaise) addBase(mesh, { x: seat, y, z: [z[1] - 0.06, sofa.z[1]], color });
+    if (isChaise) addSofaBase(mesh, { x: seat, y, z: [z[1] - 0.06, sofa.z[1]], color });
     addSeatCushion(mesh, { x: seat, y, z: isChaise ? sofa.z : z, color });
     addBackCushion(mesh, { x: seat, y, z, color });
   });
@@ -172,7 +73,7 @@ function buildSofaBed(mesh: MeshBuilder, spec: ModelSpec): void {
   const pullOut = { x: insetRange(x, getArmWidth(x)), z: insetRange(z, runDepth, 0) };
   const seatHeight = getSeatHeight(y);
   addSofa(mesh, spec, runDepth, () => false);
-  addBase(mesh, { ...pullOut, y, color });
+  addSofaBase(mesh, { ...pullOut, y, color });
   addCushion(mesh, { ...pullOut, y: [seatHeight - 0.14, seatHeight], color: COLORS.white, darkening: 0.25 });
   const blanket = { x: insetRange(pullOut.x, -0.012), z: sliceRange(pullOut.z, 0.3, 0.85) };
   addRoundedBox(mesh, {
@@ -194,18 +95,18 @@ function buildCornerSofa(mesh: MeshBuilder, { x, y, z, color }: ModelSpec): void
   };
   const backRun = takeStart(z, runDepth);
   const cornerSeat: Range = [x[0] + SOFA_BACK_DEPTH, x[0] + runDepth];
-  addBase(mesh, { x, y, z: backRun, color });
-  addBack(mesh, { x, y, z, color });
-  addArm(mesh, { x: takeEnd(x, armWidth), y, z: insetRange(backRun, 0.012), color });
+  addSofaBase(mesh, { x, y, z: backRun, color });
+  addSofaBack(mesh, { x, y, z, color });
+  addSofaArm(mesh, { x: takeEnd(x, armWidth), y, z: insetRange(backRun, 0.012), color });
   addSeats(cornerSeat, backRun);
   addSeats([cornerSeat[1], x[1] - armWidth], backRun);
   addScatterCushions(mesh, { x: insetRange(x, SOFA_BACK_DEPTH + BACK_CUSHION_DEPTH + 0.06, armWidth), y, z });
 
   addFacingRight(mesh, { x: takeStart(x, runDepth), y, z }, (turned) => {
     const cornerStart = turned.x[1] - runDepth;
-    addBase(mesh, { ...turned, x: [turned.x[0], cornerStart + 0.06], color });
-    addBack(mesh, { ...turned, color });
-    addArm(mesh, { x: takeStart(turned.x, armWidth), y, z: insetRange(turned.z, 0.012), color });
+    addSofaBase(mesh, { ...turned, x: [turned.x[0], cornerStart + 0.06], color });
+    addSofaBack(mesh, { ...turned, color });
+    addSofaArm(mesh, { x: takeStart(turned.x, armWidth), y, z: insetRange(turned.z, 0.012), color });
     addSeats([turned.x[0] + armWidth, cornerStart], turned.z);
     addBackCushion(mesh, { ...turned, x: [cornerStart, turned.x[1] - SOFA_BACK_DEPTH - 0.1], color });
   });
@@ -218,12 +119,12 @@ function buildChesterfield(mesh: MeshBuilder, { x, y, z, height, color }: ModelS
   const backFront = z[0] + rollRadius * 2;
   const roll = { radius: rollRadius, color, segmentCount: 12 };
   const buttonColor = darkenColor(color, 0.4);
-  addBase(mesh, { x: insetRange(x, 0.04), y, z, color });
+  addSofaBase(mesh, { x: insetRange(x, 0.04), y, z, color });
   mesh.addSymmetric(() => {
     const center = x[1] - rollRadius;
     addRoundedBox(mesh, {
       x: [seating[1], x[1] - 0.05],
-      y: [LEG_HEIGHT, rollHeight],
+      y: [SOFA_LEG_HEIGHT, rollHeight],
       z: insetRange(z, 0.04, 0.024),
       radius: 0.02,
       color,
@@ -252,7 +153,7 @@ function buildChesterfield(mesh: MeshBuilder, { x, y, z, height, color }: ModelS
   );
   addPanel(mesh, {
     x: seating,
-    y: [LEG_HEIGHT, rollHeight],
+    y: [SOFA_LEG_HEIGHT, rollHeight],
     z: [z[0] + 0.04, backFront + 0.01],
     color,
     inlays: buttons,
@@ -271,9 +172,9 @@ function buildChaiseLongue(mesh: MeshBuilder, spec: ModelSpec): void {
   const { x, y, z, color } = spec;
   const armWidth = getArmWidth(x);
   const seat = insetRange(x, armWidth, 0);
-  addBase(mesh, spec);
-  addBack(mesh, spec);
-  addArm(mesh, { x: takeStart(x, armWidth), y, z: sliceRange(z, 0.01, 0.6), color });
+  addSofaBase(mesh, spec);
+  addSofaBack(mesh, spec);
+  addSofaArm(mesh, { x: takeStart(x, armWidth), y, z: sliceRange(z, 0.01, 0.6), color });
   addSeatCushion(mesh, { x: insetRange(x, 0.012, 0), y, z, color });
   addBackCushion(mesh, { x: seat, y, z, color });
   addScatterCushions(mesh, { x: seat, y, z });
