@@ -2,7 +2,7 @@ import type { furnitureMessages as en } from '../en/furnitureMessages';
 
 export const furnitureMessages: typeof en = {
   errors: {
-    furnitureDoesNotFit: 'Das passt nicht: Nötig sind {{needed}}, der Raum hat {{available}}.',
+    furnitureDoesNotFit: 'Das wäre {{shortfall}} zu groß: Nötig sind {{needed}}, der Raum hat {{available}}.',
     furnitureNotFound: 'Dieses Möbelstück ist nicht mehr im Plan.',
     furnitureSizeOutOfRange: 'Gib ein Maß von {{min}} bis {{max}} ein.',
     furnitureAngleInvalid: 'Gib einen Winkel in Grad ein, zum Beispiel 90.',

@@ -1,6 +1,7 @@
 export const furnitureMessages = {
   errors: {
-    furnitureDoesNotFit: 'It would not fit: it needs {{needed}} and the room has {{available}}.',
+    furnitureDoesNotFit:
+      'It would be {{shortfall}} too big: it needs {{needed}} and the room has {{available}}.',
     furnitureNotFound: 'This piece is no longer on the plan.',
     furnitureSizeOutOfRange: 'Enter a size from {{min}} to {{max}}.',
     furnitureAngleInvalid: 'Enter an angle in degrees, such as 90.',

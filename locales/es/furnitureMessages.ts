@@ -2,7 +2,8 @@ import type { furnitureMessages as en } from '../en/furnitureMessages';
 
 export const furnitureMessages: typeof en = {
   errors: {
-    furnitureDoesNotFit: 'No cabría: necesita {{needed}} y la habitación tiene {{available}}.',
+    furnitureDoesNotFit:
+      'No cabría por {{shortfall}}: necesita {{needed}} y la habitación tiene {{available}}.',
     furnitureNotFound: 'Este mueble ya no está en el plano.',
     furnitureSizeOutOfRange: 'Escribe una medida entre {{min}} y {{max}}.',
     furnitureAngleInvalid: 'Escribe un ángulo en grados, por ejemplo 90.',

@@ -9,7 +9,7 @@ export const furniture: typeof en = {
   angle: 'Angle',
   elevation: 'Hauteur de pose',
   duplicate: 'Dupliquer',
-  moveToRoom: 'Changer de pièce',
+  moveToRoom: 'Autre pièce',
   delete: 'Supprimer',
   deleted: 'Supprimé : {{name}}.',
   tint: {

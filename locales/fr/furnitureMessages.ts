@@ -2,7 +2,7 @@ import type { furnitureMessages as en } from '../en/furnitureMessages';
 
 export const furnitureMessages: typeof en = {
   errors: {
-    furnitureDoesNotFit: 'Il ne tiendrait pas : il faut {{needed}} et la pièce offre {{available}}.',
+    furnitureDoesNotFit: 'Il manquerait {{shortfall}} : il faut {{needed}} et la pièce offre {{available}}.',
     furnitureNotFound: 'Ce meuble n’est plus sur le plan.',
     furnitureSizeOutOfRange: 'Saisissez une dimension entre {{min}} et {{max}}.',
     furnitureAngleInvalid: 'Saisissez un angle en degrés, par exemple 90.',

@@ -2,7 +2,7 @@ import type { furnitureMessages as en } from '../en/furnitureMessages';
 
 export const furnitureMessages: typeof en = {
   errors: {
-    furnitureDoesNotFit: 'Non ci starebbe: servono {{needed}} e la stanza ne ha {{available}}.',
+    furnitureDoesNotFit: 'Mancherebbero {{shortfall}}: servono {{needed}} e la stanza ne ha {{available}}.',
     furnitureNotFound: 'Questo arredo non è più nella pianta.',
     furnitureSizeOutOfRange: 'Inserisci una misura tra {{min}} e {{max}}.',
     furnitureAngleInvalid: 'Inserisci un angolo in gradi, ad esempio 90.',

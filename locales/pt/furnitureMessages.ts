@@ -2,7 +2,8 @@ import type { furnitureMessages as en } from '../en/furnitureMessages';
 
 export const furnitureMessages: typeof en = {
   errors: {
-    furnitureDoesNotFit: 'Não caberia: precisa de {{needed}} e a divisão tem {{available}}.',
+    furnitureDoesNotFit:
+      'Não caberia por {{shortfall}}: precisa de {{needed}} e a divisão tem {{available}}.',
     furnitureNotFound: 'Este móvel já não está na planta.',
     furnitureSizeOutOfRange: 'Introduza uma medida entre {{min}} e {{max}}.',
     furnitureAngleInvalid: 'Introduza um ângulo em graus, por exemplo 90.',

@@ -119,7 +119,9 @@ test('the rotation handle turns freely after a long press', async ({ page }) => 
 test('a typed angle that does not fit is refused beside the field', async ({ page }) => {
   await openSelectedSofa(page, addItems(buildRectangleFloor(2.3, 4), { x: 1.15, y: 2 }));
   await typeInField(page, 'Angle', '15');
-  await expect(page.getByText('It would not fit: it needs 2.36 m and the room has 2.30 m.')).toBeVisible();
+  await expect(
+    page.getByText('It would be 0.06 m too big: it needs 2.36 m and the room has 2.30 m.'),
+  ).toBeVisible();
 });
 
 test('repeated taps go down a stack', async ({ page }) => {

@@ -74,6 +74,7 @@ captureOnDevices('furniture', async ({ page, device, capture }) => {
   await tapPlan(page, BED);
   await capture('furniture-does-not-fit');
   await closePanel();
+  await getButton(page, canvas.fit).tap();
   await tapPlan(page, SHELF);
   await capture('furniture-wall-mounted');
 });

@@ -11,6 +11,7 @@ import {
   EPSILON,
   getDistance,
   getDotProduct,
+  getMidpoint,
   getNormal,
   offsetPoint,
   scaleVector,
@@ -145,7 +146,7 @@ function getPillCenters(
     offsetPoint(middle, normal, -offset),
   ];
   return [
-    ...(length >= 2 * (reach + PILL_MARGIN) ? [middle] : []),
+    ...(length >= Math.max(2 * reach - PILL_MARGIN, 2 * PILL_HEIGHT) ? [getMidpoint(start, end)] : []),
     ...(length >= MIN_VISIBLE_LINE_LENGTH ? getBothSides(getReach(normal)) : []),
     pastEnd,
     ...getBothSides(getReach(normal) + ROTATION_HANDLE_SIZE / 2),

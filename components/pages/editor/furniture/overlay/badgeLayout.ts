@@ -67,11 +67,12 @@ export function layOutBadge(
   return layOutIconBadge(anchor);
 }
 
+/** Sits on the anchor's top edge, where it hides neither a small overlap nor a room's name. */
 export function layOutIconBadge(anchor: Bounds): BadgeLayout {
-  const { x, y } = getBoundsCenter(anchor);
+  const { x } = getBoundsCenter(anchor);
   return {
     x: x - BADGE_HEIGHT / 2,
-    y: y - BADGE_HEIGHT / 2,
+    y: anchor.minY - BADGE_HEIGHT / 2,
     width: BADGE_HEIGHT,
     text: '',
     tailSide: 'none',
