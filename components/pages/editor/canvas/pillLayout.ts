@@ -1,8 +1,8 @@
 import { TYPOGRAPHY } from '@/constants/theme';
 import { rotateVector } from '@/domain/geometry/angle';
-import { doBoundsOverlap } from '@/domain/geometry/bounds';
+import { doBoundsOverlap, isPointInBounds } from '@/domain/geometry/bounds';
 import type { Bounds } from '@/domain/geometry/bounds';
-import { subtractVectors } from '@/domain/geometry/vector';
+import { getDistance, subtractVectors } from '@/domain/geometry/vector';
 import { measureTextWidth } from '@/rendering/drawing';
 import { PLAN_COLORS } from '@/rendering/drawing/planStyle';
 import type { ScreenPoint } from '@/rendering/drawing/viewTransform';
@@ -31,7 +31,7 @@ const PILL_TEXT_STYLE = {
 } as const;
 
 /** Points that a fingertip hides on each side of the touch position. */
-const FINGER_RADIUS = 36;
+const FINGER_RADIUS = 28;
 const EDGE_MARGIN = 4;
 
 export function getPillWidth({ text, isLocked }: PillContent): number {
@@ -52,22 +52,33 @@ export function toPillPoint(point: ScreenPoint, pill: Pill): ScreenPoint {
   return rotateVector(subtractVectors(point, pill.center), -(pill.angleDeg ?? 0));
 }
 
-/** Moves an upright `pill` into `visibleBounds`, and out from under `finger`. */
+/** Moves an upright `pill` into `visibleBounds`, and by the shortest way out from under `finger` and its hand. */
 export function placeReadout(pill: Pill, finger: ScreenPoint | null, visibleBounds: Bounds): Pill {
   const halfWidth = getPillWidth(pill) / 2 + EDGE_MARGIN;
   const halfHeight = PILL_HEIGHT / 2 + EDGE_MARGIN;
-  const x = clamp(pill.center.x, visibleBounds.minX + halfWidth, visibleBounds.maxX - halfWidth);
-  const y = clamp(pill.center.y, visibleBounds.minY + halfHeight, visibleBounds.maxY - halfHeight);
+  const area = {
+    minX: visibleBounds.minX + halfWidth,
+    minY: visibleBounds.minY + halfHeight,
+    maxX: visibleBounds.maxX - halfWidth,
+    maxY: visibleBounds.maxY - halfHeight,
+  };
+  const center = {
+    x: clamp(pill.center.x, area.minX, area.maxX),
+    y: clamp(pill.center.y, area.minY, area.maxY),
+  };
   const clearanceX = FINGER_RADIUS + halfWidth;
   const clearanceY = FINGER_RADIUS + halfHeight;
-  if (!finger || Math.abs(x - finger.x) >= clearanceX || Math.abs(y - finger.y) >= clearanceY) {
-    return { ...pill, center: { x, y } };
+  if (!finger || Math.abs(center.x - finger.x) >= clearanceX || Math.abs(center.y - finger.y) >= clearanceY) {
+    return { ...pill, center };
   }
-  if (finger.y - clearanceY - halfHeight >= visibleBounds.minY) {
-    return { ...pill, center: { x, y: finger.y - clearanceY } };
-  }
-  const isSpaceOnLeft = finger.x - clearanceX - halfWidth >= visibleBounds.minX;
-  return { ...pill, center: { x: finger.x + (isSpaceOnLeft ? -clearanceX : clearanceX), y } };
+  const [clearCenter = center] = [
+    { x: center.x, y: finger.y - clearanceY },
+    { x: finger.x - clearanceX, y: center.y },
+    { x: finger.x + clearanceX, y: center.y },
+  ]
+    .filter((candidate) => isPointInBounds(candidate, area))
+    .sort((a, b) => getDistance(a, center) - getDistance(b, center));
+  return { ...pill, center: clearCenter };
 }
 
 /** Keeps the upright `pills` that no earlier one overlaps. */

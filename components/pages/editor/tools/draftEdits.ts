@@ -92,10 +92,14 @@ export function setDraftEdgeLength(
   { edgeIndex, length }: { edgeIndex: number; length: number },
 ): Outline {
   const edge = getDraftEdges(points)[edgeIndex];
-  const end = offsetPoint(
-    getMeasuredEdge(floor, kind, edge).start,
-    getDirection(edge.start, edge.end),
+  const lines = [
+    ...getDraftSnapLines([floor], kind),
+    ...points.slice(0, edgeIndex).flatMap((point) => createAxisLines(point, X_AXIS)),
+  ];
+  const end = getStretchedEnd(
+    { start: getMeasuredEdge(floor, kind, edge).start, end: edge.end },
     length,
+    lines,
   );
   const displacement = subtractVectors(end, edge.end);
   return {
