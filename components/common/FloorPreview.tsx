@@ -1,5 +1,4 @@
 import { memo, useMemo, useState } from 'react';
-
 import { StyleSheet, View } from 'react-native';
 import type { LayoutChangeEvent, StyleProp, ViewStyle } from 'react-native';
 import { useDrawingText } from '@/components/hooks/useDrawingText';

@@ -4,13 +4,11 @@ import { expandBounds } from '@/domain/geometry/bounds';
 import type { OpeningShape } from '@/domain/plan/measurementTypes';
 import type { Floor } from '@/domain/plan/types';
 import type { Drawing, DrawingPath, DrawingText } from './drawingTypes';
-
 import type { FloorGeometry } from './floorGeometry';
 import { createScene } from './floorScene';
 import type { FloorScene } from './floorScene';
 import { buildAnnotationPaths } from './labels/annotations';
 import { layoutCanvasLabels } from './labels/canvasLabels';
-
 import { buildFloorLayer, buildRoomOutline } from './layers/floorLayer';
 import { buildFurnitureLayer } from './layers/furnitureLayer';
 import { buildGridLayer } from './layers/gridLayer';

@@ -5,7 +5,6 @@ import { Card } from '@/components/common/Card';
 import type { IconName } from '@/components/common/Icon';
 import { SegmentedTabs } from '@/components/common/SegmentedTabs';
 import { SwitchRow } from '@/components/common/SwitchRow';
-
 import { usePlanNames } from '@/components/hooks/usePlanNames';
 import { Header } from '@/components/layout/Header';
 import { Screen } from '@/components/layout/Screen';

@@ -17,7 +17,6 @@ import {
   isExteriorFace,
   isTopOrLeftFace,
 } from './faceDimensions';
-
 import { createBoundsObstacle } from './labelSpace';
 import type { LabelSpace } from './labelSpace';
 

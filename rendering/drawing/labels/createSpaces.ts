@@ -1,9 +1,7 @@
 import { getFootprintBox } from '@/domain/furniture/footprint';
 import { findItemsInBounds } from '@/domain/furniture/stacking';
-
 import type { FurnitureItem } from '@/domain/furniture/types';
 import { isPointInBounds } from '@/domain/geometry/bounds';
-
 import { createSegmentBox } from '@/domain/geometry/orientedBox';
 import { getRingEdges, isPointInPolygon, isPointInRing } from '@/domain/geometry/polygon';
 import { getMidpoint } from '@/domain/geometry/vector';

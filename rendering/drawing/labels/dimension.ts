@@ -17,8 +17,8 @@ export type DimensionLine = {
   /** Unit vector from the span towards the line, which is `offset` away. */
   normal: Point;
   offset: number;
-  /** Distance from the span at which the extension lines start. Omitted where walls bound the span. */
-  extensionStart?: number;
+  /** Distances from `start` and from `end` at which their extension lines begin. Omitted where walls bound the span. */
+  extensionGaps?: [number, number];
 };
 
 export type Dimension = {
@@ -160,7 +160,7 @@ export function addDimensionLabel(
 export function addDimensionLine(
   { marks }: Annotations,
   space: LabelSpace,
-  { start, end, normal, offset, extensionStart }: DimensionLine,
+  { start, end, normal, offset, extensionGaps }: DimensionLine,
   label: DimensionLabel | null,
 ): void {
   const lineStart = offsetPoint(start, normal, offset);
@@ -179,16 +179,16 @@ export function addDimensionLine(
   }
   const axis = getReadingDirection(start, end);
   const tick = { x: axis.x + axis.y, y: axis.y - axis.x };
-  [lineStart, lineEnd].forEach((point) => {
+  [lineStart, lineEnd].forEach((point, index) => {
     marks.add(
       'dimensionTick',
       traceScreenLine(offsetPoint(point, tick, -TICK_HALF_SIZE), offsetPoint(point, tick, TICK_HALF_SIZE)),
     );
-    if (extensionStart === undefined) return;
+    if (!extensionGaps) return;
     const extensionEnd = offsetPoint(point, normal, EXTENSION_OVERSHOOT);
     marks.add(
       'dimensionLine',
-      traceScreenLine(offsetPoint(point, normal, extensionStart - offset), extensionEnd),
+      traceScreenLine(offsetPoint(point, normal, extensionGaps[index] - offset), extensionEnd),
     );
   });
 }

@@ -74,7 +74,7 @@ export function getOutsideLine(
 ): DimensionLine {
   const wallDepth = getWallDepth(scene, face);
   const line = createLine(span, scaleVector(face.normal, -1), wallDepth + offset, scene.transform);
-  line.extensionStart = wallDepth + EXTENSION_GAP;
+  line.extensionGaps = [wallDepth + EXTENSION_GAP, wallDepth + EXTENSION_GAP];
   return line;
 }
 

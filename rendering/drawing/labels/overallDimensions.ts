@@ -1,13 +1,21 @@
 import { mergeBounds } from '@/domain/geometry/bounds';
+import type { Point } from '@/domain/geometry/vector';
+import { getWallSilhouette } from '@/domain/plan';
 import type { DrawingText, LabelStyle } from '../drawingTypes';
+import type { FloorScene } from '../floorScene';
 import { DIMENSION_OFFSET, EXTENSION_GAP } from '../planStyle';
 import { toScreenBounds } from '../viewTransform';
 import type { Annotations } from './annotations';
-import type { FloorScene } from '../floorScene';
 import { placeDimension } from './dimension';
+import { createLine } from './faceDimensions';
 import type { LabelSpace } from './labelSpace';
 
 type OverallOptions = { text: DrawingText; style: LabelStyle; rowGap: number; allowsOverhang?: boolean };
+
+type Axis = keyof Point;
+
+/** Metres within which a point of the walls counts as lying on their bounds. */
+const EXTREME_TOLERANCE = 0.005;
 
 /** Adds the outer width below the plan and the outer depth on its right, `rowGap` beyond everything in `outside`. */
 export function placeOverallDimensions(
@@ -17,38 +25,39 @@ export function placeOverallDimensions(
   { text, style, rowGap, allowsOverhang }: OverallOptions,
 ): void {
   if (!geometry.bounds || geometry.rooms.length === 0) return;
+  const { minX, minY, maxX, maxY } = geometry.bounds;
   const wallBounds = toScreenBounds(geometry.bounds, transform);
   const occupied = outside.labels
     .concat(outside.avoided)
     .reduce((all, { bounds }) => mergeBounds(all, bounds), wallBounds);
-  const { minX, minY, maxX, maxY } = wallBounds;
+  const silhouette = getWallSilhouette(geometry.floor);
   const end = { x: maxX, y: maxY };
-  const sides = [
-    {
-      key: 'overall-width',
-      start: { x: minX, y: maxY },
-      normal: { x: 0, y: 1 },
-      length: maxX - minX,
-      overhang: occupied.maxY - maxY,
-    },
-    {
-      key: 'overall-depth',
-      start: { x: maxX, y: minY },
-      normal: { x: 1, y: 0 },
-      length: maxY - minY,
-      overhang: occupied.maxX - maxX,
-    },
-  ];
-  sides.forEach(({ key, start, normal, length, overhang }) => {
-    const metres = length / transform.scale;
-    const texts = [text.formatOverallLength(metres), text.formatDecimal(metres)];
-    const offset = Math.max(DIMENSION_OFFSET, overhang + rowGap);
-    placeDimension(annotations, outside, {
-      key,
-      line: { start, end, normal, offset, extensionStart: EXTENSION_GAP },
-      texts,
-      style,
-      allowsOverhang,
-    });
-  });
+
+  function placeOverall(along: Axis, start: Point, normal: Point, overhang: number): void {
+    const length = end[along] - start[along];
+    const line = createLine({ start, end }, normal, Math.max(DIMENSION_OFFSET, overhang + rowGap), transform);
+    const getGap = (corner: Point) =>
+      EXTENSION_GAP - measureSetback(silhouette, corner, along) * transform.scale;
+    line.extensionGaps = [getGap(start), getGap(end)];
+    const texts = [text.formatOverallLength(length), text.formatDecimal(length)];
+    placeDimension(annotations, outside, { key: `overall-${along}`, line, texts, style, allowsOverhang });
+  }
+
+  placeOverall('x', { x: minX, y: maxY }, { x: 0, y: 1 }, occupied.maxY - wallBounds.maxY);
+  placeOverall('y', { x: maxX, y: minY }, { x: 1, y: 0 }, occupied.maxX - wallBounds.maxX);
+}
+
+/** Returns the metres from `corner` of the bounds to the nearest point of the walls with the same `along` coordinate. */
+function measureSetback(silhouette: Point[][], corner: Point, along: Axis): number {
+  const across = along === 'x' ? 'y' : 'x';
+  let setback = Infinity;
+  for (let ringIndex = 0; ringIndex < silhouette.length; ringIndex++) {
+    const ring = silhouette[ringIndex];
+    for (let index = 0; index < ring.length; index++) {
+      const offset = ring[index][along] - corner[along];
+      if (offset < EXTREME_TOLERANCE && offset > -EXTREME_TOLERANCE)
+        setback = Math.min(setback, corner[across] - ring[index][across]);
+    }
+  }
+  return setback === Infinity ? 0 : setback;
 }

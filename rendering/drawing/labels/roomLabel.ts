@@ -1,7 +1,6 @@
 import { getBounds, getBoundsCenter } from '@/domain/geometry/bounds';
 import type { Bounds } from '@/domain/geometry/bounds';
 import { getDistance, offsetPoint } from '@/domain/geometry/vector';
-
 import type { DrawingLabel } from '../drawingTypes';
 import type { ScreenPoint, Size } from '../viewTransform';
 import type { Annotations } from './annotations';

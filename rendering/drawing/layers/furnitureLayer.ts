@@ -1,5 +1,4 @@
 import type { FurnitureItem } from '@/domain/furniture/types';
-
 import type { DrawingPath } from '../drawingTypes';
 import { PathBatch } from '../pathBatch';
 import { getSymbolStrokeFactor } from '../planStyle';

@@ -26,25 +26,45 @@ export type PlanLabels = {
   unlabelledRooms: RoomGeometry[];
 };
 
+type Progress = {
+  markers: Obstacle[];
+  freeFaces: Map<string | null, WallFace[]>;
+  /** The faces that have a dimension or a row of the table. */
+  labelledFaces: Set<WallFace>;
+  result: PlanLabels;
+};
+
 const OVERALL_ROW_GAP = 14;
 
 /** Labels every wall face, opening and room, clear of `markers`. */
 export function layoutPlanLabels(layout: SheetLayout, markers: Obstacle[]): PlanLabels {
-  const { scene, annotations, text } = layout;
-  const { geometry, transform } = scene;
-  const freeFaces = findFreeFaces(geometry);
-  const outside = createOutsideSpace(scene);
-  outside.blocked.push(...markers);
-  const exteriorFaces = geometry.rooms
-    .flatMap(({ measurement }) => measurement.faces)
-    .filter((face) => isExteriorFace(geometry, face));
-  exteriorFaces.forEach((face) => placeOpeningChain(layout, outside, face, 'behind'));
-  const labelledFaces = new Set(exteriorFaces.filter((face) => placeOutsideLength(layout, outside, face)));
-  const result: PlanLabels = {
-    spaces: [outside],
-    unlabelledFaces: placeFreeFaces(layout, outside, freeFaces.get(null)),
-    unlabelledRooms: [],
+  const { geometry } = layout.scene;
+  const progress: Progress = {
+    markers,
+    freeFaces: findFreeFaces(geometry),
+    labelledFaces: new Set(),
+    result: { spaces: [], unlabelledFaces: [], unlabelledRooms: [] },
   };
+  layoutOutside(layout, progress);
+  geometry.rooms.forEach((room) => layoutRoom(layout, progress, room));
+  progress.result.spaces.forEach((space) => addBackdrops(layout.annotations, space));
+  return progress.result;
+}
+
+function layoutOutside(layout: SheetLayout, progress: Progress): void {
+  const { scene, annotations, text } = layout;
+  const outside = createOutsideSpace(scene);
+  outside.blocked.push(...progress.markers);
+  progress.result.spaces.push(outside);
+
+  const faces = scene.geometry.rooms
+    .flatMap(({ measurement }) => measurement.faces)
+    .filter((face) => isExteriorFace(scene.geometry, face));
+  faces.forEach((face) => placeOpeningChain(layout, outside, face, 'behind'));
+  faces.forEach((face) => {
+    if (placeOutsideLength(layout, outside, face)) progress.labelledFaces.add(face);
+  });
+  placeFreeFaces(layout, progress, outside, null);
   const style = SHEET_TEXT_STYLES.overallDimension;
   placeOverallDimensions(annotations, outside, scene, {
     text,
@@ -52,52 +72,52 @@ export function layoutPlanLabels(layout: SheetLayout, markers: Obstacle[]): Plan
     rowGap: OVERALL_ROW_GAP,
     allowsOverhang: true,
   });
-
-  geometry.rooms.forEach((room) => {
-    const space = createRoomSpace(scene, room);
-    const roomBounds = toScreenBounds(room.bounds, transform);
-    space.blocked.push(...markers.filter(({ bounds }) => doBoundsOverlap(bounds, roomBounds)));
-    result.unlabelledFaces.push(...placeRoomFaces(layout, space, room, labelledFaces));
-    result.unlabelledFaces.push(...placeFreeFaces(layout, space, freeFaces.get(room.room.id)));
-    if (!placeCaption(layout, space, room)) result.unlabelledRooms.push(room);
-    room.measurement.faces
-      .filter(
-        (face) =>
-          !labelledFaces.has(face) &&
-          !hasOpeningChain(layout, face) &&
-          !result.unlabelledFaces.includes(face),
-      )
-      .forEach((face) => placeRepeatedLength(layout, space, face));
-    result.spaces.push(space);
-  });
-  result.spaces.forEach((space) => addBackdrops(annotations, space));
-  return result;
 }
 
-/** Gives each span of the room one dimension, extends `labelledFaces`, and returns the faces that found no space. */
-function placeRoomFaces(
-  layout: SheetLayout,
-  space: LabelSpace,
-  { measurement: { faces } }: RoomGeometry,
-  labelledFaces: Set<WallFace>,
-): WallFace[] {
+function layoutRoom(layout: SheetLayout, progress: Progress, room: RoomGeometry): void {
+  const { scene } = layout;
+  const { markers, labelledFaces, result } = progress;
+  const { faces } = room.measurement;
+  const space = createRoomSpace(scene, room);
+  const roomBounds = toScreenBounds(room.bounds, scene.transform);
+  space.blocked.push(...markers.filter(({ bounds }) => doBoundsOverlap(bounds, roomBounds)));
+  result.spaces.push(space);
+
   faces
-    .filter((face) => !isExteriorFace(layout.scene.geometry, face))
+    .filter((face) => !isExteriorFace(scene.geometry, face))
     .forEach((face) => placeOpeningChain(layout, space, face, 'front'));
-  return groupFacesBySpan(faces).flatMap((group) => {
-    if (group.some((face) => labelledFaces.has(face))) return [];
-    const labelledFace = placeInsideLength(layout, space, group);
-    if (!labelledFace) return [group[0]];
-    labelledFaces.add(labelledFace);
-    return [];
-  });
+  groupFacesBySpan(faces).forEach((group) => placeGroupLength(layout, progress, space, group));
+  placeFreeFaces(layout, progress, space, room.room.id);
+  if (!placeCaption(layout, space, room)) result.unlabelledRooms.push(room);
+  faces
+    .filter((face) => !labelledFaces.has(face) && !hasOpeningChain(layout, face))
+    .forEach((face) => placeRepeatedLength(layout, space, face));
 }
 
-/** Returns the faces that found no space. */
-function placeFreeFaces(layout: SheetLayout, space: LabelSpace, faces: WallFace[] = []): WallFace[] {
-  return faces.filter((face) => {
+/** Gives faces of the same span one dimension, or else one row of the table. */
+function placeGroupLength(
+  layout: SheetLayout,
+  { labelledFaces, result }: Progress,
+  space: LabelSpace,
+  group: WallFace[],
+): void {
+  if (group.some((face) => labelledFaces.has(face))) return;
+  const dimensionedFace = placeInsideLength(layout, space, group);
+  if (!dimensionedFace) result.unlabelledFaces.push(group[0]);
+  labelledFaces.add(dimensionedFace ?? group[0]);
+}
+
+function placeFreeFaces(
+  layout: SheetLayout,
+  { freeFaces, result }: Progress,
+  space: LabelSpace,
+  roomId: string | null,
+): void {
+  freeFaces.get(roomId)?.forEach((face) => {
     placeOpeningChain(layout, space, face, 'front');
-    return !placeInsideLength(layout, space, [face]) && !placeOutsideLength(layout, space, face);
+    const isPlaced =
+      placeInsideLength(layout, space, [face]) !== null || placeOutsideLength(layout, space, face);
+    if (!isPlaced) result.unlabelledFaces.push(face);
   });
 }
 

@@ -12,7 +12,6 @@ import {
 } from '../labels/dimension';
 import type { Dimension, DimensionLine } from '../labels/dimension';
 import { getInsideLine, getOutsideLine } from '../labels/faceDimensions';
-
 import type { LabelSpace } from '../labels/labelSpace';
 import type { OpeningChains } from './openingChains';
 import { SHEET_TEXT_STYLES } from './sheetStyle';
