@@ -3,7 +3,6 @@ import type { EntryDefinitions } from '../types';
 export const sofas = {
   'sofa-three-seat': { model: 'sofa', size: [2.2, 0.95, 0.85], color: 'blue' },
   'sofa-two-seat': { model: 'sofa', size: [1.6, 0.9, 0.85], color: 'ochre' },
-  'sofa-four-seat': { model: 'sofa', size: [2.8, 0.98, 0.85], color: 'sand' },
   'sofa-chaise-right': { model: 'sofaChaiseRight', size: [2.5, 1.6, 0.85], color: 'sage' },
   'sofa-chaise-left': { model: 'sofaChaiseLeft', size: [2.5, 1.6, 0.85], color: 'blue' },
   'sofa-corner': { model: 'sofaCorner', size: [2.5, 2.5, 0.85], color: 'sand' },

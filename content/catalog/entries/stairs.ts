@@ -12,5 +12,6 @@ export const stairs = {
     group: 'stairs',
   },
   'stairs-half-turn': { model: 'stairsHalfTurn', size: [1.9, 2.3, 2.5], color: 'oak', group: 'stairs' },
+  'stair-railing': { model: 'stairRailing', size: [2, 0.1, 0.95], color: 'oak' },
   'stairs-spiral': { model: 'stairsSpiral', size: [1.5, 1.5, 2.5], color: 'walnut', group: 'stairs' },
 } satisfies EntryDefinitions;

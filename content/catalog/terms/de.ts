@@ -21,7 +21,6 @@ export const de: CatalogTerms = {
   entries: {
     'sofa-three-seat': ['3-Sitzer-Sofa', 'Couch, Dreisitzer'],
     'sofa-two-seat': ['2-Sitzer-Sofa', 'Couch, Zweisitzer, klein'],
-    'sofa-four-seat': ['4-Sitzer-Sofa', 'Couch, Viersitzer, Bigsofa, groß'],
     'sofa-chaise-right': ['Ecksofa, Liege rechts', 'Couch, Eckcouch, Récamiere'],
     'sofa-chaise-left': ['Ecksofa, Liege links', 'Couch, Eckcouch, Récamiere'],
     'sofa-corner': ['Ecksofa', 'Couch, Eckcouch, L-Form'],
@@ -262,6 +261,7 @@ export const de: CatalogTerms = {
     'stairs-quarter-left': ['L-Treppe, links', 'viertelgewendelt'],
     'stairs-quarter-right': ['L-Treppe, rechts', 'viertelgewendelt'],
     'stairs-half-turn': ['U-Treppe', 'Podesttreppe, halbgewendelt'],
+    'stair-railing': ['Treppengeländer', 'Geländer, Brüstung, Handlauf'],
     'stairs-spiral': ['Wendeltreppe', 'Spindeltreppe'],
   },
 };

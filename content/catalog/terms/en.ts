@@ -21,7 +21,6 @@ export const en: CatalogTerms = {
   entries: {
     'sofa-three-seat': ['Three-seat sofa', 'couch, settee, seater'],
     'sofa-two-seat': ['Two-seat sofa', 'couch, settee, loveseat, seater, small'],
-    'sofa-four-seat': ['Four-seat sofa', 'couch, settee, seater, large'],
     'sofa-chaise-right': ['Chaise sofa, right', 'couch, corner, sectional'],
     'sofa-chaise-left': ['Chaise sofa, left', 'couch, corner, sectional'],
     'sofa-corner': ['Corner sofa', 'couch, sectional, L-shaped'],
@@ -262,6 +261,7 @@ export const en: CatalogTerms = {
     'stairs-quarter-left': ['Quarter-turn stairs, left', 'staircase, L-shaped'],
     'stairs-quarter-right': ['Quarter-turn stairs, right', 'staircase, L-shaped'],
     'stairs-half-turn': ['Half-turn stairs', 'staircase, U-shaped, landing'],
+    'stair-railing': ['Stair railing', 'balustrade, banister, handrail, guard'],
     'stairs-spiral': ['Spiral stairs', 'staircase'],
   },
 };

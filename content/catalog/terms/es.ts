@@ -21,7 +21,6 @@ export const es: CatalogTerms = {
   entries: {
     'sofa-three-seat': ['Sofá de 3 plazas', 'tresillo'],
     'sofa-two-seat': ['Sofá de 2 plazas', 'pequeño'],
-    'sofa-four-seat': ['Sofá de 4 plazas', 'grande'],
     'sofa-chaise-right': ['Sofá chaise longue dcha.', 'derecha, cheslón'],
     'sofa-chaise-left': ['Sofá chaise longue izda.', 'izquierda, cheslón'],
     'sofa-corner': ['Sofá rinconera', 'esquinero, esquina, en L'],
@@ -262,6 +261,7 @@ export const es: CatalogTerms = {
     'stairs-quarter-left': ['Escalera en L izquierda'],
     'stairs-quarter-right': ['Escalera en L derecha'],
     'stairs-half-turn': ['Escalera en U', 'descansillo'],
+    'stair-railing': ['Barandilla', 'baranda, pasamanos'],
     'stairs-spiral': ['Escalera de caracol'],
   },
 };

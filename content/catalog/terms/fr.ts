@@ -21,7 +21,6 @@ export const fr: CatalogTerms = {
   entries: {
     'sofa-three-seat': ['Canapé 3 places', 'sofa, divan'],
     'sofa-two-seat': ['Canapé 2 places', 'sofa, divan, causeuse, petit'],
-    'sofa-four-seat': ['Canapé 4 places', 'sofa, divan, grand'],
     'sofa-chaise-right': ['Canapé d’angle droit', 'sofa, méridienne'],
     'sofa-chaise-left': ['Canapé d’angle gauche', 'sofa, méridienne'],
     'sofa-corner': ['Canapé d’angle', 'sofa, en L'],
@@ -262,6 +261,7 @@ export const fr: CatalogTerms = {
     'stairs-quarter-left': ['Escalier quart tournant gauche'],
     'stairs-quarter-right': ['Escalier quart tournant droit'],
     'stairs-half-turn': ['Escalier demi-tournant', 'en U, palier'],
+    'stair-railing': ['Garde-corps', 'rambarde, balustrade, rampe'],
     'stairs-spiral': ['Escalier en colimaçon', 'hélicoïdal'],
   },
 };

@@ -21,7 +21,6 @@ export const it: CatalogTerms = {
   entries: {
     'sofa-three-seat': ['Divano a 3 posti', 'sofà'],
     'sofa-two-seat': ['Divano a 2 posti', 'sofà, divanetto, piccolo'],
-    'sofa-four-seat': ['Divano a 4 posti', 'sofà, grande'],
     'sofa-chaise-right': ['Divano con penisola dx', 'sofà, destra, chaise longue'],
     'sofa-chaise-left': ['Divano con penisola sx', 'sofà, sinistra, chaise longue'],
     'sofa-corner': ['Divano angolare', 'sofà, angolo, a L'],
@@ -262,6 +261,7 @@ export const it: CatalogTerms = {
     'stairs-quarter-left': ['Scala a L sinistra'],
     'stairs-quarter-right': ['Scala a L destra'],
     'stairs-half-turn': ['Scala a U', 'pianerottolo'],
+    'stair-railing': ['Ringhiera', 'parapetto, balaustra, corrimano'],
     'stairs-spiral': ['Scala a chiocciola'],
   },
 };

@@ -21,7 +21,6 @@ export const pt: CatalogTerms = {
   entries: {
     'sofa-three-seat': ['Sofá de 3 lugares'],
     'sofa-two-seat': ['Sofá de 2 lugares', 'pequeno'],
-    'sofa-four-seat': ['Sofá de 4 lugares', 'grande'],
     'sofa-chaise-right': ['Sofá com chaise à direita', 'longue'],
     'sofa-chaise-left': ['Sofá com chaise à esquerda', 'longue'],
     'sofa-corner': ['Sofá de canto', 'em L'],
@@ -262,6 +261,7 @@ export const pt: CatalogTerms = {
     'stairs-quarter-left': ['Escada em L à esquerda'],
     'stairs-quarter-right': ['Escada em L à direita'],
     'stairs-half-turn': ['Escada em U', 'patamar'],
+    'stair-railing': ['Guarda-corpos', 'corrimão, balaustrada'],
     'stairs-spiral': ['Escada em caracol'],
   },
 };

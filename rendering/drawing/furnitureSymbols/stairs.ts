@@ -6,7 +6,7 @@ import {
   type StairLayout,
 } from '@/rendering/scene/furniture/stairLayout';
 import type { Outline } from '@/rendering/scene/parts/outline';
-import type { Point2, Range } from '@/rendering/scene/parts/range';
+import { takeEnds, type Point2, type Range } from '@/rendering/scene/parts/range';
 
 import type { SymbolShape } from '../symbolTypes';
 import {
@@ -14,10 +14,14 @@ import {
   DARK_PART,
   drawCircle,
   drawLine,
+  drawLineAlongX,
   drawPolygon,
+  drawRectangle,
   MARK,
   mirrorSymbol,
+  shrinkRange,
   TOP_PART,
+  type Footprint,
   type SymbolBuilder,
 } from './shapes';
 
@@ -58,7 +62,14 @@ function createStairSymbol(layOutStairs: (x: Range, z: Range) => StairLayout): S
   };
 }
 
+function drawRailing({ x, z }: Footprint): SymbolShape[] {
+  const handrail = shrinkRange(z, 0.7);
+  const posts = takeEnds(x, 0.07).map((post) => drawRectangle(post, handrail, DARK_PART));
+  return [drawRectangle(x, handrail, BODY), drawLineAlongX(x, 0), ...posts];
+}
+
 export const STAIR_SYMBOLS: Record<string, SymbolBuilder> = {
+  stairRailing: drawRailing,
   stairsStraight: createStairSymbol(layOutStraightStairs),
   stairsOpen: createStairSymbol(layOutStraightStairs),
   stairsQuarterLeft: createStairSymbol(layOutQuarterTurnStairs),

@@ -1,15 +1,24 @@
 import {
+  addBox,
   addCylinder,
   addPrism,
+  addRoundedBox,
   addTube,
+  countParts,
+  insetRange,
   interpolateRange,
+  sliceRange,
   spanAround,
+  splitRange,
+  takeEnd,
+  takeEnds,
+  takeStart,
   type MeshBuilder,
   type Point2,
   type Point3,
   type Range,
 } from '../../parts';
-import { addDisc } from '../assemblies';
+import { addDisc, addSpindles } from '../assemblies';
 import { COLORS } from '../colors';
 import { mirrorModel, type ModelBuilder, type ModelFamily, type ModelSpec } from '../model';
 import {
@@ -114,7 +123,22 @@ function buildSpiralStairs(mesh: MeshBuilder, spec: ModelSpec): void {
   });
 }
 
+/** A level balustrade that guards a stairwell. */
+function buildRailing(mesh: MeshBuilder, { x, y, z, color }: ModelSpec): void {
+  const handrail = takeEnd(y, HANDRAIL_RADIUS * 2);
+  const baseRail = takeStart(y, 0.03);
+  const balusters: Range = [baseRail[1], handrail[0]];
+  addBox(mesh, { x, y: baseRail, z, color });
+  addRoundedBox(mesh, { x, y: handrail, z: sliceRange(z, 0.12, 0.88), radius: 0.012, color });
+  for (const post of takeEnds(insetRange(x, 0.01), 0.05))
+    addBox(mesh, { x: post, y: balusters, z: sliceRange(z, 0.25, 0.75), color });
+  for (const bay of splitRange(insetRange(x, 0.06), countParts(x, 1.5, 7))) {
+    addSpindles(mesh, { x: bay, y: balusters, z: 0, pitch: 0.12, radius: 0.015, color: COLORS.white });
+  }
+}
+
 export const STAIR_MODELS: ModelFamily = {
+  noShadow: { stairRailing: buildRailing },
   lightShadow: {
     stairsStraight: createClosedStairsBuilder(layOutStraightStairs),
     stairsOpen: buildOpenStairs,
