@@ -21,7 +21,7 @@ const SEAMLESS_FLOORS: FloorMaterial[] = [
     names: {
       en: 'Polished concrete',
       fr: 'Béton ciré',
-      de: 'Geschliffener Beton',
+      de: 'Beton poliert',
       es: 'Hormigón pulido',
       it: 'Cemento levigato',
       pt: 'Betão polido',
@@ -40,7 +40,7 @@ const SEAMLESS_FLOORS: FloorMaterial[] = [
     names: {
       en: 'Beige carpet',
       fr: 'Moquette beige',
-      de: 'Teppichboden beige',
+      de: 'Teppich beige',
       es: 'Moqueta beis',
       it: 'Moquette beige',
       pt: 'Alcatifa bege',
@@ -59,7 +59,7 @@ const SEAMLESS_FLOORS: FloorMaterial[] = [
     names: {
       en: 'Blue carpet',
       fr: 'Moquette bleue',
-      de: 'Teppichboden blau',
+      de: 'Teppich blau',
       es: 'Moqueta azul',
       it: 'Moquette blu',
       pt: 'Alcatifa azul',
@@ -81,7 +81,7 @@ const OUTDOOR_FLOORS: FloorMaterial[] = [
     names: {
       en: 'Brick paving',
       fr: 'Pavés de brique',
-      de: 'Klinkerpflaster',
+      de: 'Klinker',
       es: 'Adoquín de ladrillo',
       it: 'Pavé in mattoni',
       pt: 'Pavimento de tijolo',
@@ -100,7 +100,7 @@ const OUTDOOR_FLOORS: FloorMaterial[] = [
     names: {
       en: 'Decking',
       fr: 'Lames de terrasse',
-      de: 'Terrassendielen',
+      de: 'Holzdeck',
       es: 'Tarima exterior',
       it: 'Decking',
       pt: 'Deck de madeira',

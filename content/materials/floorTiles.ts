@@ -75,7 +75,7 @@ export const FLOOR_TILES: FloorMaterial[] = [
     names: {
       en: 'Chequered tiles',
       fr: 'Damier',
-      de: 'Schachbrettfliesen',
+      de: 'Schachbrett',
       es: 'Damero',
       it: 'Scacchiera',
       pt: 'Xadrez',

@@ -6,7 +6,7 @@ export const PARQUETS: FloorMaterial[] = [
     names: {
       en: 'Oak parquet',
       fr: 'Parquet chêne',
-      de: 'Eichenparkett',
+      de: 'Parkett Eiche',
       es: 'Parqué de roble',
       it: 'Parquet di rovere',
       pt: 'Parquet de carvalho',
@@ -44,7 +44,7 @@ export const PARQUETS: FloorMaterial[] = [
     names: {
       en: 'Walnut parquet',
       fr: 'Parquet noyer',
-      de: 'Nussbaumparkett',
+      de: 'Parkett Nussbaum',
       es: 'Parqué de nogal',
       it: 'Parquet di noce',
       pt: 'Parquet de nogueira',

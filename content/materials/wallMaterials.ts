@@ -206,7 +206,7 @@ export const wallMaterials: SurfaceMaterial[] = [
     names: {
       en: 'Oak slats',
       fr: 'Tasseaux de chêne',
-      de: 'Eichenlamellen',
+      de: 'Lamellen Eiche',
       es: 'Listones de roble',
       it: 'Listelli di rovere',
       pt: 'Ripado de carvalho',
@@ -222,7 +222,7 @@ export const wallMaterials: SurfaceMaterial[] = [
     names: {
       en: 'Timber boards',
       fr: 'Bardage bois',
-      de: 'Holzverkleidung',
+      de: 'Holzpaneele',
       es: 'Tablas de madera',
       it: 'Perline di legno',
       pt: 'Tábuas de madeira',

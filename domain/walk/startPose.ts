@@ -65,8 +65,8 @@ function sortRoomsByPreference(floor: Floor, roomId: string | null): RoomMeasure
 
 function findBestViewpoint(floor: Floor, room: RoomMeasurement): Walker | null {
   const items = floor.furniture.filter((item) => item.overlapGroup !== 'rug' && isPointInPolygon(item, room));
-  const contents = getRoomContents(floor, room, items);
   const doorLeaves = getDoorLeaves(floor, room);
+  const contents = getRoomContents(floor, room, items, doorLeaves);
   const center = findInteriorPoint(room);
   let bestWalker: Walker | null = null;
   let bestScore = -Infinity;

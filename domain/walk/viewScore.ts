@@ -11,6 +11,7 @@ import {
   getMidpoint,
   getNormal,
   offsetPoint,
+  scaleVector,
 } from '../geometry/vector';
 import type { Point } from '../geometry/vector';
 import { getOpeningShapes } from '../plan';
@@ -20,7 +21,7 @@ import type { Floor } from '../plan/types';
 /** Something worth seeing: a furniture item or a window. */
 type Subject = { position: Point; front: Point; size: number; height: number };
 
-export type RoomContents = { edges: Segment[]; subjects: Subject[] };
+export type RoomContents = { edges: Segment[]; doorLeaves: Segment[]; subjects: Subject[] };
 
 /** Cosine of the half angle beyond which a subject is off a portrait screen. */
 const VIEW_EDGE_COSINE = 0.87;
@@ -36,7 +37,12 @@ const SCORE_PER_METRE_OF_DEPTH = 0.6;
 /** Bounds the work in a crowded room. */
 const MAX_SUBJECT_COUNT = 24;
 
-export function getRoomContents(floor: Floor, room: RoomMeasurement, items: FurnitureItem[]): RoomContents {
+export function getRoomContents(
+  floor: Floor,
+  room: RoomMeasurement,
+  items: FurnitureItem[],
+  doorLeaves: Segment[],
+): RoomContents {
   const furniture = items.map(({ x, y, rotationDeg, width, depth, height, elevation }) => ({
     position: { x, y },
     front: getNormal(getUnitVector(rotationDeg)),
@@ -46,7 +52,7 @@ export function getRoomContents(floor: Floor, room: RoomMeasurement, items: Furn
   const windows = getOpeningShapes(floor)
     .filter(({ opening }) => opening.kind === 'window' || opening.kind === 'slidingBay')
     .flatMap(({ opening, wallShape, start, end }) =>
-      [wallShape.normal, getNormal(getNormal(wallShape.normal))].map((front) => ({
+      [wallShape.normal, scaleVector(wallShape.normal, -1)].map((front) => ({
         position: offsetPoint(getMidpoint(start, end), front, wallShape.wall.thickness),
         front,
         size: Math.sqrt(opening.width),
@@ -56,18 +62,34 @@ export function getRoomContents(floor: Floor, room: RoomMeasurement, items: Furn
     .filter(({ position }) => isPointInPolygon(position, room));
   return {
     edges: [room.outline, ...room.holes].flatMap(getRingEdges),
+    doorLeaves,
     subjects: [...furniture, ...windows].sort((a, b) => b.size - a.size).slice(0, MAX_SUBJECT_COUNT),
   };
 }
 
 /** Rates the view from `position` along the unit vector `direction`: a long view of the fronts of large subjects is best. */
-export function scoreView({ edges, subjects }: RoomContents, position: Point, direction: Point): number {
+export function scoreView(
+  { edges, doorLeaves, subjects }: RoomContents,
+  position: Point,
+  direction: Point,
+): number {
   const depth = measureViewDepth(edges, position, direction);
   let score = depth * SCORE_PER_METRE_OF_DEPTH;
   for (let index = 0; index < subjects.length; index++) {
     score += scoreSubject(subjects[index], position, direction, depth);
   }
+  for (let index = 0; index < doorLeaves.length; index++) {
+    const { end } = doorLeaves[index];
+    if (getDistance(position, end) < SUBJECT_DISTANCE_RANGE.min) {
+      score += scoreObstruction(getDotProduct(getDirection(position, end), direction));
+    }
+  }
   return score;
+}
+
+/** `alignment` is the cosine of the angle between the view and the obstruction. */
+function scoreObstruction(alignment: number): number {
+  return -OBSTRUCTION_PENALTY * Math.max(0, alignment) ** 2;
 }
 
 function measureViewDepth(edges: Segment[], position: Point, direction: Point): number {
@@ -84,7 +106,7 @@ function scoreSubject(subject: Subject, position: Point, direction: Point, viewD
   const distance = getDistance(position, subject.position);
   const { min, max } = SUBJECT_DISTANCE_RANGE;
   if (distance < min + subject.size / 2 && subject.height > OBSTRUCTION_HEIGHT) {
-    return -OBSTRUCTION_PENALTY * Math.max(0, alignment) ** 2;
+    return scoreObstruction(alignment);
   }
   if (alignment < VIEW_EDGE_COSINE || distance > viewDepth + subject.size) return 0;
 

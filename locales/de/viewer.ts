@@ -21,6 +21,7 @@ export const viewer: typeof en = {
     stepBack: 'Rückwärts gehen',
     turnLeft: 'Nach links drehen',
     turnRight: 'Nach rechts drehen',
+    chooseMaterials: 'Material: {{room}}',
     zoomIn: 'Vergrößern',
     zoomOut: 'Verkleinern',
   },

@@ -19,6 +19,7 @@ export const viewer = {
     stepBack: 'Step back',
     turnLeft: 'Turn left',
     turnRight: 'Turn right',
+    chooseMaterials: 'Materials: {{room}}',
     zoomIn: 'Zoom in',
     zoomOut: 'Zoom out',
   },

@@ -21,6 +21,7 @@ export const viewer: typeof en = {
     stepBack: 'Retroceder',
     turnLeft: 'Girar a la izquierda',
     turnRight: 'Girar a la derecha',
+    chooseMaterials: 'Materiales: {{room}}',
     zoomIn: 'Acercar',
     zoomOut: 'Alejar',
   },

@@ -21,6 +21,7 @@ export const viewer: typeof en = {
     stepBack: 'Reculer',
     turnLeft: 'Tourner à gauche',
     turnRight: 'Tourner à droite',
+    chooseMaterials: 'Matériaux : {{room}}',
     zoomIn: 'Zoom avant',
     zoomOut: 'Zoom arrière',
   },

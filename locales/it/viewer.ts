@@ -21,6 +21,7 @@ export const viewer: typeof en = {
     stepBack: 'Vai indietro',
     turnLeft: 'Gira a sinistra',
     turnRight: 'Gira a destra',
+    chooseMaterials: 'Materiali: {{room}}',
     zoomIn: 'Ingrandisci',
     zoomOut: 'Riduci',
   },

@@ -21,6 +21,7 @@ export const viewer: typeof en = {
     stepBack: 'Recuar',
     turnLeft: 'Virar à esquerda',
     turnRight: 'Virar à direita',
+    chooseMaterials: 'Materiais: {{room}}',
     zoomIn: 'Aproximar',
     zoomOut: 'Afastar',
   },

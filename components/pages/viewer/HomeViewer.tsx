@@ -55,7 +55,7 @@ export function HomeViewer() {
       paneContent={<PaneControls {...controlsProps} isStacked={layout.size.width > layout.size.height} />}
     >
       <SceneCanvas controller={controller} />
-      <StageGestures controller={controller} mode={content.mode} onTap={materialSelector.selectAt} />
+      <StageGestures controller={controller} content={content} materialSelector={materialSelector} />
       {!isSpanned && <OverlayControls {...controlsProps} layout={layout} />}
       {!isSpanned && target && (
         <MaterialOverlay

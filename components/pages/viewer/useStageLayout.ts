@@ -1,6 +1,7 @@
 import { useCallback, useMemo, useState } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
-import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePaneLayout } from '@/components/layout/usePaneLayout';
 import type { Size } from '@/rendering/drawing/viewTransform';
 import type { StageLayout } from './stageLayout';
@@ -8,7 +9,7 @@ import type { StageLayout } from './stageLayout';
 /** Returns the stage's layout and its `onLayout` handler. The window's size stands in until the first layout. */
 export function useStageLayout(): [StageLayout, (event: LayoutChangeEvent) => void] {
   const panes = usePaneLayout();
-  const frame = useSafeAreaFrame();
+  const frame = useWindowDimensions();
   const { top, right, bottom, left } = useSafeAreaInsets();
   const [size, setSize] = useState<Size>({ width: frame.width, height: frame.height });
 

@@ -14,6 +14,7 @@ export const MINIMAP = {
   minSize: 68,
   padding: 7,
   markerRadius: 5,
+  maxMarkerScale: 1.6,
   coneRadius: 30,
   coneHalfAngleDeg: 27,
   coneOpacity: 0.3,

@@ -82,9 +82,10 @@ function WalkerMarker({
     return controller.subscribeToWalker(moveMarker);
   }, [controller, pose, transform, size]);
 
+  const scale = clamp(Math.min(size.width, size.height) / MINIMAP.tabletSize, 1, MINIMAP.maxMarkerScale);
   const markerStyle = useAnimatedStyle(() => {
     const { x, y, headingDeg } = pose.get();
-    return { transform: [{ translateX: x }, { translateY: y }, { rotate: `${headingDeg}deg` }] };
+    return { transform: [{ translateX: x }, { translateY: y }, { rotate: `${headingDeg}deg` }, { scale }] };
   });
 
   return (

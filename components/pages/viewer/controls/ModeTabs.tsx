@@ -6,17 +6,26 @@ import { TutorialPointer } from '@/components/pages/tutorial/TutorialPointer';
 import { RADII } from '@/constants/theme';
 import type { SceneMode } from '@/rendering/scene/lighting';
 
-type Props = { mode: SceneMode; onChange: (mode: SceneMode) => void; style?: StyleProp<ViewStyle> };
+type Props = {
+  mode: SceneMode;
+  onChange: (mode: SceneMode) => void;
+  showsIcons?: boolean;
+  style?: StyleProp<ViewStyle>;
+};
 
-export function ModeTabs({ mode, onChange, style }: Props) {
+export function ModeTabs({ mode, onChange, showsIcons = true, style }: Props) {
   const { t } = useTranslation();
   return (
     <View style={[styles.container, style]}>
       <SegmentedTabs<SceneMode>
         value={mode}
         options={[
-          { value: 'dollhouse', label: t('viewer.modes.dollhouse'), icon: 'cube-outline' },
-          { value: 'walk', label: t('viewer.modes.walk'), icon: 'walk' },
+          {
+            value: 'dollhouse',
+            label: t('viewer.modes.dollhouse'),
+            icon: showsIcons ? 'cube-outline' : undefined,
+          },
+          { value: 'walk', label: t('viewer.modes.walk'), icon: showsIcons ? 'walk' : undefined },
         ]}
         onChange={onChange}
       />

@@ -19,6 +19,8 @@ type Props = ControlsProps & { layout: StageLayout };
 /** Points. The shorter side of a tablet's stage. */
 const MIN_TABLET_STAGE_SIZE = 600;
 const TABS_WIDTH = 244;
+/** A narrower stage has no room for the tabs' icons beside the minimap. */
+const MIN_WIDTH_FOR_TAB_ICONS = 360;
 
 /** The controls that float over the stage. Touches between them reach the scene. */
 export function OverlayControls({ layout, ...props }: Props) {
@@ -36,6 +38,7 @@ export function OverlayControls({ layout, ...props }: Props) {
           <ModeTabs
             mode={content.mode}
             onChange={onModeChange}
+            showsIcons={!isWalkMode || layout.size.width >= MIN_WIDTH_FOR_TAB_ICONS}
             style={[styles.tabs, !isShort && styles.wideTabs]}
           />
         </View>

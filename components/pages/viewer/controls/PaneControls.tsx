@@ -58,7 +58,7 @@ function WalkPane({ isStacked, ...props }: ControlsProps & { isStacked: boolean 
         style={styles.map}
       />
       <View style={[styles.walkControls, isStacked && styles.walkControlsColumn]}>
-        <Joystick controller={props.controller} />
+        <Joystick controller={props.controller} style={styles.joystick} />
         <View style={styles.buttons}>
           <WalkButtons {...props} variant="tonal" />
         </View>
@@ -80,5 +80,6 @@ const styles = StyleSheet.create({
     padding: JOYSTICK.edgeMargin - SPACING.lg,
   },
   walkControlsColumn: { flexDirection: 'column-reverse' },
+  joystick: { backgroundColor: COLORS.primary },
   buttons: { flexDirection: 'row', gap: SPACING.sm },
 });

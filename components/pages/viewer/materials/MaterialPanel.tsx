@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { IconButton } from '@/components/common/IconButton';
 import { IconChip } from '@/components/common/IconChip';
 import { PanelHeader } from '@/components/common/PanelHeader';
@@ -13,7 +12,6 @@ import { getSurfaceKey } from '@/rendering/scene/surface';
 import { undoEdit } from '@/services/redux/editThunks';
 import { useAppDispatch, useAppSelector } from '@/services/redux/hooks';
 import { selectCanUndo } from '@/services/redux/selectors';
-import { getAccessibilityActionProps } from '../accessibilityActions';
 import { applyMaterial } from './materialTarget';
 import type { MaterialTarget } from './materialTarget';
 import { SwatchList } from './SwatchList';
@@ -35,7 +33,6 @@ export function MaterialPanel({ target, selector, rowWidth }: Props) {
   const { applyEdit } = useFloorEdit();
   const { getRoomName } = usePlanNames();
   const { floor, room, scope, material } = target;
-  const title = room ? getRoomName(room) : t('viewer.outside');
 
   function chooseMaterial(materialId: string) {
     if (materialId === material?.id) return;
@@ -44,21 +41,11 @@ export function MaterialPanel({ target, selector, rowWidth }: Props) {
     });
   }
 
-  // A screen reader cannot tap a surface, so the icon offers the rooms as actions.
-  const roomActions = floor.rooms.map((otherRoom) => ({
-    label: getRoomName(otherRoom),
-    run: () => selector.selectRoom(otherRoom.id, floor.id),
-  }));
-
   return (
     <>
       <PanelHeader
-        leading={
-          <View role="img" aria-label={title} {...getAccessibilityActionProps(roomActions)}>
-            <IconChip icon={room ? ROOM_ICONS[room.roomType] : 'home-outline'} />
-          </View>
-        }
-        title={title}
+        leading={<IconChip icon={room ? ROOM_ICONS[room.roomType] : 'home-outline'} />}
+        title={room ? getRoomName(room) : t('viewer.outside')}
         subtitle={material?.names[language] ?? t('viewer.materials.mixed')}
         action={
           <IconButton

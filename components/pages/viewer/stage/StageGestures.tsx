@@ -2,12 +2,13 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import type { ScreenPoint } from '@/rendering/drawing/viewTransform';
-import type { SceneMode } from '@/rendering/scene/lighting';
+import { usePlanNames } from '@/components/hooks/usePlanNames';
+import type { ViewerContent } from '@/services/redux/viewerSlice';
 import { getAccessibilityActionProps } from '../accessibilityActions';
+import type { MaterialSelector } from '../materials/useMaterialSelection';
 import type { ViewerController } from '../viewerController';
 
-type Props = { controller: ViewerController; mode: SceneMode; onTap: (point: ScreenPoint) => void };
+type Props = { controller: ViewerController; content: ViewerContent; materialSelector: MaterialSelector };
 
 /** Points that a finger moves before a tap becomes a drag. */
 const DRAG_THRESHOLD = 6;
@@ -16,8 +17,10 @@ const ACTION_DRAG_DISTANCE = 110;
 const ACTION_ZOOM_SCALE = 1.5;
 
 /** The touch surface over the 3D view. The callbacks run on the JavaScript thread, which draws the scene. */
-export function StageGestures({ controller, mode, onTap }: Props) {
+export function StageGestures({ controller, content: { mode, activeFloor }, materialSelector }: Props) {
   const { t } = useTranslation();
+  const { getRoomName } = usePlanNames();
+  const { selectAt, selectRoom } = materialSelector;
 
   const gesture = useMemo(() => {
     const pan = Gesture.Pan()
@@ -35,9 +38,9 @@ export function StageGestures({ controller, mode, onTap }: Props) {
     const tap = Gesture.Tap()
       .runOnJS(true)
       .maxDistance(DRAG_THRESHOLD)
-      .onEnd(({ x, y }, isSuccessful) => isSuccessful && onTap({ x, y }));
+      .onEnd(({ x, y }, isSuccessful) => isSuccessful && selectAt({ x, y }));
     return Gesture.Race(Gesture.Simultaneous(pan, pinch), tap);
-  }, [controller, onTap]);
+  }, [controller, selectAt]);
 
   function turnView(deltaX: number) {
     controller.beginDrag();
@@ -52,6 +55,10 @@ export function StageGestures({ controller, mode, onTap }: Props) {
     { label: t('viewer.actions.zoomIn'), run: () => controller.zoom(ACTION_ZOOM_SCALE) },
     { label: t('viewer.actions.zoomOut'), run: () => controller.zoom(1 / ACTION_ZOOM_SCALE) },
   ];
+  const materialActions = activeFloor.rooms.map((room) => ({
+    label: t('viewer.actions.chooseMaterials', { room: getRoomName(room) }),
+    run: () => selectRoom(room.id, activeFloor.id),
+  }));
 
   return (
     <GestureDetector gesture={gesture}>
@@ -59,7 +66,11 @@ export function StageGestures({ controller, mode, onTap }: Props) {
         testID="viewer-stage"
         role="img"
         aria-label={t(`viewer.stage.${mode}`)}
-        {...getAccessibilityActionProps(mode === 'walk' ? turnActions : [...turnActions, ...zoomActions])}
+        {...getAccessibilityActionProps([
+          ...turnActions,
+          ...(mode === 'walk' ? [] : zoomActions),
+          ...materialActions,
+        ])}
         collapsable={false}
         style={StyleSheet.absoluteFill}
       />
