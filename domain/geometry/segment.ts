@@ -1,5 +1,12 @@
 import { clamp } from '@/utils/numbers';
-import { getCrossProduct, getDistance, interpolatePoints, offsetPoint, subtractVectors } from './vector';
+import {
+  addVectors,
+  getCrossProduct,
+  getDistance,
+  interpolatePoints,
+  offsetPoint,
+  subtractVectors,
+} from './vector';
 import type { Point } from './vector';
 
 export type Segment = { start: Point; end: Point };
@@ -23,6 +30,14 @@ export function getClosestPointOnSegment(point: Point, segment: Segment): Point 
 
 export function getDistanceToSegment(point: Point, segment: Segment): number {
   return getDistance(point, getClosestPointOnSegment(point, segment));
+}
+
+export function translateSegment({ start, end }: Segment, displacement: Point): Segment {
+  return { start: addVectors(start, displacement), end: addVectors(end, displacement) };
+}
+
+export function reverseSegment({ start, end }: Segment): Segment {
+  return { start: end, end: start };
 }
 
 /** Returns null for parallel lines. */

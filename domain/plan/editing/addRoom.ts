@@ -1,7 +1,6 @@
 import { getRingEdges, getSignedArea } from '../../geometry/polygon';
-import { intersectLines } from '../../geometry/segment';
+import { translateSegment } from '../../geometry/segment';
 import type { Segment } from '../../geometry/segment';
-import { EPSILON, addVectors, getDotProduct, getNormal, scaleVector } from '../../geometry/vector';
 import type { Point } from '../../geometry/vector';
 import { refuseEdit } from '../editResult';
 import type { EditResult } from '../editResult';
@@ -13,15 +12,12 @@ import type { DrawnRoomOptions } from './drawnOutline';
 import { insertSegment } from './insertSegment';
 import { joinFreeEnds } from './joinFreeEnds';
 import { mergeStraightWalls } from './mergeStraightWalls';
+import { getAlignmentDisplacement } from './roomAlignment';
 import { createRoomEdge, getCenterlineCorner, insertRoomWall } from './roomEdges';
-import type { RoomEdge } from './roomEdges';
 import { createWallDraft } from './wallDraft';
-import type { DraftWall, WallDraft } from './wallDraft';
+import type { WallDraft } from './wallDraft';
 
 const MIN_CORNER_COUNT = 3;
-const NO_DISPLACEMENT: Point = { x: 0, y: 0 };
-/** Two reused walls fix the room's position only when they are at least 30° apart. */
-const MAX_ALIGNMENT_COSINE = 0.87;
 
 /**
  * Builds walls outside `insideCorners`, which can run in either direction. A wall that would overlap a
@@ -38,7 +34,9 @@ export function addRoom(floor: Floor, insideCorners: Point[], options: DrawnRoom
 
   const orient = getSignedArea(insideCorners) > 0 ? (edges: Segment[]) => edges : reversePath;
   const draft = createWallDraft(floor);
-  const displacement = getAlignmentDisplacement(draft.walls, orient(simplifiedEdges));
+  const displacement = getAlignmentDisplacement(
+    orient(simplifiedEdges).map((edge) => createRoomEdge(draft.walls, edge)),
+  );
   const place = (edges: Segment[]) => orient(edges).map((edge) => translateSegment(edge, displacement));
 
   insertRoomWalls(draft, place(simplifiedEdges));
@@ -63,42 +61,4 @@ function insertRoomWalls(draft: WallDraft, drawnEdges: Segment[]): void {
   });
   joinFreeEnds(draft);
   mergeStraightWalls(draft);
-}
-
-function translateSegment({ start, end }: Segment, displacement: Point): Segment {
-  return { start: addVectors(start, displacement), end: addVectors(end, displacement) };
-}
-
-/** Returns the translation that puts the edges on the faces of the walls that they reuse, where one exists. */
-function getAlignmentDisplacement(walls: DraftWall[], drawnEdges: Segment[]): Point {
-  const reusingEdges = drawnEdges
-    .map((edge) => createRoomEdge(walls, edge))
-    .filter((edge) => edge.faceOffset !== null);
-  const alignableEdges = reusingEdges.filter((edge) =>
-    reusingEdges.every((other) => canAlignBoth(edge, other)),
-  );
-  const [first] = alignableEdges;
-  if (!first) return NO_DISPLACEMENT;
-
-  const second = alignableEdges.find((edge) => !areNearlyParallel(edge, first));
-  const firstLine = { origin: getFaceDisplacement(first), direction: first.direction };
-  const displacement = second
-    ? intersectLines(firstLine, { origin: getFaceDisplacement(second), direction: second.direction })
-    : firstLine.origin;
-  return displacement ?? NO_DISPLACEMENT;
-}
-
-function getFaceDisplacement({ direction, faceOffset }: RoomEdge): Point {
-  return scaleVector(getNormal(direction), faceOffset ?? 0);
-}
-
-function areNearlyParallel(a: RoomEdge, b: RoomEdge): boolean {
-  return Math.abs(getDotProduct(a.direction, b.direction)) > MAX_ALIGNMENT_COSINE;
-}
-
-function canAlignBoth(a: RoomEdge, b: RoomEdge): boolean {
-  if (!areNearlyParallel(a, b)) return true;
-  return (
-    Math.abs(getDotProduct(getFaceDisplacement(a), getNormal(b.direction)) - (b.faceOffset ?? 0)) < EPSILON
-  );
 }

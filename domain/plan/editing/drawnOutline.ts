@@ -1,6 +1,7 @@
 import { WALL_LENGTH_RANGE } from '@/constants/limits';
 import { createId } from '@/utils/createId';
 import { areDirectionsEqual, areParallel } from '../../geometry/direction';
+import { reverseSegment } from '../../geometry/segment';
 import type { Segment } from '../../geometry/segment';
 import { findSegmentContact } from '../../geometry/segmentContact';
 import { arePointsEqual, getDirection, getDistance } from '../../geometry/vector';
@@ -17,10 +18,6 @@ export type DrawnRoomOptions = { lockedEdgeIndices?: number[] };
 
 /** Removes the floating-point error of a length that was typed and then turned into coordinates. */
 const LENGTH_DECIMAL_COUNT = 9;
-
-export function reverseSegment({ start, end }: Segment): Segment {
-  return { start: end, end: start };
-}
 
 export function reversePath(edges: Segment[]): Segment[] {
   return edges.map(reverseSegment).reverse();

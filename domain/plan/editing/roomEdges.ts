@@ -26,9 +26,14 @@ export type RoomEdge = Segment & {
 /** Centrelines nearer parallel than this, and not collinear, are linked by a step and not extended to meet. */
 const MIN_CORNER_SINE = 0.25;
 
-export function createRoomEdge(walls: DraftWall[], { start, end }: Segment): RoomEdge {
+/** A parallel wall within `reach` behind the edge is reused. */
+export function createRoomEdge(
+  walls: DraftWall[],
+  { start, end }: Segment,
+  reach = DEFAULT_WALL_THICKNESS,
+): RoomEdge {
   const direction = getDirection(start, end);
-  const reusable = walls.filter((draftWall) => isWallReusable(draftWall, { start, end }, direction));
+  const reusable = walls.filter((draftWall) => isWallReusable(draftWall, { start, end }, reach));
   const faceOffsets = reusable.map(
     (other) => getDistanceAcross(start, direction, other.start) + other.wall.thickness / 2,
   );
@@ -40,13 +45,14 @@ export function createRoomEdge(walls: DraftWall[], { start, end }: Segment): Roo
   return { start, end, direction, thickness, faceOffset, centerline: { origin, direction } };
 }
 
-/** True when the wall is parallel to the edge and overlaps the body of a new wall behind it. */
-function isWallReusable(draftWall: DraftWall, edge: Segment, direction: Point): boolean {
+/** True when the wall is parallel to the edge and its body touches the edge or lies within `reach` behind it. */
+function isWallReusable(draftWall: DraftWall, edge: Segment, reach: number): boolean {
+  const direction = getDirection(edge.start, edge.end);
   if (!areParallel(direction, getDirection(draftWall.start, draftWall.end))) return false;
   const centerOffset = getDistanceAcross(edge.start, direction, draftWall.start);
   const halfThickness = draftWall.wall.thickness / 2;
   if (centerOffset - halfThickness > EPSILON) return false;
-  if (centerOffset + halfThickness < -DEFAULT_WALL_THICKNESS + EPSILON) return false;
+  if (centerOffset + halfThickness < -reach + EPSILON) return false;
   const [from, to] = getInterval(draftWall, edge.start, direction);
   return Math.min(to, getDistance(edge.start, edge.end)) - Math.max(from, 0) > halfThickness + WELD_DISTANCE;
 }
@@ -84,7 +90,7 @@ export function insertRoomWall(
   const { direction, thickness } = edge;
   const length = getDistanceAlong(start, direction, end);
   const reusedIntervals = existingWalls
-    .filter((draftWall) => isWallReusable(draftWall, edge, direction))
+    .filter((draftWall) => isWallReusable(draftWall, edge, DEFAULT_WALL_THICKNESS))
     .map((draftWall) => getInterval(draftWall, start, direction))
     .sort((a, b) => a[0] - b[0]);
   if (reusedIntervals.length === 0) return insertSegment(draft, centerline, thickness);

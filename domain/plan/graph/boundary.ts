@@ -5,7 +5,7 @@ import type { Point } from '../../geometry/vector';
 import type { Vertex, Wall, WallSide } from '../types';
 import { getCorner, getSidePoint, getSquareCorner } from './corner';
 import type { Corner } from './corner';
-import { getRunEdges } from './wallGraph';
+import { getOldestEdge, getRunEdges } from './wallGraph';
 import type { HalfEdge } from './wallGraph';
 
 /** A straight stretch of wall surface, corner to corner. */
@@ -127,11 +127,8 @@ function appendDistinctPoint(ring: Point[], point: Point): void {
 
 /** The run is named after its oldest wall, so that a wall added to it does not change its id. */
 function createRun(runEdges: HalfEdge[], start: Point, end: Point): Run {
-  let oldest = runEdges[0];
-  const wallIds = runEdges.map((edge) => {
-    if (edge.wallIndex < oldest.wallIndex) oldest = edge;
-    return edge.wall.id;
-  });
+  const oldest = getOldestEdge(runEdges);
+  const wallIds = runEdges.map((edge) => edge.wall.id);
   return { id: createFaceId(oldest.wall.id, oldest.side), start, end, direction: oldest.direction, wallIds };
 }
 

@@ -1,6 +1,6 @@
 import { areDirectionsEqual } from '../../geometry/direction';
 import type { Point } from '../../geometry/vector';
-import type { Vertex, Wall, WallSide } from '../types';
+import type { SegmentEnd, Vertex, Wall, WallSide } from '../types';
 
 /** One side of a wall, directed so that this side is on its right. */
 export type HalfEdge = {
@@ -150,4 +150,14 @@ export function getRunEdges(member: HalfEdge): HalfEdge[] {
   const runEdges = [getRunStart(member)];
   for (let edge = runEdges[0].next; !edge.startsRun; edge = edge.next) runEdges.push(edge);
   return runEdges;
+}
+
+/** Edits append to `floor.walls` and never reorder it, so the lowest index is the oldest wall. */
+export function getOldestEdge(edges: HalfEdge[]): HalfEdge {
+  return edges.reduce((oldest, edge) => (edge.wallIndex < oldest.wallIndex ? edge : oldest));
+}
+
+/** Returns the half-edge around the corner at one `end` of consecutive `edges`. */
+export function getEdgeBeyond(edges: HalfEdge[], end: SegmentEnd): HalfEdge {
+  return end === 'start' ? edges[0].previous : edges[edges.length - 1].next;
 }

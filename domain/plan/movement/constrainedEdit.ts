@@ -5,8 +5,7 @@ import type { ResolvedConstraint } from '../queries/constraintSpans';
 import type { Floor } from '../types';
 import { applyModel, getViolationError } from './applyModel';
 import type { Division } from './continuity';
-import type { LineModel } from './lineModel';
-import { propagate } from './propagation';
+import { isShrinkLimit, propagate } from './propagation';
 import type { Propagation } from './propagation';
 import type { ShrinkRules } from './requirements';
 
@@ -14,7 +13,8 @@ export type Strategy = ShrinkRules & { division: Division };
 
 /** `blockingId` is the length constraint whose release is most likely to let the edit through. */
 export type Attempt =
-  { ok: true; floor: Floor; notices: EditNotice[] } | { ok: false; error: EditError; blockingId?: string };
+  | { ok: true; floor: Floor; notices: EditNotice[] }
+  | { ok: false; error: EditError; blockingId?: string; involvesShrinking?: boolean };
 
 /** Tries an edit that holds `constraints`. */
 export type TryEdit = (constraints: ResolvedConstraint[]) => Attempt;
@@ -30,30 +30,42 @@ const STRATEGIES: Strategy[] = [
   { division: 'parallelLines', heldLength: 'minimum', allowsStepRemoval: false },
 ];
 
-const MAX_RELEASED_COUNT = 6;
+const MAX_RELEASED_COUNT = 4;
 
-/** Returns the first success, or else the last failure, which names the obstacle nearest to the edit. */
+/** Returns the first success, or else the last conflict, which names the lock nearest to the edit. */
 export function tryStrategies(tryStrategy: (strategy: Strategy) => Attempt): Attempt {
-  return STRATEGIES.slice(1).reduce((attempt, strategy) => {
-    if (attempt.ok) return attempt;
+  let attempt = tryStrategy(STRATEGIES[0]);
+  let involvesShrinking = !attempt.ok && attempt.involvesShrinking;
+  for (const strategy of STRATEGIES.slice(1)) {
+    if (attempt.ok) break;
+    // The shrink rules make no difference unless a face became too short.
+    if (strategy.heldLength === 'minimum' && !involvesShrinking) continue;
     const next = tryStrategy(strategy);
-    return next.ok || next.blockingId ? next : attempt;
-  }, tryStrategy(STRATEGIES[0]));
+    involvesShrinking ||= !next.ok && next.involvesShrinking;
+    if (next.ok || next.blockingId) attempt = next;
+  }
+  return attempt;
 }
 
-/** Propagates the movement that `model` has so far, and checks the constraints on the resulting floor. */
-export function completeAttempt(model: LineModel, propagation: Propagation): Attempt {
+/** Propagates the movement that the model has so far, and checks the constraints on the resulting floor. */
+export function completeAttempt(propagation: Propagation): Attempt {
   const violated = propagate(propagation);
   if (violated) {
-    const constraintIds = [...propagation.enforced, violated].flatMap((requirement) =>
+    const requirements = [...propagation.enforced, violated];
+    const constraintIds = requirements.flatMap((requirement) =>
       requirement.kind === 'length' && requirement.constraint ? requirement.constraint.id : [],
     );
     const error: EditError =
       violated.kind === 'length' ? { code: 'lengthConflict' } : getViolationError(violated);
-    return { ok: false, error, blockingId: constraintIds.pop() };
+    return {
+      ok: false,
+      error,
+      blockingId: constraintIds.pop(),
+      involvesShrinking: requirements.some(isShrinkLimit),
+    };
   }
-  const result = applyModel(model);
-  if (!result.ok) return result;
+  const result = applyModel(propagation.model);
+  if (!result.ok) return { ...result, involvesShrinking: propagation.enforced.some(isShrinkLimit) };
   const heldIds = new Set(
     resolveConstraints(result.floor)
       .filter(isConstraintSatisfied)

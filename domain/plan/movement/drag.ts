@@ -26,11 +26,11 @@ export function createDragPropagation(model: LineModel): Propagation {
   });
 }
 
-export function applyDrag(model: LineModel, propagation: Propagation): EditResult {
+export function applyDrag(propagation: Propagation): EditResult {
   propagation.enforced = [];
   propagation.variables = [];
   const violated = propagate(propagation);
-  return violated ? refuseEdit(getViolationError(violated)) : applyModel(model);
+  return violated ? refuseEdit(getViolationError(violated)) : applyModel(propagation.model);
 }
 
 /** Bisects for the largest multiple of `resolution` that `tryDistance` accepts. It refuses `blockedDistance`. */

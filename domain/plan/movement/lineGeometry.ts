@@ -2,6 +2,7 @@ import { getDistanceAcross, getDistanceAlong } from '../../geometry/direction';
 import { getProjectionRatio, intersectLines } from '../../geometry/segment';
 import type { Line, Segment } from '../../geometry/segment';
 import {
+  getCrossProduct,
   getDirection,
   getDotProduct,
   getNormal,
@@ -13,6 +14,9 @@ import type { Point } from '../../geometry/vector';
 import type { HalfEdge } from '../graph/wallGraph';
 import { getLine } from './lineModel';
 import type { LineModel, LineNode, WallLine } from './lineModel';
+
+/** sin 4°. A smaller bend is an inaccuracy in a straight wall, and can go either way. */
+const MIN_CORNER_SINE = 0.07;
 
 /** Returns the centreline at the current values of the line's variables. */
 export function getCurrentLine(line: WallLine): Line {
@@ -43,6 +47,18 @@ export function getNodePosition(node: LineNode): Point {
 /** True also for a node that stays in place while a line pivots about it. */
 export function isNodeMoved(node: LineNode): boolean {
   return node.slide.value !== 0 || node.lines.some(isLineMoved);
+}
+
+/** True when the line has pivoted so far that one of its corners is nearly straight or turns the other way. */
+export function hasFlattenedCorner(line: WallLine): boolean {
+  if (!isPivoted(line)) return false;
+  const { direction } = getCurrentLine(line);
+  const isFlattened = (other: WallLine) => {
+    const initialSine = getCrossProduct(line.direction, other.direction);
+    const sine = getCrossProduct(direction, getCurrentLine(other).direction);
+    return Math.abs(initialSine) >= MIN_CORNER_SINE && sine * Math.sign(initialSine) < MIN_CORNER_SINE;
+  };
+  return line.nodes.some((node) => node.lines.some(isFlattened));
 }
 
 export function resetVariables({ lines, nodes }: LineModel): void {

@@ -1,6 +1,6 @@
 import { areDirectionsEqual, areParallel } from '../../geometry/direction';
 import type { Segment } from '../../geometry/segment';
-import { getCrossProduct, getDirection, getNormal } from '../../geometry/vector';
+import { getCrossProduct, getDirection, getDotProduct, getNormal } from '../../geometry/vector';
 import type { Point } from '../../geometry/vector';
 import type { FloorLayout } from '../graph/floorLayout';
 import type { HalfEdge } from '../graph/wallGraph';
@@ -48,6 +48,8 @@ export type LineModel = {
   nodes: LineNode[];
   lineByWall: Map<Wall, WallLine>;
   nodesByVertex: Map<Vertex, LineNode[]>;
+  /** The face that the user edits. It keeps its id when its line's walls are laid again. */
+  editedEdges: HalfEdge[];
   /** The walls whose thickness the edit changes. */
   thicknessByWall: Map<Wall, number>;
 };
@@ -63,6 +65,8 @@ export type GetContinuity = (incoming: HalfEdge, outgoing: HalfEdge) => Continui
 
 /** sin 15°. Lines that are nearer collinear do not fix a corner between them. */
 export const MIN_CROSSING_SINE = 0.2588;
+/** cos 87°. */
+const MAX_SQUARE_COSINE = 0.0523;
 
 export function buildLineModel(floor: Floor, getContinuity: GetContinuity): LineModel {
   const roomLayout = getRoomLayout(floor);
@@ -74,6 +78,7 @@ export function buildLineModel(floor: Floor, getContinuity: GetContinuity): Line
     nodes: [],
     lineByWall: new Map(),
     nodesByVertex: new Map(),
+    editedEdges: [],
     thicknessByWall: new Map(),
   };
   const getPossibleContinuity: GetContinuity = (incoming, outgoing) => {
@@ -104,6 +109,13 @@ export function traceLine(layout: FloorLayout, edge: HalfEdge, getContinuity: Ge
 
 export function doLinesCross(a: WallLine, b: WallLine): boolean {
   return Math.abs(getCrossProduct(a.direction, b.direction)) > MIN_CROSSING_SINE;
+}
+
+/** True when no wall that meets the line is square to it, so that pivoting it loses no right angle. */
+export function isSlanted(line: WallLine): boolean {
+  const isSquare = (other: WallLine) =>
+    Math.abs(getDotProduct(line.direction, other.direction)) < MAX_SQUARE_COSINE;
+  return !line.nodes.some((node) => node.lines.some(isSquare));
 }
 
 export function getLine(model: LineModel, edge: HalfEdge): WallLine {

@@ -35,7 +35,7 @@ export function moveCorner(
   const tryPosition = (point: Point) => {
     resetVariables(model);
     fixCorner(model, node, point);
-    return applyDrag(model, propagation);
+    return applyDrag(propagation);
   };
   const direction = getDirection(vertex, position);
   const tryDistance = (distance: number) => tryPosition(offsetPoint(vertex, direction, distance));

@@ -1,5 +1,5 @@
 import { isPointInRing } from '../../geometry/polygon';
-import { addVectors, getMagnitude, scaleVector } from '../../geometry/vector';
+import { getMagnitude, scaleVector } from '../../geometry/vector';
 import type { Point } from '../../geometry/vector';
 import { acceptEdit, refuseEdit } from '../editResult';
 import type { EditResult } from '../editResult';
@@ -8,9 +8,10 @@ import type { BoundedFace, FloorLayout } from '../graph/floorLayout';
 import { SELECTION_NOT_FOUND, findFiniteError } from '../limits';
 import { findBoundedFaceOfRoom } from '../queries/roomLayout';
 import type { Floor, Vertex } from '../types';
+import { dockRoom } from './dockRoom';
 import { findDragLimit, finishDrag } from './drag';
 import type { DragOptions } from './drag';
-import { createMovedFloor } from './movedFloor';
+import { createMovedFloor, translateVertices } from './movedFloor';
 
 const LIMIT_RESOLUTION = 0.01;
 
@@ -23,7 +24,10 @@ export function isRoomFreeStanding(floor: Floor, roomId: string): boolean {
   return layout.boundedFaces.every((other) => other === boundedFace || !vertices.has(other.cycle[0].start));
 }
 
-/** Moves a free-standing room with its furniture and the walls inside it. It stops at other walls. */
+/**
+ * Moves a free-standing room with its furniture and the walls inside it. It stops at other walls, and
+ * shares a parallel wall that it reaches.
+ */
 export function moveRoom(
   floor: Floor,
   { roomId, displacement }: { roomId: string; displacement: Point },
@@ -37,25 +41,28 @@ export function moveRoom(
   const fullDistance = getMagnitude(displacement);
   if (fullDistance === 0) return acceptEdit(floor);
 
-  const movingVertices = getConnectedVertices(getFloorLayout(floor), boundedFace);
-  const { centerline } = boundedFace.region.boundaries[0];
-  floor.vertices
-    .filter((vertex) => isPointInRing(vertex, centerline))
-    .forEach((vertex) => movingVertices.add(vertex));
+  const movingVertexIds = getMovingVertexIds(floor, boundedFace);
+  const getDisplacement = (distance: number) => scaleVector(displacement, distance / fullDistance);
   const tryDistance = (distance: number) => {
-    const step = scaleVector(displacement, distance / fullDistance);
-    const vertices = floor.vertices.map((vertex) =>
-      movingVertices.has(vertex) ? { ...vertex, ...addVectors(vertex, step) } : vertex,
-    );
+    const vertices = translateVertices(floor.vertices, movingVertexIds, getDisplacement(distance));
     return createMovedFloor(floor, { vertices, walls: floor.walls }, findBoundedFaceOfRoom);
   };
+  const tryDocking = (distance: number) =>
+    dockRoom(floor, roomId, movingVertexIds, getDisplacement(distance));
 
   const result = tryDistance(fullDistance);
-  return finishDrag(
-    floor,
-    result.ok ? result : findDragLimit(floor, tryDistance, fullDistance, LIMIT_RESOLUTION).result,
-    options,
-  );
+  if (result.ok) return finishDrag(floor, result, options);
+  const docked = tryDocking(fullDistance);
+  if (docked) return docked;
+  const limit = findDragLimit(floor, tryDistance, fullDistance, LIMIT_RESOLUTION);
+  return tryDocking(limit.distance) ?? finishDrag(floor, limit.result, options);
+}
+
+function getMovingVertexIds(floor: Floor, boundedFace: BoundedFace): Set<string> {
+  const connectedVertices = getConnectedVertices(getFloorLayout(floor), boundedFace);
+  const { centerline } = boundedFace.region.boundaries[0];
+  const isMoving = (vertex: Vertex) => connectedVertices.has(vertex) || isPointInRing(vertex, centerline);
+  return new Set(floor.vertices.filter(isMoving).map(({ id }) => id));
 }
 
 function findBoundedFaceById(floor: Floor, roomId: string): BoundedFace | undefined {

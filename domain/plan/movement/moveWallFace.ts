@@ -54,7 +54,7 @@ function createWallDrag(floor: Floor, { face, edges: [edge] }: ResolvedFace): Wa
   const tryDistance = (distance: number) => {
     resetVariables(model);
     line.offset.value = distance * Math.sign(getDotProduct(line.normal, face.normal));
-    return applyDrag(model, propagation);
+    return applyDrag(propagation);
   };
   return { tryDistance, limitBySign: new Map() };
 }

@@ -15,7 +15,7 @@ import type { HalfEdge } from '../graph/wallGraph';
 import { findPositionError, findWallCountError } from '../limits';
 import { findBoundedFaceOfRoom } from '../queries/roomLayout';
 import { getExteriorRings } from '../queries/wallShapes';
-import type { Floor, Room } from '../types';
+import type { Floor, Room, Vertex } from '../types';
 
 /** Returns the bounded face of the moved floor that `room` became. */
 type FindMovedFace = (layout: FloorLayout, room: Room) => BoundedFace | undefined;
@@ -51,6 +51,16 @@ export function createMovedFloor(
   return acceptEdit(
     updateRecord(previous, { vertices, walls, rooms: reuseArray(previous.rooms, rooms), furniture }),
   );
+}
+
+export function translateVertices(vertices: Vertex[], vertexIds: Set<string>, displacement: Point): Vertex[] {
+  return vertices.map((vertex) =>
+    vertexIds.has(vertex.id) ? translateRecord(vertex, displacement) : vertex,
+  );
+}
+
+export function translateRecord<Item extends Point>(record: Item, displacement: Point): Item {
+  return { ...record, x: record.x + displacement.x, y: record.y + displacement.y };
 }
 
 function findCrossingError(previousLayout: FloorLayout, layout: FloorLayout): EditError | null {
@@ -90,9 +100,7 @@ function carryFurniture(
   return reuseArray(
     items,
     items.map((item, index) =>
-      isPointInPolygon(initialItems[index], previous)
-        ? { ...item, x: item.x + displacement.x, y: item.y + displacement.y }
-        : item,
+      isPointInPolygon(initialItems[index], previous) ? translateRecord(item, displacement) : item,
     ),
   );
 }

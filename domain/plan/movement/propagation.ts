@@ -1,13 +1,14 @@
 import { memoizeByIdentity } from '@/utils/memoize';
-import { getDistance, getDotProduct } from '../../geometry/vector';
+import { getDistance } from '../../geometry/vector';
 import { getRunEdges } from '../graph/wallGraph';
 import type { HalfEdge } from '../graph/wallGraph';
 import type { ResolvedConstraint } from '../queries/constraintSpans';
 import { doesWallBoundRoom } from '../queries/roomLayout';
 import type { FaceEnd } from './faceEnd';
-import { getNodePosition, isNodeMoved } from './lineGeometry';
+import { getNodePosition, hasFlattenedCorner, isNodeMoved } from './lineGeometry';
+import { isSlanted } from './lineModel';
 import type { LineModel, LineNode, WallLine } from './lineModel';
-import { solveEquations } from './newton';
+import { solveWithNewVariable } from './newton';
 import type { Variable } from './newton';
 import {
   createJunctionRequirements,
@@ -28,16 +29,17 @@ export type PropagationRules = ShrinkRules & {
 
 /** The requirements being enforced, with one variable each. A variable is used at most once. */
 export type Propagation = {
+  model: LineModel;
   rules: PropagationRules;
   enforced: Requirement[];
   variables: Variable[];
   pinned: Variable[];
-  /** Returns the requirements that depend on the nodes that have moved, in the order of enforcement. */
-  getAffectedRequirements: () => Requirement[];
+  /** Each returns the requirements that depend on a node. They are enforced in this order. */
+  getRequirementsByKind: ((node: LineNode) => Requirement[])[];
 };
 
-/** cos 87°. */
-const MAX_SQUARE_COSINE = 0.0523;
+/** Bounds the time that an edit can take. No home has this many walls in one chain of lengths. */
+const MAX_ENFORCED_COUNT = 64;
 
 export function createPropagation(model: LineModel, rules: PropagationRules): Propagation {
   const lengthRequirements = memoizeByIdentity((resolved: ResolvedConstraint) =>
@@ -62,29 +64,26 @@ export function createPropagation(model: LineModel, rules: PropagationRules): Pr
       ]),
   );
 
-  const getAffectedRequirements = () => {
-    const nodes = model.nodes.filter(isNodeMoved);
-    const vertexIds = new Set(nodes.map(({ vertex }) => vertex.id));
-    const constraints = rules.constraints.filter(
-      ({ constraint }) => vertexIds.has(constraint.startVertexId) || vertexIds.has(constraint.endVertexId),
-    );
-    return [
-      ...nodes.flatMap(junctionRequirements),
-      ...constraints.map(lengthRequirements),
-      ...new Set(nodes.flatMap(shrinkRequirements)),
-    ];
-  };
-  return { rules, enforced: [], variables: [], pinned: [], getAffectedRequirements };
+  const lockRequirements = memoizeByIdentity(({ vertex: { id } }: LineNode) =>
+    rules.constraints
+      .filter(({ constraint }) => constraint.startVertexId === id || constraint.endVertexId === id)
+      .map(lengthRequirements),
+  );
+  const getRequirementsByKind = [junctionRequirements, lockRequirements, shrinkRequirements];
+  return { model, rules, enforced: [], variables: [], pinned: [], getRequirementsByKind };
 }
 
 /** Moves further walls until no requirement is violated. Returns the one that no free wall can meet. */
 export function propagate(propagation: Propagation): Requirement | null {
   for (;;) {
-    const violated = propagation.getAffectedRequirements().find((requirement) => requirement.isViolated());
-    if (!violated) return null;
-    const isShrinkLimit = violated.kind === 'minimumLength' || violated.kind === 'openingSpace';
-    if (isShrinkLimit && !propagation.rules.carriesWalls) return violated;
-    if (!enforceRequirement(propagation, violated, getCandidates(propagation, violated))) return violated;
+    const violated = findViolatedRequirements(propagation);
+    if (violated.length === 0) return null;
+    for (const requirement of violated) {
+      if (!requirement.isViolated()) continue;
+      if (isShrinkLimit(requirement) && !propagation.rules.carriesWalls) return requirement;
+      if (!enforceRequirement(propagation, requirement, getCandidates(propagation, requirement)))
+        return requirement;
+    }
   }
 }
 
@@ -94,14 +93,37 @@ export function enforceRequirement(
   requirement: Requirement,
   candidates: Variable[],
 ): boolean {
-  const { enforced, variables, pinned } = propagation;
-  const variable = [...new Set(candidates)]
-    .filter((candidate) => !variables.includes(candidate) && !pinned.includes(candidate))
-    .find((candidate) => solveEquations([...enforced, requirement], [...variables, candidate]));
+  const { model, rules, enforced, variables, pinned } = propagation;
+  if (enforced.length === MAX_ENFORCED_COUNT) return false;
+  const freeCandidates = [...new Set(candidates)].filter(
+    (candidate) => !variables.includes(candidate) && !pinned.includes(candidate),
+  );
+  const isValid = () => rules.pivoting === 'preferred' || !model.lines.some(hasFlattenedCorner);
+  const variable = solveWithNewVariable(
+    { equations: enforced, variables, isValid },
+    requirement,
+    freeCandidates,
+  );
   if (!variable) return false;
   enforced.push(requirement);
   variables.push(variable);
   return true;
+}
+
+export function isShrinkLimit({ kind }: Requirement): boolean {
+  return kind === 'minimumLength' || kind === 'openingSpace';
+}
+
+/** Returns those of the first kind that has any: a face can be short only until a lock moves its other end. */
+function findViolatedRequirements({ model, getRequirementsByKind }: Propagation): Requirement[] {
+  const nodes = model.nodes.filter(isNodeMoved);
+  for (const getRequirements of getRequirementsByKind) {
+    const violated = [...new Set(nodes.flatMap(getRequirements))].filter((requirement) =>
+      requirement.isViolated(),
+    );
+    if (violated.length > 0) return violated;
+  }
+  return [];
 }
 
 /** Returns the variables that move the corner along its face and keep every angle. */
@@ -160,11 +182,4 @@ function getShiftNear(line: WallLine, { vertex }: LineNode): Variable {
 
 function compareSlantedFirst(a: WallLine, b: WallLine): number {
   return Number(isSlanted(b)) - Number(isSlanted(a));
-}
-
-/** True when no wall that meets the line is square to it, so that pivoting it loses no right angle. */
-function isSlanted(line: WallLine): boolean {
-  const isSquare = (other: WallLine) =>
-    Math.abs(getDotProduct(line.direction, other.direction)) < MAX_SQUARE_COSINE;
-  return !line.nodes.some((node) => node.lines.some(isSquare));
 }

@@ -1,23 +1,19 @@
 import { createId } from '@/utils/createId';
 import { getDistanceAlong } from '../../geometry/direction';
-import { EPSILON, arePointsEqual, getDistance, getMidpoint } from '../../geometry/vector';
-import type { Point } from '../../geometry/vector';
+import { arePointsEqual, getDistance } from '../../geometry/vector';
 import { mergeStraightWalls } from '../editing/mergeStraightWalls';
 import { reuseArray, updateRecord } from '../editing/records';
-import { getDraftRecords, reconnectWall } from '../editing/wallDraft';
+import { getDraftRecords } from '../editing/wallDraft';
 import type { DraftWall } from '../editing/wallDraft';
 import type { FloorWalls } from '../graph/floorLayout';
-import { getRunEdges } from '../graph/wallGraph';
-import type { HalfEdge } from '../graph/wallGraph';
-import { DEFAULT_WALL_MATERIAL } from '../types';
-import type { Vertex, Wall } from '../types';
-import { getCornerNode, getThickness } from './faceEnd';
-import { getCurrentDirection, getCurrentLine, getNodePosition, isNodeMoved } from './lineGeometry';
+import type { Vertex } from '../types';
+import { getThickness } from './faceEnd';
+import { layWalls } from './layWalls';
+import type { GetVertex } from './layWalls';
+import { getCurrentLine, getNodePosition, isNodeMoved } from './lineGeometry';
 import type { LineModel, LineNode, WallLine } from './lineModel';
 
-export type MovedWalls = FloorWalls & { getVertex: (node: LineNode) => Vertex };
-
-type GetVertex = MovedWalls['getVertex'];
+export type MovedWalls = FloorWalls & { getVertex: GetVertex };
 
 /** A vertex that moves less keeps its record: the rest is the solver's residual. */
 const MIN_DISPLACEMENT = 1e-10;
@@ -38,21 +34,20 @@ export function rebuildWalls(model: LineModel): MovedWalls {
   const vertexById = new Map(floor.vertices.map((vertex) => [vertex.id, vertex]));
   vertexByNode.forEach((vertex) => vertexById.set(vertex.id, vertex));
   const vertices = reuseArray(floor.vertices, [...vertexById.values()]);
-  const walls = reuseArray(
-    floor.walls,
-    model.roomLayout.layout.edges.map((edge) => getResizedWall(model, edge)),
-  );
-  if (changedLines.length === 0 && model.thicknessByWall.size === 0) return { vertices, walls, getVertex };
+  if (changedLines.length === 0 && model.thicknessByWall.size === 0)
+    return { vertices, walls: floor.walls, getVertex };
 
   const wallById = new Map<string, DraftWall | null>(
-    walls.map((wall) => [
-      wall.id,
-      { wall, start: vertexById.get(wall.startVertexId)!, end: vertexById.get(wall.endVertexId)! },
-    ]),
+    model.roomLayout.layout.edges.map((edge) => {
+      const wall = updateRecord(edge.wall, { thickness: getThickness(model, edge) });
+      return [wall.id, { wall, start: vertexById.get(edge.start.id)!, end: vertexById.get(edge.end.id)! }];
+    }),
   );
   changedLines.forEach((line) => {
     line.edges.forEach(({ wall }) => wallById.set(wall.id, null));
-    layWalls(model, line, getVertex).forEach((draftWall) => wallById.set(draftWall.wall.id, draftWall));
+    layWalls(model, line, getSortedVertices(line, getVertex), getVertex).forEach((draftWall) =>
+      wallById.set(draftWall.wall.id, draftWall),
+    );
   });
   const draft = { floor, vertices, walls: [...wallById.values()].filter((draftWall) => draftWall !== null) };
   mergeStraightWalls(draft);
@@ -110,75 +105,4 @@ function isLineIntact(line: WallLine, getVertex: GetVertex): boolean {
   if (ids.length !== edges.length + 1) return false;
   if (edges.length === 1 && ids[0] === edges[0].end.id) ids.reverse();
   return edges.every(({ start, end }, index) => start.id === ids[index] && end.id === ids[index + 1]);
-}
-
-function getResizedWall(model: LineModel, edge: HalfEdge): Wall {
-  const thickness = getThickness(model, edge);
-  return thickness === edge.wall.thickness ? edge.wall : updateRecord(edge.wall, { thickness });
-}
-
-function layWalls(model: LineModel, line: WallLine, getVertex: GetVertex): DraftWall[] {
-  if (line.edges.length === 0) return [createStepWall(model, line, getVertex)];
-  const vertices = getSortedVertices(line, getVertex);
-  const unusedWalls = new Set(line.edges.map(({ wall }) => wall));
-  const twins = line.edges.map(({ twin }) => twin);
-
-  return vertices.slice(1).map((end, index) => {
-    const start = vertices[index];
-    const midpoint = getMidpoint(start, end);
-    const right = findSideAt(model, line.edges, midpoint, getVertex);
-    const left = findSideAt(model, twins, midpoint, getVertex);
-    const source = right ?? left?.twin ?? line.edges[0];
-    const wall = getResizedWall(model, source);
-    if (right?.wall === left?.wall && unusedWalls.delete(source.wall)) {
-      const [wallStart, wallEnd] = source.side === 'inside' ? [start, end] : [end, start];
-      return {
-        wall: updateRecord(wall, { startVertexId: wallStart.id, endVertexId: wallEnd.id }),
-        start: wallStart,
-        end: wallEnd,
-      };
-    }
-    const materials = { materialInside: getMaterial(right), materialOutside: getMaterial(left) };
-    return reconnectWall({ ...wall, ...materials, id: createId() }, start, end);
-  });
-}
-
-/** Returns the one of `edges` whose surface now lies along `point`, or null where the surface is new. */
-function findSideAt(
-  model: LineModel,
-  edges: HalfEdge[],
-  point: Point,
-  getVertex: GetVertex,
-): HalfEdge | null {
-  const getOvershoot = (first: HalfEdge, last: HalfEdge) => {
-    const direction = getCurrentDirection(model, first);
-    const before = getDistanceAlong(point, direction, getVertex(getCornerNode(model, first, 'start')));
-    const after = getDistanceAlong(getVertex(getCornerNode(model, last, 'end')), direction, point);
-    return Math.max(0, before, after);
-  };
-  const candidates = edges.filter((edge) => {
-    const runEdges = getRunEdges(edge);
-    return getOvershoot(runEdges[0], runEdges[runEdges.length - 1]) < EPSILON / 2;
-  });
-  return candidates.sort((a, b) => getOvershoot(a, a) - getOvershoot(b, b))[0] ?? null;
-}
-
-/** The step between two parts of a wall takes the materials of the first and the smaller thickness. */
-function createStepWall(model: LineModel, { nodes }: WallLine, getVertex: GetVertex): DraftWall {
-  const [incoming, outgoing] = nodes.map(({ vertex, lines: [part] }) =>
-    part.start === vertex ? part.edges[0].twin : part.edges[part.edges.length - 1],
-  );
-  const wall = {
-    ...incoming.wall,
-    id: createId(),
-    thickness: Math.min(getThickness(model, incoming), getThickness(model, outgoing)),
-    materialInside: getMaterial(incoming),
-    materialOutside: getMaterial(incoming.twin),
-  };
-  return reconnectWall(wall, getVertex(nodes[0]), getVertex(nodes[1]));
-}
-
-function getMaterial(edge: HalfEdge | null): string {
-  if (!edge) return DEFAULT_WALL_MATERIAL;
-  return edge.side === 'inside' ? edge.wall.materialInside : edge.wall.materialOutside;
 }

@@ -12,7 +12,7 @@ import { createFaceEnd, getFacePoint, getSurfacePoint } from './faceEnd';
 import type { FaceEnd } from './faceEnd';
 import { getCurrentDirection, getCurrentLine, getNodePosition } from './lineGeometry';
 import type { LineModel, LineNode } from './lineModel';
-import type { Equation } from './newton';
+import type { Equation, Variable } from './newton';
 
 /** A condition that moved walls must meet. Once violated, it is enforced as an equation. */
 export type Requirement = Equation & {
@@ -36,6 +36,11 @@ const TOLERANCE = EPSILON / 2;
 /** Tight, because a vertex off its line bends the wall. */
 const JUNCTION_TOLERANCE = 1e-9;
 
+const getNodeVariables = memoizeByIdentity(({ slide, lines }: LineNode) => [
+  slide,
+  ...lines.flatMap(({ offset, startShift, endShift }) => [offset, startShift, endShift]),
+]);
+
 export const getOpeningsByWallId = memoizeByIdentity((openings: Opening[]) => {
   const openingsByWallId = new Map<string, Opening[]>();
   openings.forEach((opening) =>
@@ -57,6 +62,7 @@ export function createLengthRequirement(
     kind: 'length',
     constraint,
     ends,
+    dependencies: getDependencies(ends),
     getResidual,
     isViolated: () => Math.abs(getResidual()) > TOLERANCE,
   };
@@ -75,6 +81,7 @@ export function createJunctionRequirements(node: LineNode): Requirement[] {
         kind: 'junction',
         node,
         ends: [],
+        dependencies: getNodeVariables(node),
         getResidual,
         isViolated: () => Math.abs(getResidual()) > JUNCTION_TOLERANCE,
       };
@@ -141,6 +148,10 @@ export function getCornersAtStart(model: LineModel, edge: HalfEdge): FaceEnd[] {
   return corners;
 }
 
+function getDependencies([start, end]: FaceEnd[]): Variable[] {
+  return getNodeVariables(start.node).concat(getNodeVariables(end.node));
+}
+
 function createFaceSpan(model: LineModel, first: ResolvedFace, last: ResolvedFace) {
   const start = createFaceEnd(model, first.edges[0], 'start');
   const end = createFaceEnd(model, last.edges[last.edges.length - 1], 'end');
@@ -163,6 +174,7 @@ function createLowerBound(
   return {
     kind,
     ends,
+    dependencies: getDependencies(ends),
     getResidual: () => getLength() - heldLength,
     isViolated: () => getLength() < minimum - TOLERANCE,
   };

@@ -1,14 +1,16 @@
 import { WALL_LENGTH_RANGE } from '@/constants/limits';
 import { createId } from '@/utils/createId';
 import { areParallel } from '../../geometry/direction';
+import { reverseSegment } from '../../geometry/segment';
 import { getCrossProduct, getDotProduct } from '../../geometry/vector';
-import { replaceConstraint, reverseSegment } from '../editing/drawnOutline';
+import { replaceConstraint } from '../editing/drawnOutline';
 import { finishWallEdit } from '../editing/finishEdit';
 import { getOppositeEnd } from '../editing/placeOpenings';
 import { updateRecord } from '../editing/records';
 import { refuseEdit } from '../editResult';
 import type { EditNotice, EditResult } from '../editResult';
 import { getFloorLayout } from '../graph/floorLayout';
+import { getEdgeBeyond, getRunEdges } from '../graph/wallGraph';
 import type { HalfEdge } from '../graph/wallGraph';
 import { SELECTION_NOT_FOUND, findRangeError } from '../limits';
 import { isConstraintSatisfied, resolveConstraints } from '../queries/constraintSpans';
@@ -19,8 +21,8 @@ import type { ResolvedFace } from '../queries/wallFaces';
 import type { Floor, SegmentEnd } from '../types';
 import { completeAttempt, refuseAttempt, tryReleasingConstraints, tryStrategies } from './constrainedEdit';
 import type { Attempt, TryEdit } from './constrainedEdit';
-import { createDivision, createKinks, getEndVertices } from './continuity';
-import { MIN_CROSSING_SINE, buildLineModel, getLine } from './lineModel';
+import { createDivision, createKinks, getEndVertices, keepStraight } from './continuity';
+import { MIN_CROSSING_SINE, buildLineModel, getLine, isSlanted } from './lineModel';
 import type { LineModel } from './lineModel';
 import {
   createPropagation,
@@ -100,20 +102,31 @@ function createLengthEdit(
 }
 
 function getAdjoiningEdge({ target: { edges }, movingEnd }: LengthEdit): HalfEdge {
-  return movingEnd === 'start' ? edges[0].previous : edges[edges.length - 1].next;
+  return getEdgeBeyond(edges, movingEnd);
 }
 
-/** An adjoining wall that is absent or collinear needs no special case: the corner slides along the line. */
+/**
+ * An adjoining wall that is absent, collinear or slanted needs no special case here: `tryMovingWalls` then
+ * slides the corner and keeps the right angles around it.
+ */
 function isCornerOnlyDefault(edit: LengthEdit): boolean {
-  const [{ direction, cycleIndex }] = edit.target.edges;
-  const layout = getFloorLayout(edit.floor);
-  if (edit.target.face.roomId && layout.boundaries[cycleIndex].runs.length === TRIANGLE_FACE_COUNT)
-    return true;
-  const adjoiningDirection = getAdjoiningEdge(edit).direction;
-  return (
-    !areParallel(direction, adjoiningDirection) &&
-    Math.abs(getCrossProduct(direction, adjoiningDirection)) <= MIN_CROSSING_SINE
-  );
+  const [edge] = edit.target.edges;
+  const { boundaries } = getFloorLayout(edit.floor);
+  if (edit.target.face.roomId && boundaries[edge.cycleIndex].runs.length === TRIANGLE_FACE_COUNT) return true;
+
+  const adjoiningEdge = getAdjoiningEdge(edit);
+  if (areParallel(edge.direction, adjoiningEdge.direction)) return false;
+  if (Math.abs(getCrossProduct(edge.direction, adjoiningEdge.direction)) > MIN_CROSSING_SINE) return false;
+  const model = buildLineModel(edit.floor, keepStraight);
+  return !isSlanted(getLine(model, edge)) && !isSlanted(getLine(model, adjoiningEdge));
+}
+
+/** Returns the wall to divide at a junction: the adjoining one, or the square wall beyond a cut corner. */
+function getDividedEdge(edit: LengthEdit): HalfEdge {
+  const adjoiningEdge = getAdjoiningEdge(edit);
+  const nextEdge = getEdgeBeyond(getRunEdges(adjoiningEdge), edit.movingEnd);
+  const isSquare = ({ direction }: HalfEdge) => areParallel(direction, edit.target.face.normal);
+  return !isSquare(adjoiningEdge) && isSquare(nextEdge) ? nextEdge : adjoiningEdge;
 }
 
 function withFallback(tryFirst: TryEdit, trySecond: TryEdit): TryEdit {
@@ -128,7 +141,7 @@ function withFallback(tryFirst: TryEdit, trySecond: TryEdit): TryEdit {
 function tryMovingWalls(edit: LengthEdit, constraints: ResolvedConstraint[]): Attempt {
   const layout = getFloorLayout(edit.floor);
   return tryStrategies(({ division, ...shrinkRules }) => {
-    const model = buildLineModel(edit.floor, createDivision(layout, getAdjoiningEdge(edit), division));
+    const model = buildLineModel(edit.floor, createDivision(layout, getDividedEdge(edit), division));
     return tryLength(edit, model, { ...shrinkRules, constraints, pivoting: 'slanted', carriesWalls: true });
   });
 }
@@ -155,6 +168,7 @@ function tryLength(
   rules: PropagationRules,
 ): Attempt {
   const requirement = createLengthRequirement(model, { first: target, last: target }, length, null);
+  model.editedEdges = target.edges;
   const [start, end] = requirement.ends;
   const ends = { start, end };
   const propagation = createPropagation(model, rules);
@@ -170,7 +184,7 @@ function tryLength(
     : getCornerVariables(ends[movingEnd]);
   if (!enforceRequirement(propagation, requirement, candidates))
     return { ok: false, error: { code: 'roomCollapses' } };
-  const attempt = completeAttempt(model, propagation);
+  const attempt = completeAttempt(propagation);
   // The typed length itself fails only where a third wall comes to cover its corner.
   return !attempt.ok && attempt.blockingId === constraintId
     ? { ok: false, error: { code: 'wallsCross' } }

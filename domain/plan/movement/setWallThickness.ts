@@ -68,7 +68,7 @@ function tryThickness(
     carriesWalls: true,
   });
   propagation.pinned.push(line.offset, line.startShift, line.endShift);
-  return completeAttempt(model, propagation);
+  return completeAttempt(propagation);
 }
 
 /** Divides the face's walls from those that continue them, which keep their thickness and their position. */
