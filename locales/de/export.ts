@@ -47,6 +47,7 @@ export const exportScreen: typeof en = {
     thickness: 'Stärke',
     outsideWalls: 'Außenwände',
     insideWalls: 'Innenwände',
+    lowWalls: 'Niedrige Mauern',
     markedWalls: 'Wände mit dieser Nummer',
     wallLength: 'Weitere Maße',
     length: 'Länge',

@@ -46,6 +46,7 @@ export const exportScreen = {
     thickness: 'Thickness',
     outsideWalls: 'Outside walls',
     insideWalls: 'Inside walls',
+    lowWalls: 'Low walls',
     markedWalls: 'Walls with this number',
     wallLength: 'Other lengths',
     length: 'Length',

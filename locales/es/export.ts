@@ -47,6 +47,7 @@ export const exportScreen: typeof en = {
     thickness: 'Grosor',
     outsideWalls: 'Paredes exteriores',
     insideWalls: 'Paredes interiores',
+    lowWalls: 'Muros bajos',
     markedWalls: 'Paredes con este número',
     wallLength: 'Otras medidas',
     length: 'Longitud',

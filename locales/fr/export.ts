@@ -47,6 +47,7 @@ export const exportScreen: typeof en = {
     thickness: 'Épaisseur',
     outsideWalls: 'Murs extérieurs',
     insideWalls: 'Murs intérieurs',
+    lowWalls: 'Murets',
     markedWalls: 'Murs portant ce numéro',
     wallLength: 'Autres cotes',
     length: 'Longueur',

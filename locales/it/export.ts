@@ -47,6 +47,7 @@ export const exportScreen: typeof en = {
     thickness: 'Spessore',
     outsideWalls: 'Pareti esterne',
     insideWalls: 'Pareti interne',
+    lowWalls: 'Muretti',
     markedWalls: 'Pareti con questo numero',
     wallLength: 'Altre misure',
     length: 'Lunghezza',

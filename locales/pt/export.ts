@@ -47,6 +47,7 @@ export const exportScreen: typeof en = {
     thickness: 'Espessura',
     outsideWalls: 'Paredes exteriores',
     insideWalls: 'Paredes interiores',
+    lowWalls: 'Muretes',
     markedWalls: 'Paredes com este número',
     wallLength: 'Outras medidas',
     length: 'Comprimento',

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { SafeAreaView, useSafeAreaFrame } from 'react-native-safe-area-context';
+import { ScrollView, StyleSheet, View, useWindowDimensions } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
 import { Header } from '@/components/layout/Header';
 import { Screen } from '@/components/layout/Screen';
 import { usePaneLayout } from '@/components/layout/usePaneLayout';
@@ -16,7 +16,7 @@ const MIN_PREVIEW_HEIGHT = 200;
 export function ExportLayout({ tabs, preview, controls }: Props) {
   const { t } = useTranslation();
   const { kind } = usePaneLayout();
-  const { width, height } = useSafeAreaFrame();
+  const { width, height } = useWindowDimensions();
   const header = <Header title={t('export.title')} />;
 
   if (kind === 'spanned') {

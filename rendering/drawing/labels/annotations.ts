@@ -14,7 +14,6 @@ const LINE_STYLES = {
 
 /** In paint order. */
 const OVERLAY_STYLES = {
-  backdrop: { fill: PLAN_COLORS.paper, fillOpacity: PLAN_OPACITIES.labelBackdrop },
   lockBody: { fill: PLAN_COLORS.selectionText },
   lockShackle: { stroke: PLAN_COLORS.selectionText, strokeWidth: PLAN_STROKES.lockShackle },
   openingMarker: {
@@ -35,16 +34,21 @@ const OVERLAY_STYLES = {
 type AnnotationPaint = keyof typeof LINE_STYLES | keyof typeof OVERLAY_STYLES;
 
 /** The text of a drawing and the marks that belong to it, as they are laid out. */
-export type Annotations = { labels: DrawingLabel[]; marks: PathBatch<AnnotationPaint> };
+export type Annotations = {
+  labels: DrawingLabel[];
+  marks: PathBatch<AnnotationPaint>;
+  /** By colour. */
+  backdrops: PathBatch<string>;
+};
 
 const BACKDROP_RADIUS = 4;
 
 export function createAnnotations(): Annotations {
-  return { labels: [], marks: new PathBatch() };
+  return { labels: [], marks: new PathBatch(), backdrops: new PathBatch() };
 }
 
 /** Returns the dimension lines apart from the other marks, so that the canvas can draw them under the furniture. */
-export function buildAnnotationPaths({ marks }: Annotations): {
+export function buildAnnotationPaths({ marks, backdrops }: Annotations): {
   lines: DrawingPath[];
   overlays: DrawingPath[];
 } {
@@ -52,13 +56,22 @@ export function buildAnnotationPaths({ marks }: Annotations): {
     Object.entries(styles).flatMap(([paint, style]) =>
       createPath(paint, marks.getData(paint as AnnotationPaint), style),
     );
-  return { lines: createPaths(LINE_STYLES), overlays: createPaths(OVERLAY_STYLES) };
+  const backdropPaths = backdrops
+    .getPaints()
+    .flatMap((fill) =>
+      createPath(`backdrop-${fill}`, backdrops.getData(fill), {
+        fill,
+        fillOpacity: PLAN_OPACITIES.labelBackdrop,
+      }),
+    );
+  return { lines: createPaths(LINE_STYLES), overlays: backdropPaths.concat(createPaths(OVERLAY_STYLES)) };
 }
 
 /** Call once the space is laid out: a later dimension line may cross an earlier label. */
-export function addBackdrops({ marks }: Annotations, space: LabelSpace): void {
+export function addBackdrops({ backdrops }: Annotations, space: LabelSpace): void {
   space.labels.forEach((label) => {
-    if (overlapsAny(label, space.avoided)) marks.add('backdrop', traceRoundedBox(label.box, BACKDROP_RADIUS));
+    if (overlapsAny(label, space.avoided))
+      backdrops.add(space.backdropColor, traceRoundedBox(label.box, BACKDROP_RADIUS));
   });
 }
 

@@ -126,6 +126,7 @@ export function placeSplitConstraints(
     containsPoint: () => true,
     blocked: geometry.wallShapes.map((shape) => createWallObstacle(shape, transform)),
     labels: annotations.labels.map(({ hitBox }) => createBoundsObstacle(hitBox)),
+    backdropColor: PLAN_COLORS.paper,
     avoided: [],
   };
   spans.forEach((span) => {

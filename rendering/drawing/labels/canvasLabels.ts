@@ -98,6 +98,7 @@ function layoutRoom(layout: CanvasLayout, room: RoomGeometry, dimensions: Dimens
   const { width, height } = MIN_LABELLED_ROOM_SIZE;
   if (bounds.maxX - bounds.minX < width || bounds.maxY - bounds.minY < height) return;
   const space = createRoomSpace(scene, room);
+  if (room.room.id === layout.selectedRoomId) space.backdropColor = PLAN_COLORS.selectionSurface;
 
   // The name comes first, but keeps off the dimensions' preferred positions where it can.
   const preferred = dimensions.map((alternatives) => chooseDimension(space, alternatives));

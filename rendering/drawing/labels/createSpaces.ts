@@ -1,3 +1,4 @@
+import { getFloorMaterial } from '@/content/materials';
 import { getFootprintBox } from '@/domain/furniture/footprint';
 import { findItemsInBounds } from '@/domain/furniture/stacking';
 import type { FurnitureItem } from '@/domain/furniture/types';
@@ -12,6 +13,7 @@ import { memoizeByIdentity } from '@/utils/memoize';
 import type { FloorGeometry, RoomGeometry } from '../floorGeometry';
 import type { FloorScene } from '../floorScene';
 import { getFrontSide, getOpeningBox } from '../layers/openingLayer';
+import { PLAN_COLORS } from '../planStyle';
 import { toPlanPoint } from '../viewTransform';
 import type { ViewTransform } from '../viewTransform';
 import { createPlanObstacle } from './labelSpace';
@@ -30,6 +32,7 @@ export function createRoomSpace(scene: FloorScene, roomGeometry: RoomGeometry): 
       .filter((item) => !isRug(item))
       .map(getItemObstacle)
       .concat(getOpeningObstacles(scene, room.id)),
+    backdropColor: getFloorMaterial(room.floorMaterial).planFill,
     rugs: items.filter(isRug).map((item) => getItemObstacle(item).bounds),
   };
 }
@@ -40,6 +43,7 @@ export function createOutsideSpace(scene: FloorScene): LabelSpace {
     containsPoint: (point) => isOutside(geometry, toPlanPoint(point, transform)),
     blocked: geometry.wallShapes.filter(isExteriorWall).map((shape) => createWallObstacle(shape, transform)),
     labels: [],
+    backdropColor: PLAN_COLORS.paper,
     avoided: getOpeningObstacles(scene, null),
   };
 }

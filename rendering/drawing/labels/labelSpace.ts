@@ -19,6 +19,8 @@ export type LabelSpace = {
   labels: Obstacle[];
   /** Furniture, door swings and dimension lines. A label covers them only as a last resort, on a backdrop. */
   avoided: Obstacle[];
+  /** The colour of the floor or the paper, for backdrops. */
+  backdropColor: string;
   /** A room's name may lie on a rug, but prefers not to straddle its edge. */
   rugs?: Bounds[];
 };

@@ -5,7 +5,7 @@ import { measureTextWidth, splitIntoTwoLines, truncateText } from './textMetrics
 type CaptionLine = { text: string; style: LabelStyle };
 
 /** A room's name and area as centred lines. The size is on screen, and includes the padding. */
-export type Caption = Size & { lines: CaptionLine[]; isVertical: boolean };
+export type Caption = Size & { lines: CaptionLine[]; isVertical: boolean; isCompact: boolean };
 
 export type CaptionContent = { name: string; area: string; nameStyle: LabelStyle; areaStyle: LabelStyle };
 
@@ -23,13 +23,16 @@ export function createFullCaptions({ name, area, nameStyle, areaStyle }: Caption
   const lines = splitIntoTwoLines(name);
   const canWrap = lines.length > 1 && lines.every(({ length }) => length >= MIN_WRAPPED_LINE_LENGTH);
   const nameLayouts = canWrap ? [[name], lines] : [[name]];
-  const createLayout = (texts: string[], style: LabelStyle, lastStyle: LabelStyle) =>
-    createCaption(texts.map((text) => ({ text, style })).concat({ text: area, style: lastStyle }));
-  const [compactName, compactArea] = [toCompactStyle(nameStyle), toCompactStyle(areaStyle)];
-  return nameLayouts.flatMap((texts) => [
-    createLayout(texts, nameStyle, areaStyle),
-    createLayout(texts, compactName, compactArea),
-  ]);
+  const createLayout = (texts: string[], isCompact: boolean) => {
+    const [style, lastStyle] = isCompact
+      ? [toCompactStyle(nameStyle), toCompactStyle(areaStyle)]
+      : [nameStyle, areaStyle];
+    return createCaption(
+      texts.map((text) => ({ text, style })).concat({ text: area, style: lastStyle }),
+      isCompact,
+    );
+  };
+  return nameLayouts.flatMap((texts) => [createLayout(texts, false), createLayout(texts, true)]);
 }
 
 /** Returns the layouts for a room that is `maxWidth` wide and too small for a full caption. */
@@ -42,19 +45,19 @@ export function createReducedCaptions(
   const areaLine = { text: area, style: toCompactStyle(areaStyle) };
   const isReadable = text === name || text.length >= MIN_TRUNCATED_LENGTH;
   const layouts = isReadable ? [[{ text, style }, areaLine], [{ text, style }], [areaLine]] : [[areaLine]];
-  return layouts.map(createCaption);
+  return layouts.map((lines) => createCaption(lines, true));
 }
 
 /** Turns `caption` to read from the bottom up, for a corridor that runs down the screen. */
-export function toVerticalCaption({ lines, width, height }: Caption): Caption {
-  return { lines, isVertical: true, width: height, height: width };
+export function toVerticalCaption({ lines, isCompact, width, height }: Caption): Caption {
+  return { lines, isCompact, isVertical: true, width: height, height: width };
 }
 
 function toCompactStyle({ fontSize, fontWeight, color }: LabelStyle): LabelStyle {
   return { fontSize: Math.round(fontSize * COMPACT_FONT_RATIO * 2) / 2, fontWeight, color };
 }
 
-function createCaption(lines: CaptionLine[]): Caption {
+function createCaption(lines: CaptionLine[], isCompact: boolean): Caption {
   let width = 0;
   let height = 0;
   lines.forEach(({ text, style }) => {
@@ -63,6 +66,7 @@ function createCaption(lines: CaptionLine[]): Caption {
   });
   return {
     lines,
+    isCompact,
     isVertical: false,
     width: width + 2 * CAPTION_PADDING.width,
     height: height + 2 * CAPTION_PADDING.height,

@@ -79,7 +79,8 @@ function findCaptionPosition(space: LabelSpace, bounds: Bounds, captions: Captio
       findBestRectangle(freeRectangles, caption, roomCenter);
     if (rectangle) return { caption, center: getBoundsCenter(rectangle) };
   }
-  for (const caption of fitting) {
+  // Over furniture, a smaller caption hides less.
+  for (const caption of fitting.filter(({ isCompact }) => isCompact)) {
     const center = findLeastCoveredCenter(roomRectangles, caption, space.avoided, roomCenter);
     if (center) return { caption, center };
   }

@@ -1,6 +1,5 @@
 import { doBoundsOverlap, getBounds } from '@/domain/geometry/bounds';
 import { getWallSilhouette, isOutdoorRoom } from '@/domain/plan';
-import type { WallShape } from '@/domain/plan/measurementTypes';
 import type { Floor } from '@/domain/plan/types';
 import { memoizeByIdentity } from '@/utils/memoize';
 import type { DrawingPath, Viewport } from '../drawingTypes';
@@ -9,6 +8,7 @@ import { memoizeByTransform } from '../memoizeByTransform';
 import { createPath } from '../pathBatch';
 import { traceRing } from '../pathData';
 import { PLAN_COLORS } from '../planStyle';
+import { getWallRole } from '../wallRole';
 
 const getRingBounds = memoizeByIdentity(getBounds);
 const traceSilhouetteRing = memoizeByTransform(traceRing);
@@ -26,15 +26,11 @@ export function buildFloorBelowLayer(floorBelow: Floor, viewport: Viewport): Dra
   return buildSilhouette('floor-below', floorBelow, PLAN_COLORS.floorBelow, viewport);
 }
 
-/** A low wall, such as a parapet or a fence, borders outdoor rooms only. */
-function isLowWall({ roomsById }: FloorGeometry, { inside, outside }: WallShape): boolean {
-  const rooms = [inside, outside].flatMap(({ roomId }) => (roomId && roomsById.get(roomId)) || []);
-  return rooms.length > 0 && rooms.every(isOutdoorRoom);
-}
-
 /** The remaining walls are mitred again, so that the junctions of the low ones leave no notch in the building. */
 const removeLowWalls = memoizeByIdentity((geometry: FloorGeometry): Floor => {
-  const walls = geometry.wallShapes.filter((shape) => !isLowWall(geometry, shape)).map(({ wall }) => wall);
+  const walls = geometry.wallShapes
+    .filter((shape) => getWallRole(geometry, shape) !== 'low')
+    .map(({ wall }) => wall);
   return { ...geometry.floor, walls, rooms: [], openings: [], lengthConstraints: [] };
 });
 

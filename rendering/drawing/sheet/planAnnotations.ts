@@ -107,10 +107,10 @@ function compareInReadingOrder(a: OpeningShape, b: OpeningShape): number {
 }
 
 function markWalls({ geometry }: FloorScene, text: SheetText, addMarkers: AddMarkers): Table {
-  const { outside, inside, exceptions } = summarizeWallThicknesses(geometry.wallShapes);
-  const rows: TableRow[] = [];
-  if (outside !== null) rows.push({ cells: [text.getTerm('outsideWalls'), text.formatDecimal(outside)] });
-  if (inside !== null) rows.push({ cells: [text.getTerm('insideWalls'), text.formatDecimal(inside)] });
+  const { usual, exceptions } = summarizeWallThicknesses(geometry);
+  const rows = usual.map(({ role, thickness }): TableRow => ({
+    cells: [text.getTerm(`${role}Walls`), text.formatDecimal(thickness)],
+  }));
   exceptions.forEach(({ thickness, walls }) => {
     const targets = walls.filter((shape) => isLongestOfRun(shape, walls)).map(getWallTargets);
     rows.push({

@@ -12,6 +12,7 @@ type SheetTerm =
   | 'thickness'
   | 'outsideWalls'
   | 'insideWalls'
+  | 'lowWalls'
   | 'markedWalls'
   | 'wallLength'
   | 'length'

@@ -19,6 +19,7 @@ const MARKER_CELL_WIDTH = 20;
 const MIN_FIGURE_WIDTH = 24;
 const CELL_GAP = 10;
 const COLUMN_GAP = 24;
+const MIN_CONTINUED_ROW_COUNT = 3;
 
 export function getMinTableWidth(tables: Table[]): number {
   return Math.max(0, ...tables.map((table) => MARKER_CELL_WIDTH + sumValues(measureCellWidths(table))));
@@ -28,11 +29,10 @@ export function layoutTables(tables: Table[], width: number): TableLayout {
   const columnCount = Math.max(Math.floor((width + COLUMN_GAP) / (getMinTableWidth(tables) + COLUMN_GAP)), 1);
   const columnWidth = (width + COLUMN_GAP) / columnCount - COLUMN_GAP;
   const rowCount = sumValues(tables.map(({ rows }) => rows.length));
-  for (let lineCount = Math.ceil(rowCount / columnCount) + 1; ; lineCount++) {
-    const columns = flowIntoColumns(tables, lineCount);
-    const height = Math.max(...columns.map(({ length }) => length)) * LINE_HEIGHT;
-    if (columns.length <= columnCount) return { columns, columnWidth, height };
-  }
+  let lineCount = Math.ceil(rowCount / columnCount) + 1;
+  while (flowIntoColumns(tables, lineCount).length > columnCount) lineCount++;
+  const columns = flowIntoColumns(tables, lineCount);
+  return { columns, columnWidth, height: Math.max(...columns.map(({ length }) => length)) * LINE_HEIGHT };
 }
 
 export function addTables(
@@ -65,8 +65,8 @@ function flowIntoColumns(tables: Table[], maxLineCount: number): TableLine[][] {
   tables.forEach((table) => {
     const cellWidths = measureCellWidths(table);
     table.rows.forEach((row, rowIndex) => {
-      const neededLineCount = rowIndex === 0 ? 2 : 1;
-      if (columns[columns.length - 1].length + neededLineCount > maxLineCount) columns.push([]);
+      if (needsNewColumn(maxLineCount - columns[columns.length - 1].length, table, rowIndex))
+        columns.push([]);
       const column = columns[columns.length - 1];
       if (rowIndex === 0 || column.length === 0)
         column.push({ cells: table.headings, cellWidths, isHeading: true });
@@ -74,6 +74,12 @@ function flowIntoColumns(tables: Table[], maxLineCount: number): TableLine[][] {
     });
   });
   return columns;
+}
+
+/** A column never ends in a heading, and runs over rather than leave a table's last rows on their own. */
+function needsNewColumn(freeLineCount: number, { rows }: Table, rowIndex: number): boolean {
+  if (rowIndex === 0) return freeLineCount < 2;
+  return freeLineCount < 1 && rows.length - rowIndex >= MIN_CONTINUED_ROW_COUNT;
 }
 
 function addLine(annotations: Annotations, line: TableLine, topLeft: ScreenPoint, width: number): void {

@@ -1,25 +1,34 @@
 import { areParallel } from '@/domain/geometry/direction';
 import type { WallShape } from '@/domain/plan/measurementTypes';
+import { groupBy } from '@/utils/groupBy';
 import { sumValues } from '@/utils/numbers';
-import { isExteriorWall } from '../labels/createSpaces';
+import type { FloorGeometry } from '../floorGeometry';
+import { getWallRole, WALL_ROLES } from '../wallRole';
+import type { WallRole } from '../wallRole';
+
+type ThicknessGroup = { thickness: number; walls: WallShape[] };
 
 type WallThicknesses = {
-  /** The thickness of most of the length of the outside walls and of the inside walls; null without any. */
-  outside: number | null;
-  inside: number | null;
-  /** The other walls, by thickness in ascending order. */
-  exceptions: { thickness: number; walls: WallShape[] }[];
+  /** For each role on the floor, the thickness of most of its length. */
+  usual: { role: WallRole; thickness: number }[];
+  /** The other walls, in ascending order of thickness. */
+  exceptions: ThicknessGroup[];
 };
 
 const STEPS_PER_METRE = 100;
 
-export function summarizeWallThicknesses(walls: WallShape[]): WallThicknesses {
-  const outside = findDominantThickness(walls.filter(isExteriorWall));
-  const inside = findDominantThickness(walls.filter((wall) => !isExteriorWall(wall)));
-  const otherWalls = walls.filter(
-    (wall) => getPrintedThickness(wall) !== (isExteriorWall(wall) ? outside : inside),
-  );
-  return { outside, inside, exceptions: groupByThickness(otherWalls) };
+export function summarizeWallThicknesses(geometry: FloorGeometry): WallThicknesses {
+  const wallsByRole = groupBy(geometry.wallShapes, (shape) => getWallRole(geometry, shape));
+  const usual: WallThicknesses['usual'] = [];
+  const otherWalls: WallShape[] = [];
+  WALL_ROLES.forEach((role) => {
+    const groups = groupByThickness(wallsByRole.get(role) ?? []).sort(
+      (a, b) => getTotalLength(b) - getTotalLength(a),
+    );
+    if (groups.length > 0) usual.push({ role, thickness: groups[0].thickness });
+    groups.slice(1).forEach(({ walls }) => otherWalls.push(...walls));
+  });
+  return { usual, exceptions: groupByThickness(otherWalls).sort((a, b) => a.thickness - b.thickness) };
 }
 
 /** False when a longer one of `walls` continues `shape` in a straight line, so that one marker serves both. */
@@ -33,20 +42,15 @@ export function isLongestOfRun(shape: WallShape, walls: WallShape[]): boolean {
   );
 }
 
-function getPrintedThickness({ wall }: WallShape): number {
-  return Math.round(wall.thickness * STEPS_PER_METRE) / STEPS_PER_METRE;
+/** Thicknesses that print alike share a group. */
+function groupByThickness(shapes: WallShape[]): ThicknessGroup[] {
+  const groups = groupBy(
+    shapes,
+    ({ wall }) => Math.round(wall.thickness * STEPS_PER_METRE) / STEPS_PER_METRE,
+  );
+  return Array.from(groups, ([thickness, walls]) => ({ thickness, walls }));
 }
 
-function groupByThickness(walls: WallShape[]): WallThicknesses['exceptions'] {
-  const thicknesses = Array.from(new Set(walls.map(getPrintedThickness))).sort((a, b) => a - b);
-  return thicknesses.map((thickness) => ({
-    thickness,
-    walls: walls.filter((wall) => getPrintedThickness(wall) === thickness),
-  }));
-}
-
-function findDominantThickness(walls: WallShape[]): number | null {
-  const getTotalLength = (group: { walls: WallShape[] }) =>
-    sumValues(group.walls.map(({ length }) => length));
-  return groupByThickness(walls).sort((a, b) => getTotalLength(b) - getTotalLength(a))[0]?.thickness ?? null;
+function getTotalLength({ walls }: ThicknessGroup): number {
+  return sumValues(walls.map(({ length }) => length));
 }
