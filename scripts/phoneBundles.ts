@@ -22,7 +22,7 @@ function readBundle(outputDirectory: string, platform: string): PhoneBundle {
 export function exportPhoneBundles(): PhoneBundle[] {
   const outputDirectory = mkdtempSync(path.join(tmpdir(), 'tapewalk-bundles-'));
   try {
-    runExpo([
+    runExpo('.', [
       'export',
       ...PLATFORMS.flatMap((platform) => ['--platform', platform]),
       ...(HAS_HERMES_COMPILER ? [] : ['--no-bytecode']),

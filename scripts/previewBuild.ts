@@ -10,8 +10,8 @@ const PREVIEW_DIRECTORY = path.resolve('dev/dist');
 
 export const PREVIEW_URL = `http://localhost:${PREVIEW_PORT}`;
 
-export function runExpo(commandArguments: string[]): void {
-  execFileSync('npx', ['expo', ...commandArguments], {
+export function runExpo(projectRoot: string, commandArguments: string[]): void {
+  execFileSync('npx', ['expo', ...commandArguments, projectRoot], {
     stdio: ['ignore', 'ignore', 'inherit'],
     env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1' },
   });
@@ -19,7 +19,7 @@ export function runExpo(commandArguments: string[]): void {
 
 /** Makes a production build of the dev entry and serves it at `PREVIEW_URL`. */
 export async function startPreviewServer(): Promise<Server> {
-  runExpo(['export', 'dev', '--platform', 'web', '--output-dir', PREVIEW_DIRECTORY]);
+  runExpo('dev', ['export', '--platform', 'web', '--output-dir', PREVIEW_DIRECTORY]);
   const server = createServer((request, response) =>
     serveHandler(request, response, { public: PREVIEW_DIRECTORY }),
   );

@@ -1,7 +1,9 @@
+import { use } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { COLORS, RADII, SIZES, SPACING } from '@/constants/theme';
 import { Icon } from './Icon';
 import type { IconName } from './Icon';
+import { NarrowPanelContext } from './NarrowPanelContext';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 import type { TouchableProps } from './Touchable';
@@ -30,6 +32,7 @@ type Props = Omit<TouchableProps, 'children' | 'pressedStyle'> & {
 
 export function Button({ variant = 'primary', icon, isSmall, isLoading, style, onPress, ...props }: Props) {
   const { background, pressed, foreground } = VARIANTS[variant];
+  const hasIcon = !(use(NarrowPanelContext) && isSmall);
   return (
     <Touchable
       {...props}
@@ -47,7 +50,7 @@ export function Button({ variant = 'primary', icon, isSmall, isLoading, style, o
       {isLoading ? (
         <ActivityIndicator color={COLORS[foreground]} />
       ) : (
-        icon && <Icon name={icon} color={foreground} size={ICON_SIZE} />
+        icon && hasIcon && <Icon name={icon} color={foreground} size={ICON_SIZE} />
       )}
       <Text variant={isSmall ? 'label' : 'bodyStrong'} color={foreground} style={styles.label}>
         {props.label}

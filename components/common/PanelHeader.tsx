@@ -1,8 +1,10 @@
+import { use } from 'react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '@/constants/theme';
 import { Button } from './Button';
+import { NarrowPanelContext } from './NarrowPanelContext';
 import { RowContent } from './RowContent';
 
 type Props = {
@@ -14,11 +16,13 @@ type Props = {
 };
 
 /** The first row of a properties panel. */
-export function PanelHeader({ onDone, action, ...props }: Props) {
+export function PanelHeader({ leading, onDone, action, ...props }: Props) {
   const { t } = useTranslation();
+  const isCrowded = use(NarrowPanelContext) && Boolean(action);
   return (
     <RowContent
       {...props}
+      leading={!isCrowded && leading}
       titleVariant="title"
       trailing={
         <View style={styles.actions}>

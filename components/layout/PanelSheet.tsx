@@ -9,6 +9,8 @@ import { PanelScrollView } from './PanelScrollView';
 
 type Props = {
   children: ReactNode;
+  /** A change scrolls back to the top. */
+  contentKey?: string;
   maxHeight: number;
   /** Reports how much of the parent's bottom the sheet and the keyboard cover. */
   onObscuredHeightChange: (height: number) => void;
@@ -19,7 +21,13 @@ type Props = {
 const INITIAL_CONTENT_HEIGHT = 64;
 
 /** A non-modal sheet over the canvas or the 3D view, as short as its content. */
-export function PanelSheet({ children, maxHeight, onObscuredHeightChange, footerHeight = 0 }: Props) {
+export function PanelSheet({
+  children,
+  contentKey,
+  maxHeight,
+  onObscuredHeightChange,
+  footerHeight = 0,
+}: Props) {
   const sheetRef = useRef<BottomSheet>(null);
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardHeight();
@@ -41,6 +49,7 @@ export function PanelSheet({ children, maxHeight, onObscuredHeightChange, footer
   return (
     <BaseSheet ref={sheetRef} height={height} animateOnMount={false} enableContentPanningGesture={false}>
       <PanelScrollView
+        contentKey={contentKey}
         bottomInset={keyboardHeight === 0 ? insets.bottom + footerHeight : 0}
         onContentHeightChange={setContentHeight}
       >

@@ -1,13 +1,14 @@
 import { useEffect, useState } from 'react';
-import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
+import { Keyboard, Pressable, StyleSheet, View, useWindowDimensions } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
-import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBackHandler } from '@/components/hooks/useBackHandler';
 import { usePaneLayout } from '@/components/layout/usePaneLayout';
 import { COLORS, OPACITIES, SIZES, SPACING } from '@/constants/theme';
 import { useAppDispatch, useAppSelector } from '@/services/redux/hooks';
 import { sheetClosed } from '@/services/redux/sheetSlice';
 import type { Sheet } from '@/services/redux/sheetSlice';
+import { clamp } from '@/utils/numbers';
 import { BaseSheet } from './BaseSheet';
 import { SheetContent } from './SheetContent';
 import { SheetContentHeightContext } from './SheetFrame';
@@ -18,10 +19,12 @@ function OpenSheet({ sheet }: { sheet: Sheet }) {
   const dispatch = useAppDispatch();
   const insets = useSafeAreaInsets();
   const layout = usePaneLayout();
-  const windowFrame = useSafeAreaFrame();
+  const windowFrame = useWindowDimensions();
   const [contentHeight, setContentHeight] = useState(INITIAL_CONTENT_HEIGHT);
   const animatedIndex = useSharedValue(-1);
-  const scrimStyle = useAnimatedStyle(() => ({ opacity: (animatedIndex.get() + 1) * OPACITIES.scrim }));
+  const scrimStyle = useAnimatedStyle(() => ({
+    opacity: clamp(animatedIndex.get() + 1, 0, 1) * OPACITIES.scrim,
+  }));
 
   const closeSheet = () => dispatch(sheetClosed());
   useBackHandler(true, closeSheet);
@@ -29,7 +32,7 @@ function OpenSheet({ sheet }: { sheet: Sheet }) {
 
   const pane = layout.kind === 'spanned' ? layout.secondary : { left: 0, top: 0, ...windowFrame };
   const width = Math.min(pane.width, SIZES.maxSheetWidth);
-  const topInset = insets.top + (layout.kind === 'compact' ? SPACING.xxl : SPACING.sm);
+  const topInset = insets.top + (layout.kind === 'compact' ? SIZES.header : SPACING.sm);
   const frame = { left: pane.left + (pane.width - width) / 2, top: pane.top, width, height: pane.height };
 
   return (

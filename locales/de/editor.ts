@@ -38,6 +38,7 @@ export const editor: typeof en = {
     mergeTitle: 'Raum löschen',
     mergeMessage: '„{{name}}“ teilt alle Wände. Welcher Raum bekommt die Fläche?',
     overallSize: '{{size}} insgesamt. Tippe auf eine Wand, um ihre Länge einzugeben.',
+    noneHint: 'Jeder gezeichnete Raum erscheint hier mit seiner Fläche.',
   },
   wall: {
     title: 'Wand',

@@ -36,6 +36,7 @@ export const editor = {
     mergeTitle: 'Delete room',
     mergeMessage: '“{{name}}” shares all its walls. Which room takes its space?',
     overallSize: '{{size}} overall. Tap a wall to type its length.',
+    noneHint: 'Each room that you draw appears here with its area.',
   },
   wall: {
     title: 'Wall',

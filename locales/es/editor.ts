@@ -38,6 +38,7 @@ export const editor: typeof en = {
     mergeTitle: 'Eliminar estancia',
     mergeMessage: '«{{name}}» comparte todas sus paredes. ¿Qué estancia se queda el espacio?',
     overallSize: '{{size}} en total. Toca una pared para escribir su longitud.',
+    noneHint: 'Cada estancia que dibujes aparece aquí con su superficie.',
   },
   wall: {
     title: 'Pared',

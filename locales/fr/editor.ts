@@ -38,6 +38,7 @@ export const editor: typeof en = {
     mergeTitle: 'Supprimer la pièce',
     mergeMessage: '« {{name}} » partage tous ses murs. Quelle pièce récupère sa surface ?',
     overallSize: '{{size}} hors tout. Touchez un mur pour saisir sa longueur.',
+    noneHint: 'Chaque pièce dessinée apparaît ici avec sa surface.',
   },
   wall: {
     title: 'Mur',

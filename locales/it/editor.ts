@@ -38,6 +38,7 @@ export const editor: typeof en = {
     mergeTitle: 'Elimina stanza',
     mergeMessage: '«{{name}}» ha tutti i muri in comune. Quale stanza ne prende lo spazio?',
     overallSize: '{{size}} in tutto. Tocca un muro per scriverne la lunghezza.',
+    noneHint: 'Ogni stanza che disegni compare qui con la sua superficie.',
   },
   wall: {
     title: 'Muro',

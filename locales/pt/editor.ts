@@ -38,6 +38,7 @@ export const editor: typeof en = {
     mergeTitle: 'Eliminar divisão',
     mergeMessage: '«{{name}}» partilha todas as paredes. Que divisão fica com o espaço?',
     overallSize: '{{size}} no total. Toque numa parede para escrever o comprimento.',
+    noneHint: 'Cada divisão que desenhar aparece aqui com a sua área.',
   },
   wall: {
     title: 'Parede',

@@ -1,4 +1,4 @@
-import { buildFlatFloor } from '../builders/flat';
+import { buildFurnishedFlat } from '../builders/furnishedFlat';
 import { buildRectangleFloor } from '../builders/floors';
 import { getButton, getTexts, openFloor, typeInField } from '../e2e/support/app';
 import { tapPlan } from '../e2e/support/canvas';
@@ -6,7 +6,7 @@ import { captureOnDevices } from './support';
 
 captureOnDevices('editor panels', async ({ page, device, capture }) => {
   const { common, editor } = getTexts(device.language);
-  await openFloor(page, buildFlatFloor(), device);
+  await openFloor(page, buildFurnishedFlat(), device);
   await capture('editor');
 
   const summary = page.getByRole('button', { name: /65[.,]28/ });

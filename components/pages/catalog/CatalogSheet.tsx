@@ -1,7 +1,6 @@
 import { useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { useLanguage } from '@/components/hooks/useFormatters';
 import { SheetFrame } from '@/components/sheets/SheetFrame';
 import { SPACING } from '@/constants/theme';
@@ -23,7 +22,7 @@ const MIN_STACKED_WINDOW_HEIGHT = 480;
 export function CatalogSheet() {
   const { t } = useTranslation();
   const language = useLanguage();
-  const isShort = useSafeAreaFrame().height < MIN_STACKED_WINDOW_HEIGHT;
+  const isShort = useWindowDimensions().height < MIN_STACKED_WINDOW_HEIGHT;
   const placeEntry = usePlaceEntry();
   const [filter, setFilter] = useState<CatalogFilter>('all');
   const [query, setQuery] = useState('');

@@ -1,6 +1,6 @@
 import { useMemo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { SafeAreaView, useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { SafeAreaView, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useKeyboardHeight } from '@/components/hooks/useKeyboardHeight';
 import { PlanHeader } from '@/components/layout/PlanHeader';
 import { usePaneLayout } from '@/components/layout/usePaneLayout';
@@ -19,7 +19,7 @@ const MIN_FLOATING_CONTROLS_WINDOW_WIDTH = 800;
 /** The canvas keeps its position in the tree in every layout, so that its camera survives a rotation. */
 export function EditorPage() {
   const layout = usePaneLayout();
-  const { width: windowWidth } = useSafeAreaFrame();
+  const { width: windowWidth } = useWindowDimensions();
   const { top, bottom } = useSafeAreaInsets();
   const keyboardHeight = useKeyboardHeight();
   const [panelHeight, setPanelHeight] = useState(0);

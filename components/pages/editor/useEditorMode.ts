@@ -12,6 +12,11 @@ export function selectIsEditingObject(state: RootState): boolean {
   return selectHasDraft(state) || (selection !== null && selection.kind !== 'room');
 }
 
+/** Identifies what the panel shows. */
+export function selectPanelKey(state: RootState): string {
+  return selectHasDraft(state) ? 'draft' : (selectSelection(state)?.kind ?? 'rooms');
+}
+
 /** Android's Back ends a draft, then a selection or a tool, before it leaves the editor. */
 export function useEditorBackHandler(): void {
   const dispatch = useAppDispatch();

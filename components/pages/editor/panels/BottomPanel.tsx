@@ -1,13 +1,13 @@
-import { StyleSheet, View } from 'react-native';
-import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { PanelSheet } from '@/components/layout/PanelSheet';
 import { COLORS } from '@/constants/theme';
 import { useAppSelector } from '@/services/redux/hooks';
 import { TOOLBAR_HEIGHT, Toolbar } from '../bars/Toolbar';
-import { selectIsEditingObject } from '../useEditorMode';
+import { selectIsEditingObject, selectPanelKey } from '../useEditorMode';
 import { PanelContent } from './PanelContent';
 
-const MAX_WINDOW_FRACTION = 0.52;
+const MAX_WINDOW_FRACTION = 0.54;
 
 /** The panel of a portrait phone: a sheet over the canvas, with the toolbar at its foot. */
 export function BottomPanel({
@@ -15,12 +15,15 @@ export function BottomPanel({
 }: {
   onObscuredHeightChange: (height: number) => void;
 }) {
-  const { height: windowHeight } = useSafeAreaFrame();
+  const { height: windowHeight } = useWindowDimensions();
   const { bottom } = useSafeAreaInsets();
   const hasToolbar = !useAppSelector(selectIsEditingObject);
+  const panelKey = useAppSelector(selectPanelKey);
   return (
     <>
+      {' '}
       <PanelSheet
+        contentKey={panelKey}
         maxHeight={Math.round(windowHeight * MAX_WINDOW_FRACTION)}
         footerHeight={hasToolbar ? TOOLBAR_HEIGHT : 0}
         onObscuredHeightChange={onObscuredHeightChange}

@@ -1,16 +1,17 @@
-import { useCallback, useRef } from 'react';
-import { StyleSheet, View } from 'react-native';
-import type { ScrollView } from 'react-native';
-import { SafeAreaView, useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useRef } from 'react';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
+
+import { SafeAreaView, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useKeyboardHeight } from '@/components/hooks/useKeyboardHeight';
 import type { PaneFrame } from '@/components/layout/paneLayout';
 import { PanelScrollView } from '@/components/layout/PanelScrollView';
+import type { PanelScrollHandle } from '@/components/layout/PanelScrollView';
 import { PlanHeader } from '@/components/layout/PlanHeader';
 import { COLORS, SIZES, SPACING } from '@/constants/theme';
 import { useAppSelector } from '@/services/redux/hooks';
 import { FloorBar } from '../bars/FloorBar';
 import { Toolbar } from '../bars/Toolbar';
-import { selectIsEditingObject } from '../useEditorMode';
+import { selectIsEditingObject, selectPanelKey } from '../useEditorMode';
 import { PanelContent } from './PanelContent';
 
 const MAX_WINDOW_FRACTION = 0.52;
@@ -18,20 +19,21 @@ const MAX_WINDOW_FRACTION = 0.52;
 const MIN_HEIGHT_WITH_HEADER = 320;
 
 function PaneBody({ bottomInset }: { bottomInset: number }) {
-  const scrollRef = useRef<ScrollView>(null);
-  const isEditingObject = useAppSelector(selectIsEditingObject);
-  const scrollToOffset = useCallback((y: number) => scrollRef.current?.scrollTo({ y, animated: false }), []);
+  const scrollRef = useRef<PanelScrollHandle>(null);
+  const panelKey = useAppSelector(selectPanelKey);
   return (
-    // The key resets the scroll position between the room list and an object's panel.
-    <PanelScrollView key={String(isEditingObject)} ref={scrollRef} bottomInset={bottomInset}>
-      <PanelContent isInSheet={false} onScrollRequest={scrollToOffset} />
+    <PanelScrollView contentKey={panelKey} ref={scrollRef} bottomInset={bottomInset}>
+      <PanelContent
+        isInSheet={false}
+        onScrollRequest={(offset) => scrollRef.current?.scrollToOffset(offset)}
+      />
     </PanelScrollView>
   );
 }
 
 /** The panel of a landscape phone or a tablet. */
 export function SidePane() {
-  const windowFrame = useSafeAreaFrame();
+  const windowFrame = useWindowDimensions();
   const { top, right, bottom } = useSafeAreaInsets();
   const keyboardHeight = useKeyboardHeight();
   const isEditingObject = useAppSelector(selectIsEditingObject);

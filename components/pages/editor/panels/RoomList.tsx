@@ -1,6 +1,7 @@
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { EmptyState } from '@/components/common/EmptyState';
 import { Icon } from '@/components/common/Icon';
 import { IconChip } from '@/components/common/IconChip';
 import { RowContent } from '@/components/common/RowContent';
@@ -33,6 +34,7 @@ function useFloorSummary() {
   const roomCount = floor.rooms.length;
   return {
     floor,
+    isEmpty: floor.walls.length === 0 && floor.furniture.length === 0,
     title: roomCount === 0 ? t('editor.rooms.none') : t('common.roomCount', { count: roomCount }),
     totalArea: roomCount === 0 ? '' : formatArea(getFloorArea(floor)),
   };
@@ -69,7 +71,9 @@ function RoomRows({ selectedRoomId = null, onSelectedRowLayout }: RowsProps) {
 
 /** The rooms of the active floor, with the selected one opened in place. */
 export function RoomList(props: RowsProps) {
-  const { title, totalArea } = useFloorSummary();
+  const { t } = useTranslation();
+  const { isEmpty, title, totalArea } = useFloorSummary();
+  if (isEmpty) return <EmptyState icon="floor-plan" title={title} message={t('editor.rooms.noneHint')} />;
   return (
     <View>
       <View style={styles.summary}>
@@ -92,12 +96,11 @@ export function RoomList(props: RowsProps) {
 export function CollapsibleRoomList() {
   const { t } = useTranslation();
   const { getFloorName } = usePlanNames();
-  const { floor, title, totalArea } = useFloorSummary();
+  const { floor, isEmpty, title, totalArea } = useFloorSummary();
   const [isExpanded, setIsExpanded] = useState(false);
   const warningCount = getFitWarnings(floor).length;
   const subtitle =
     warningCount > 0 ? t('editor.rooms.warningCount', { count: warningCount }) : getFloorName(floor);
-  const isEmpty = floor.walls.length === 0 && floor.furniture.length === 0;
 
   const summary = (
     <RowContent
