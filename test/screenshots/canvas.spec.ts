@@ -11,7 +11,7 @@ async function tapPoints(page: Page, points: Point[]): Promise<void> {
 }
 
 captureOnDevices('drawing rectangles', async ({ page, device, capture }) => {
-  const { editor, common } = getTexts(device.language);
+  const { editor } = getTexts(device.language);
   await openBlankPlan(page, device);
   await chooseTool(page, editor.tools.select);
   await capture('canvas-empty');
@@ -24,7 +24,7 @@ captureOnDevices('drawing rectangles', async ({ page, device, capture }) => {
     { beforeRelease: () => capture('canvas-first-rectangle') },
   );
   await capture('canvas-room-selected');
-  await getButton(page, common.done).tap();
+  await tapPlan(page, { x: 6.5, y: 1 });
   await chooseTool(page, editor.tools.rectangleRoom);
   await dragPlan(
     page,

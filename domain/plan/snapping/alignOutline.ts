@@ -111,7 +111,7 @@ export function alignOpenOutline(floor: Floor, outline: Outline): Point[] {
 function squareClosingEdge({ points, lockedEdgeIndices }: Outline): Point[] {
   if (lockedEdgeIndices.includes(0)) return points;
   const firstLine = { origin: points[0], direction: getDirection(points[0], points[1]) };
-  const ray = findAngleStepRay(points[points.length - 1], points[0], [firstLine.direction], 0);
+  const ray = findAngleStepRay(points[points.length - 1], points[0], firstLine.direction, 0);
   return [(ray && intersectLines(ray, firstLine)) ?? points[0], ...points.slice(1)];
 }
 

@@ -57,6 +57,18 @@ describe('snapChainPoint', () => {
     ).toEqual([3.4, 6.2]);
   });
 
+  it('is horizontal after an edge that is almost diagonal', () => {
+    expect(
+      snapNext(
+        [
+          [0, 0],
+          [2, 2.1],
+        ],
+        [5, 2.17],
+      ).point,
+    ).toEqual([5, 2.1]);
+  });
+
   it('lines up with an earlier point and shows a guide', () => {
     expect(
       snapNext(

@@ -26,6 +26,7 @@ export type ChainSnapOptions = SnapOptions & {
 export const X_AXIS: Point = { x: 1, y: 0 };
 
 const ANGLE_STEP_DEG = 45;
+const RIGHT_ANGLE_DEG = 90;
 const ANGLE_TOLERANCE_DEG = 6;
 
 /** Lines that cross at less than about 17° give an intersection far from the finger. */
@@ -74,27 +75,37 @@ export function snapPoint(point: Point, options: SnapOptions, origin: Point): Sn
   return { point: { x, y }, guides: [] };
 }
 
-/** Angles are measured from the plan's axes, and from the previous segment or the wall that the chain leaves. */
-function getReferenceAxes(chain: Point[], options: SnapOptions): Point[] {
+/** Returns the direction of the previous edge, or of the wall that the chain leaves. */
+function getReferenceAxis(chain: Point[], options: SnapOptions): Point {
   const lastPoint = chain[chain.length - 1];
-  if (chain.length > 1) return [X_AXIS, getDirection(chain[chain.length - 2], lastPoint)];
+  if (chain.length > 1) return getDirection(chain[chain.length - 2], lastPoint);
   const match = findMatchAt(lastPoint, options, () => true);
-  return match?.isContact ? [X_AXIS, match.line.direction] : [X_AXIS];
+  return match?.isContact ? match.line.direction : X_AXIS;
 }
 
 function getDistanceToRay({ origin, direction }: Line, point: Point): number {
   return Math.abs(getCrossProduct(direction, subtractVectors(point, origin)));
 }
 
-/** Returns the ray from `origin` at the 45° step from one of `axes` that passes within range of `point`. */
-export function findAngleStepRay(origin: Point, point: Point, axes: Point[], tolerance: number): Line | null {
+/**
+ * Returns the ray from `origin` that passes within range of `point`, at a 45° step from the plan's axes or
+ * square to `referenceAxis`.  The diagonals of `referenceAxis` are left out: one can be almost horizontal.
+ */
+export function findAngleStepRay(
+  origin: Point,
+  point: Point,
+  referenceAxis: Point,
+  tolerance: number,
+): Line | null {
   const angleDeg = getAngleDeg(subtractVectors(point, origin));
   const range = Math.max(tolerance, getDistance(origin, point) * Math.sin(toRadians(ANGLE_TOLERANCE_DEG)));
-  const rays = axes
-    .map((axis) => rotateVector(axis, roundToStep(angleDeg - getAngleDeg(axis), ANGLE_STEP_DEG)))
+  const [ray] = [
+    rotateVector(X_AXIS, roundToStep(angleDeg, ANGLE_STEP_DEG)),
+    rotateVector(referenceAxis, roundToStep(angleDeg - getAngleDeg(referenceAxis), RIGHT_ANGLE_DEG)),
+  ]
     .map((direction) => ({ origin, direction }))
     .sort((a, b) => getDistanceToRay(a, point) - getDistanceToRay(b, point));
-  return getDistanceToRay(rays[0], point) <= range ? rays[0] : null;
+  return getDistanceToRay(ray, point) <= range ? ray : null;
 }
 
 function snapAlongRay(ray: Line, point: Point, options: ChainSnapOptions): SnappedPoint {
@@ -129,7 +140,7 @@ export function snapChainPoint(chain: Point[], point: Point, wallOptions: ChainS
   const pointLines = chain.slice(0, -1).flatMap((earlierPoint) => createAxisLines(earlierPoint, chainAxis));
   const options = { ...wallOptions, lines: [...wallOptions.lines, ...pointLines] };
 
-  const ray = findAngleStepRay(origin, point, getReferenceAxes(chain, wallOptions), contactTolerance);
+  const ray = findAngleStepRay(origin, point, getReferenceAxis(chain, wallOptions), contactTolerance);
   const matches = findMatches(point, options);
   const snapped = matches.length > 0 ? snapToMatches(point, matches, lengthStep) : null;
   const isWallCorner = matches.length === 2 && matches.every((match) => match.isContact);

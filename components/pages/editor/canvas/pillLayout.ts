@@ -90,3 +90,14 @@ export function dropOverlappingPills(pills: Pill[]): Pill[] {
   }
   return keptPills;
 }
+
+/** Moves each of the upright `pills` that an earlier one overlaps to just below that one. */
+export function stackOverlappingPills(pills: Pill[]): Pill[] {
+  const placedPills: Pill[] = [];
+  for (const pill of pills) {
+    const obstacle = placedPills.find((other) => doBoundsOverlap(getPillBounds(pill), getPillBounds(other)));
+    const y = obstacle ? obstacle.center.y + PILL_HEIGHT + EDGE_MARGIN : pill.center.y;
+    placedPills.push({ ...pill, center: { x: pill.center.x, y } });
+  }
+  return placedPills;
+}

@@ -47,6 +47,14 @@ describe('the free-shape room tool', () => {
     expect([driver.getAreas(), getLockedLengths(driver)]).toEqual([[6.94], [3.47]]);
   });
 
+  it('keeps a typed slanted edge in line with the wall that it was drawn to', () => {
+    const driver = createToolDriver('freeRoom', buildRectangleFloor(4, 3));
+    driver.tap([4.15, -0.15], [7.15, -0.15], [7.15, 2.1], [6.1, 3.05]);
+    typeLength(driver, 'freeRoom', 1.62);
+    driver.tap([4.1, 3]);
+    expect([getLockedLengths(driver), driver.getState().floor.walls.length]).toEqual([[1.62], 8]);
+  });
+
   it('forgets the typed length of an undone point', () => {
     const driver = createToolDriver('freeRoom');
     driver.tap([0, 0], [3, 0]);

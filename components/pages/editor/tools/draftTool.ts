@@ -43,19 +43,25 @@ function findPointIndex({ context }: DraftTool, points: Point[], point: Point): 
   return minDistance * context.transform.scale <= POINT_HIT_RADIUS ? distances.indexOf(minDistance) : -1;
 }
 
+/** The new point can show which side of a wall the room is on, which moves the earlier points. It is snapped from there. */
+function alignEarlierPoints({ context, kind, options }: DraftTool, outline: Outline, point: Point): Outline {
+  const trialPoint = snapChainPoint(outline.points, point, options).point;
+  const { points } = appendDraftPoint(context.floor, kind, outline, trialPoint);
+  return { ...outline, points: points.slice(0, -1) };
+}
+
 function getNextStep(tool: DraftTool, outline: Outline, point: Point): DraftStep {
   const { context, kind, options } = tool;
-  const { points } = outline;
-  if (points.length >= MIN_ROOM_POINT_COUNT && findPointIndex(tool, points, point) === 0) {
+  if (outline.points.length >= MIN_ROOM_POINT_COUNT && findPointIndex(tool, outline.points, point) === 0) {
     return { outline, guides: [], isClosing: true };
   }
-  const snapped = snapChainPoint(points, point, options);
+  const alignedOutline = alignEarlierPoints(tool, outline, point);
+  const { point: nextPoint, guides } = snapChainPoint(alignedOutline.points, point, options);
   const minLength = Math.max(WALL_LENGTH_RANGE.min - EPSILON, MIN_EDGE_POINTS / context.transform.scale);
-  if (points.some((other) => getDistance(other, snapped.point) < minLength)) {
+  if (alignedOutline.points.some((other) => getDistance(other, nextPoint) < minLength)) {
     return { outline, guides: [], isClosing: false };
   }
-  const nextOutline = appendDraftPoint(context.floor, kind, outline, snapped.point);
-  const { guides } = snapped;
+  const nextOutline = appendDraftPoint(context.floor, kind, alignedOutline, nextPoint);
   if (guides.length > 0) return { outline: nextOutline, guides, isClosing: false };
   const roundOutline = roundLastEdge(context.floor, kind, nextOutline, options.resolution.lengthStep);
   return { outline: roundOutline, guides, isClosing: false };

@@ -9,7 +9,7 @@ import type { EditKind } from '@/services/redux/planSlice';
 import { annotateDistance, annotateGuides } from '../canvas/annotations/measurements';
 import { mergeAnnotations } from '../canvas/annotations/types';
 import type { Annotations } from '../canvas/annotations/types';
-import { dropOverlappingPills } from '../canvas/pillLayout';
+import { stackOverlappingPills } from '../canvas/pillLayout';
 import { createSnapFeedback } from './planToolContext';
 import type { PlanToolContext } from './planToolContext';
 import type { CanvasPointer, DragHandler } from './types';
@@ -74,7 +74,7 @@ export function startWallDrag(
     ]);
     context.showPreview({
       floor,
-      annotations: { ...annotations, pills: dropOverlappingPills(annotations.pills) },
+      annotations: { ...annotations, pills: stackOverlappingPills(annotations.pills) },
     });
   }
 

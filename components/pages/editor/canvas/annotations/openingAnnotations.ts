@@ -5,6 +5,7 @@ import type { OpeningShape } from '@/domain/plan/measurementTypes';
 import type { Floor } from '@/domain/plan/types';
 import type { ScreenPoint } from '@/rendering/drawing/viewTransform';
 
+import { stackOverlappingPills } from '../pillLayout';
 import { annotateDistance, createStroke } from './measurements';
 import { mergeAnnotations } from './types';
 import type { Annotations, AnnotationView } from './types';
@@ -39,7 +40,7 @@ export function annotateOpening(
   const startEdge = { start: startCorner, end: offsetPoint(startCorner, direction, startDistance) };
   const endEdge = { start: offsetPoint(endCorner, direction, -endDistance), end: endCorner };
   const frame = getFrame(shape, view.transform.scale);
-  return mergeAnnotations([
+  const annotations = mergeAnnotations([
     {
       strokes: [
         createStroke('area', frame, view.transform, true),
@@ -49,4 +50,5 @@ export function annotateOpening(
     annotateDistance(startEdge, { side, finger }, view),
     annotateDistance(endEdge, { side, finger }, view),
   ]);
+  return { ...annotations, pills: stackOverlappingPills(annotations.pills) };
 }
