@@ -3,7 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import { DrawingSvg } from '@/components/common/DrawingSvg';
 import { useFormatters } from '@/components/hooks/useFormatters';
 import { buildOpeningDrawing, buildWallPreviewDrawing } from '@/rendering/drawing';
-import type { Size } from '@/rendering/drawing/viewTransform';
+import { getOpeningBounds } from '@/rendering/drawing/layers/openingLayer';
+import { toScreenBounds } from '@/rendering/drawing/viewTransform';
+import type { Size, ViewTransform } from '@/rendering/drawing/viewTransform';
 import { selectDraftError, selectDraftOutline } from '@/services/redux/draftSlice';
 import { useAppSelector } from '@/services/redux/hooks';
 import { selectActiveFloor, selectMovingEnd } from '@/services/redux/selectors';
@@ -12,7 +14,7 @@ import { AnnotationLayer } from './annotations/AnnotationLayer';
 import { annotateDraft } from './annotations/draftAnnotations';
 import { annotateSelection } from './annotations/selectionAnnotations';
 import type { OverlayProps } from './overlayTypes';
-import { OVERSCAN } from './overscan';
+import { getPatchBounds, OVERSCAN } from './overscan';
 import { usePreview, usePreviewValue } from './previewChannel';
 import type { BaseDrawing } from './useBaseDrawing';
 import type { CanvasChannels } from './useToolContext';
@@ -30,7 +32,12 @@ export function PlanLayers({ baseDrawing, size, channels, ...overlayProps }: Pro
       </View>
       {!isPreviewing && <FurnitureOverlay {...overlayProps} previewChannel={channels.furniturePreview} />}
       {isPreviewing && (
-        <PreviewLayer channel={channels.toolPreview} options={baseDrawing.options} size={size} />
+        <PreviewLayer
+          channel={channels.toolPreview}
+          options={baseDrawing.options}
+          transform={overlayProps.transform}
+          size={size}
+        />
       )}
       {!isPreviewing && !isMovingFurniture && <RestingAnnotations {...overlayProps} size={size} />}
     </>
@@ -40,21 +47,26 @@ export function PlanLayers({ baseDrawing, size, channels, ...overlayProps }: Pro
 type PreviewLayerProps = {
   channel: CanvasChannels['toolPreview'];
   options: BaseDrawing['options'];
+  transform: ViewTransform;
   size: Size;
 };
 
-function PreviewLayer({ channel, options, size }: PreviewLayerProps) {
+/** The camera cannot move during a drag, so a preview is drawn without overscan. */
+function PreviewLayer({ channel, options, transform, size }: PreviewLayerProps) {
   const floor = useAppSelector(selectActiveFloor);
   const { annotations, floor: previewFloor, openingShape } = usePreview(channel) ?? {};
   const drawing = useMemo(() => {
-    if (previewFloor) return buildWallPreviewDrawing(floor, previewFloor, options);
-    return openingShape && buildOpeningDrawing(openingShape, options.transform);
-  }, [floor, openingShape, options, previewFloor]);
+    if (previewFloor) return buildWallPreviewDrawing(floor, previewFloor, { ...options, transform, size });
+    if (!openingShape) return null;
+    const screenBounds = toScreenBounds(getOpeningBounds(openingShape), transform);
+    return {
+      ...buildOpeningDrawing(openingShape, transform),
+      clipBounds: getPatchBounds(screenBounds, size),
+    };
+  }, [floor, openingShape, options, previewFloor, size, transform]);
   return (
     <>
-      <View style={[styles.overscanned, options.size]}>
-        {drawing && <DrawingSvg drawing={drawing} {...options.size} />}
-      </View>
+      {drawing?.clipBounds && <DrawingSvg drawing={drawing} {...size} />}
       {annotations && <AnnotationLayer annotations={annotations} size={size} />}
     </>
   );

@@ -71,11 +71,10 @@ export function placeReadout(pill: Pill, finger: ScreenPoint | null, visibleBoun
   if (!finger || Math.abs(center.x - finger.x) >= clearanceX || Math.abs(center.y - finger.y) >= clearanceY) {
     return { ...pill, center };
   }
-  const [clearCenter = center] = [
-    { x: center.x, y: finger.y - clearanceY },
-    { x: finger.x - clearanceX, y: center.y },
-    { x: finger.x + clearanceX, y: center.y },
-  ]
+  const above = { x: center.x, y: finger.y - clearanceY };
+  const sides = [-clearanceX, clearanceX].map((offset) => ({ x: finger.x + offset, y: center.y }));
+  // A pill that crossed to the far side of a dragged wall would seem to measure the other room.
+  const [clearCenter = above] = (center.y > finger.y ? sides : [above, ...sides])
     .filter((candidate) => isPointInBounds(candidate, area))
     .sort((a, b) => getDistance(a, center) - getDistance(b, center));
   return { ...pill, center: clearCenter };

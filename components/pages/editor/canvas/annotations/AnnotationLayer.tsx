@@ -1,14 +1,14 @@
 import { DrawingSvg } from '@/components/common/DrawingSvg';
-import { expandBounds, getBounds } from '@/domain/geometry/bounds';
-import type { Bounds } from '@/domain/geometry/bounds';
+import { getBounds } from '@/domain/geometry/bounds';
+
 import type { Drawing } from '@/rendering/drawing/drawingTypes';
 import { tracePolyline, traceRing } from '@/rendering/drawing/pathData';
 import type { Size, ViewTransform } from '@/rendering/drawing/viewTransform';
-import { clamp } from '@/utils/numbers';
+
 import { MeasurementPill } from '../MeasurementPill';
-import { OVERSCAN } from '../overscan';
+import { getPatchBounds } from '../overscan';
 import { HandleMarker } from './HandleMarker';
-import { STROKE_MARGIN, STROKE_STYLES } from './strokeStyles';
+import { STROKE_STYLES } from './strokeStyles';
 import type { Annotations, Stroke } from './types';
 
 const IDENTITY_TRANSFORM: ViewTransform = { scale: 1, offsetX: 0, offsetY: 0 };
@@ -28,18 +28,6 @@ export function AnnotationLayer({ annotations, size }: { annotations: Annotation
   );
 }
 
-/** The Svg covers only the strokes, and never more than the base drawing: an oversized one crashes Android. */
-function getClipBounds(strokes: Stroke[], { width, height }: Size): Bounds {
-  const bounds = expandBounds(getBounds(strokes.flatMap((stroke) => stroke.points)), STROKE_MARGIN);
-  const clampTo = (value: number, length: number) => Math.round(clamp(value, -OVERSCAN, length + OVERSCAN));
-  return {
-    minX: clampTo(bounds.minX, width),
-    minY: clampTo(bounds.minY, height),
-    maxX: clampTo(bounds.maxX, width),
-    maxY: clampTo(bounds.maxY, height),
-  };
-}
-
 function buildStrokeDrawing(strokes: Stroke[], size: Size): Drawing {
   const paths = Object.entries(STROKE_STYLES).map(([kind, style]) => ({
     key: kind,
@@ -52,6 +40,6 @@ function buildStrokeDrawing(strokes: Stroke[], size: Size): Drawing {
   return {
     paths: paths.filter(({ data }) => data !== ''),
     labels: [],
-    clipBounds: getClipBounds(strokes, size),
+    clipBounds: getPatchBounds(getBounds(strokes.flatMap((stroke) => stroke.points)), size),
   };
 }

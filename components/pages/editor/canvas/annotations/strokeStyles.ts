@@ -19,6 +19,3 @@ export const STROKE_STYLES = {
 } satisfies Record<string, PathStyle>;
 
 export type StrokeKind = keyof typeof STROKE_STYLES;
-
-/** Half of the widest stroke, rounded up. */
-export const STROKE_MARGIN = 10;
