@@ -41,7 +41,7 @@ export function measureFreeTravel(
  * Moves from `start` towards `target`, sliding along the obstacles in the way. Every step reduces the
  * distance to `target`, so a repeated call with the same target returns the same position.
  */
-export function sweepPosition(obstacles: Obstacle[], start: Point, target: Point): Point {
+function sweepPosition(obstacles: Obstacle[], start: Point, target: Point): Point {
   let position = start;
   for (let stepCount = 0; stepCount < MAX_STEP_COUNT; stepCount++) {
     const distance = getDistance(position, target);

@@ -85,6 +85,8 @@ test('clearances follow the finger before the release', async ({ page }) => {
 test('a drag is one undo step', async ({ page }) => {
   await openFloor(page, buildSofaFloor());
   await dragPlan(page, CENTER, { x: 2.5, y: 0 });
+  await expectSofa(page, { y: 0.45 });
+  await getPageTransform(page);
   await getButton(page, 'Undo').tap();
   await expectSofa(page, CENTER);
 });

@@ -13,6 +13,7 @@ import { getButton, getTexts, openFloor, typeInField } from '../e2e/support/app'
 import { dragFingers, dragPlan, getPageTransform, pinchPlan, tapPlan } from '../e2e/support/canvas';
 import { captureOnDevices } from './support';
 
+const PANEL_ANIMATION_DURATION = 800;
 const ZOOM_FACTOR = 1.5;
 const SOFA = { x: 3, y: 0.95 };
 const SHELF = { x: 0.175, y: 2.6 };
@@ -42,6 +43,11 @@ function buildFurnishedFloor(): Floor {
 captureOnDevices('furniture', async ({ page, device, capture }) => {
   const { furniture: texts, canvas, common } = getTexts(device.language);
   const closePanel = () => getButton(page, common.done).tap();
+  const fitPlan = async () => {
+    // The button moves with the closing panel, and a tap on a moving target scrolls its container.
+    await page.waitForTimeout(PANEL_ANIMATION_DURATION);
+    await getButton(page, canvas.fit).tap();
+  };
   await openFloor(page, buildFurnishedFloor(), device);
   await capture('furniture-warnings');
 
@@ -70,11 +76,11 @@ captureOnDevices('furniture', async ({ page, device, capture }) => {
   await getButton(page, common.close).tap();
   await closePanel();
 
-  await getButton(page, canvas.fit).tap();
+  await fitPlan();
   await tapPlan(page, BED);
   await capture('furniture-does-not-fit');
   await closePanel();
-  await getButton(page, canvas.fit).tap();
+  await fitPlan();
   await tapPlan(page, SHELF);
   await capture('furniture-wall-mounted');
 });

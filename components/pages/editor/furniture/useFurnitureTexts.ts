@@ -27,9 +27,16 @@ export function useFurnitureTexts() {
       return room ? getRoomName(room, t) : t('furniture.outside');
     }
 
-    /** A few words, for the plan. */
+    const badgeTexts = new Map<string, string>();
+
+    /** A few words, for the plan. Cached, since a drag asks on every move. */
     function getBadgeText({ kind, shortfall = 0 }: FitWarning): string {
-      return t(`furniture.badges.${kind}`, { shortfall: formatLength(shortfall, language) });
+      const key = kind + shortfall;
+      const text =
+        badgeTexts.get(key) ??
+        t(`furniture.badges.${kind}`, { shortfall: formatLength(shortfall, language) });
+      badgeTexts.set(key, text);
+      return text;
     }
 
     /** A sentence, for a panel. */

@@ -55,4 +55,14 @@ export const WarningAreas = memo(function WarningAreas({ marks, transform, visib
       height={visibleBounds.maxY}
     />
   );
-});
+}, arePropsEqual);
+
+/** A blocked door's area stays the same while the item moves, and is not repainted. */
+function arePropsEqual(a: Props, b: Props): boolean {
+  return (
+    a.transform === b.transform &&
+    a.visibleBounds === b.visibleBounds &&
+    a.marks.length === b.marks.length &&
+    a.marks.every((mark, index) => mark.rings === b.marks[index].rings)
+  );
+}

@@ -25,7 +25,7 @@ const ANCHOR_GAP = 9;
 const EDGE_MARGIN = 4;
 const TEXT_STYLE = { fontSize: TYPOGRAPHY.captionStrong.fontSize, fontWeight: 'medium' } as const;
 
-export function getBadgeBounds({ x, y, width }: BadgeLayout): Bounds {
+function getBadgeBounds({ x, y, width }: BadgeLayout): Bounds {
   return { minX: x, minY: y, maxX: x + width, maxY: y + BADGE_HEIGHT };
 }
 

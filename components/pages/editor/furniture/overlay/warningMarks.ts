@@ -36,16 +36,18 @@ function getWarningRings(
   item: FurnitureItem,
 ): Point[][] {
   const door = openingId && getOpeningShapes(floor).find(({ opening }) => opening.id === openingId);
-  if (door) return door.swings.map(getSwingRing);
+  if (door) return getSwingRings(door.swings);
   const otherItem = otherItemId && findFurnitureItem(floor, otherItemId);
   if (otherItem) return [intersectBoxes(getFootprintBox(item), getFootprintBox(otherItem))];
   return [getFootprint(item)];
 }
 
-const getSwingRing = memoizeByIdentity((swing: DoorSwing): Point[] => {
+const getSwingRings = memoizeByIdentity((swings: DoorSwing[]) => swings.map(getSwingRing));
+
+function getSwingRing(swing: DoorSwing): Point[] {
   const arc = Array.from({ length: ARC_POINT_COUNT }, (_, index) => {
     const { x, y } = getUnitVector(index * ARC_STEP_DEG);
     return getSwingPoint(swing, x, y);
   });
   return [swing.hinge, ...arc];
-});
+}
