@@ -38,7 +38,10 @@ export type ItemDefinition = {
 export type ItemReference = CatalogId | ItemDefinition;
 
 /** By default one seat, at the front. `sides` divides `count` between the front and the back. */
-export type SeatsDefinition = ItemDefinition & { count?: number; layout?: 'front' | 'sides' | 'around' };
+export type SeatsDefinition = ItemDefinition & {
+  count?: number;
+  layout?: 'front' | 'back' | 'sides' | 'around';
+};
 
 export type PlacedItem = ItemDefinition & {
   /** The middle of the item's back on a wall, or its centre from the room's north-west inside corner. */

@@ -1,5 +1,5 @@
 import type { FurnitureItem } from '@/domain/furniture/types';
-import { getUnitVector, rotateVector } from '@/domain/geometry/angle';
+import { rotateVector } from '@/domain/geometry/angle';
 import { addVectors } from '@/domain/geometry/vector';
 import { createFurnitureItem, getCatalogEntry } from '../../catalog';
 import type { ItemDefinition, ItemReference, SeatsDefinition } from './definitions';
@@ -14,10 +14,10 @@ const ADJACENT_GAP = 0.03;
 const LEGROOM = 0.35;
 /** From the back of a sofa or a bed to the edge of its rug. */
 const RUG_SETBACK = 0.8;
-/** From the edge of a table to the centre of a seat that is pushed under it. */
-const SEAT_OFFSET = 0.1;
+/** How far a seat is pushed under its table. */
+const SEAT_OVERLAP = 0.1;
 /** Keeps the outer chairs clear of the table's legs. */
-const SIDE_SEAT_SPREAD = 0.88;
+const SEAT_ROW_RATIO = 0.88;
 
 export function resolveReference(reference: ItemReference): ItemDefinition {
   return typeof reference === 'string' ? { id: reference } : reference;
@@ -34,21 +34,24 @@ function distributeEvenly(length: number, count: number): number[] {
   return Array.from({ length: count }, (_, index) => ((index + 0.5) / count - 0.5) * length);
 }
 
-function getSeatPoses({ width, depth }: FurnitureItem, { count = 1, layout }: SeatsDefinition): Pose[] {
-  const distance = depth / 2 + SEAT_OFFSET;
-  if (layout === 'around') {
-    return distributeEvenly(360, count).map((angleDeg) => {
-      const { x, y } = getUnitVector(angleDeg);
-      return { x: x * distance, y: y * distance, rotationDeg: angleDeg + 90 };
-    });
+function getSeatPoses({ width, depth }: FurnitureItem, seats: SeatsDefinition): Pose[] {
+  const { count = 1, layout = 'front' } = seats;
+  const distance = (depth + getItemSize(seats).depth) / 2 - SEAT_OVERLAP;
+  const getRow = (seatCount: number, y: number) =>
+    distributeEvenly(width * SEAT_ROW_RATIO, seatCount).map((x) => ({ x, y, rotationDeg: y > 0 ? 180 : 0 }));
+  switch (layout) {
+    case 'front':
+      return getRow(count, distance);
+    case 'back':
+      return getRow(count, -distance);
+    case 'sides':
+      return [...getRow(count / 2, distance), ...getRow(count / 2, -distance)];
+    case 'around':
+      return distributeEvenly(360, count).map((rotationDeg) => ({
+        ...rotateVector({ x: 0, y: -distance }, rotationDeg),
+        rotationDeg,
+      }));
   }
-  const frontPoses = distributeEvenly(width, layout === 'sides' ? count / 2 : count).map((x) => ({
-    x: layout === 'sides' ? x * SIDE_SEAT_SPREAD : x,
-    y: distance,
-    rotationDeg: 180,
-  }));
-  if (layout !== 'sides') return frontPoses;
-  return [...frontPoses, ...frontPoses.map(({ x }) => ({ x, y: -distance, rotationDeg: 0 }))];
 }
 
 function getCompanions(host: FurnitureItem, definition: ItemDefinition): Companion[] {

@@ -57,7 +57,7 @@ export const familyHome: HomeDefinition = {
           furniture: [
             {
               from: ['west', 0],
-              tint: 'sage',
+              tint: 'clay',
               row: [
                 { id: 'fridge-freezer', tint: 'steel' },
                 'kitchen-oven-tower',
@@ -93,7 +93,7 @@ export const familyHome: HomeDefinition = {
               front: { id: 'coffee-table', top: ['plant-small'] },
               rug: 'rug-large',
             },
-            { id: 'armchair', at: [4.75, 3.3], rotation: 290, tint: 'clay' },
+            { id: 'armchair', at: [4.75, 3.3], rotation: 290, tint: 'ochre' },
             { id: 'floor-lamp', at: [7.85, 1.6] },
             { id: 'plant-palm', at: [7.7, 3.45] },
             { id: 'tv-unit', at: ['south', 6.2], top: ['television'] },
@@ -118,7 +118,7 @@ export const familyHome: HomeDefinition = {
               beside: { id: 'bedside-table', top: ['table-lamp'] },
               rug: 'rug',
             },
-            { id: 'wardrobe-four-door', at: ['east', 1] },
+            { id: 'wardrobe-four-door', at: ['east', 1], tint: 'linen' },
           ],
         },
         {
@@ -171,7 +171,7 @@ export const familyHome: HomeDefinition = {
               top: ['desk-lamp', 'laptop'],
               seats: { id: 'chair-shell', tint: 'ochre' },
             },
-            { id: 'wardrobe-two-door', at: ['south', 2.05] },
+            { id: 'chest-of-drawers', at: ['south', 2.1], tint: 'blue' },
             { id: 'rug-round', at: [0.9, 1.9], width: 1.2, depth: 1.2, tint: 'sky' },
           ],
         },
@@ -198,7 +198,7 @@ export const familyHome: HomeDefinition = {
           type: 'toilet',
           outline: [10.1, 3.6, 11.6, 5.4],
           floor: 'tile-blue',
-          openings: [{ style: 'door-pocket', at: ['west', 1.2], width: 0.73 }],
+          openings: [{ style: 'door-pocket', at: ['west', 1.2], width: 0.73, isHingeFlipped: true }],
           furniture: [
             { id: 'toilet', at: ['north', 0.65] },
             { id: 'basin-cloakroom', at: ['east', 1.3] },

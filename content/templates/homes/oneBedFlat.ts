@@ -85,13 +85,14 @@ export const oneBedFlat: HomeDefinition = {
           furniture: [
             {
               id: 'bed-upholstered',
-              at: ['north', 1.8],
+              at: ['north', 2.2],
               tint: 'blush',
               above: { id: 'wall-art', elevation: 1.45 },
               beside: { id: 'bedside-table', top: ['table-lamp'] },
               rug: { id: 'rug', width: 2.5 },
             },
-            { id: 'wardrobe', at: ['south', 1.95] },
+            { id: 'wardrobe', at: ['west', 1.7], tint: 'white' },
+            { id: 'chest-of-drawers', at: ['south', 2.1], tint: 'navy', top: ['plant-small'] },
             { id: 'plant-rubber', at: [3.2, 3.2] },
           ],
         },
@@ -116,7 +117,7 @@ export const oneBedFlat: HomeDefinition = {
           floor: 'terrazzo',
           walls: 'wall-tile-green',
           openings: [
-            { style: 'door-pocket', at: ['west', 1], width: 0.73 },
+            { style: 'door-pocket', at: ['west', 1], width: 0.73, isHingeFlipped: true },
             { style: 'window-awning', at: ['east', 1.3] },
           ],
           furniture: [
@@ -136,7 +137,6 @@ export const oneBedFlat: HomeDefinition = {
               at: [1.1, 0.85],
               top: ['plant-small'],
               seats: { id: 'chair-folding', tint: 'navy', count: 2, layout: 'around' },
-              rotation: 90,
             },
             { id: 'planter', at: ['south', 2.9] },
             { id: 'plant-olive', at: [4.05, 1.1] },

@@ -1,0 +1,111 @@
+import type { FloorDefinition } from '../../builder/definitions';
+
+export const groundFloor: FloorDefinition = {
+  type: 'ground',
+  shells: [[0, 0, 9.2, 5.8]],
+  facade: 'wall-stone',
+  paint: 'paint-linen',
+  rooms: [
+    {
+      type: 'livingRoom',
+      outline: [0, 0, 3.7, 5.8],
+      floor: 'parquet-oak',
+      accentWalls: { west: 'wall-stone' },
+      openings: [
+        { style: 'door-single', at: ['east', 4.2] },
+        { style: 'window-sash', at: ['north', 1.9], curtains: 'wine', radiator: 'radiator-panel' },
+        { style: 'window-sash', at: ['south', 1.8], curtains: 'wine', radiator: 'radiator-panel' },
+      ],
+      furniture: [
+        {
+          id: 'fireplace',
+          at: ['west', 2.7],
+          above: { id: 'wall-art', elevation: 1.35 },
+          beside: { id: 'bookcase', tint: 'sage' },
+        },
+        { id: 'rug-large', at: [1.8, 2.6], rotation: 90, tint: 'wine' },
+        {
+          id: 'sofa-three-seat',
+          at: ['north', 1.9],
+          gap: 0.3,
+          tint: 'sand',
+          front: { id: 'coffee-table', top: ['vase'] },
+        },
+        { id: 'armchair-wingback', at: [2.95, 2.7], rotation: 85, tint: 'sage' },
+        { id: 'rocking-chair', at: [1.15, 4.3], rotation: 215 },
+        { id: 'floor-lamp', at: [0.35, 0.45] },
+        { id: 'plant-rubber', at: [0.35, 5.15] },
+      ],
+    },
+    {
+      type: 'hall',
+      outline: [3.7, 0, 5.7, 5.8],
+      floor: 'tile-stone',
+      openings: [{ style: 'door-entrance', at: ['south', 0.95] }],
+      furniture: [
+        { id: 'stairs-half-turn', at: ['north', 0.95] },
+        { id: 'rug-runner', at: [0.95, 3.7], rotation: 90, width: 1.8, tint: 'sage' },
+        { id: 'coat-rack', at: ['east', 5.05], width: 0.7 },
+        { id: 'radiator-column', at: ['west', 3.1] },
+        { id: 'pendant-globe', at: [0.95, 3.7], height: 0.45 },
+      ],
+    },
+    {
+      type: 'kitchen',
+      outline: [5.7, 0, 9.2, 5.8],
+      floor: 'brick-paving',
+      accentWalls: { north: 'wall-tile-metro' },
+      openings: [
+        { style: 'door-half-glazed', at: ['west', 4.2] },
+        { style: 'window-sash', at: ['south', 1.6], curtains: 'linen', radiator: 'radiator-panel' },
+        { style: 'window-double', at: ['east', 1.5] },
+      ],
+      furniture: [
+        {
+          from: ['north', 0],
+          tint: 'linen',
+          row: [
+            'fridge-freezer',
+            { id: 'kitchen-drawer-unit', above: 'kitchen-wall-unit' },
+            { id: 'range-cooker', tint: 'forest', above: { id: 'cooker-hood', width: 0.9, tint: 'linen' } },
+            {
+              id: 'kitchen-base-double',
+              width: 1.1,
+              top: ['coffee-machine', 'plant-small'],
+              above: 'kitchen-shelves',
+            },
+          ],
+        },
+        { from: ['east', 0.6], tint: 'linen', row: ['kitchen-pull-out', 'kitchen-sink-double'] },
+        { id: 'dresser', at: ['west', 2.1] },
+        {
+          id: 'dining-table',
+          at: [2.1, 3.8],
+          rotation: 90,
+          tint: 'oak',
+          top: ['vase'],
+          above: 'pendant-dome',
+          seats: { id: 'chair-spindle', tint: 'sage', count: 4, layout: 'sides' },
+        },
+      ],
+    },
+    {
+      type: 'garden',
+      outline: [0, 5.8, 9.2, 10.4],
+      floor: 'grass',
+      walls: 'paint-white',
+      accentWalls: { north: 'wall-stone' },
+      openings: [{ style: 'opening-plain', at: ['south', 4.65], width: 1.1 }],
+      furniture: [
+        { id: 'planter', at: ['north', 1.9], width: 1.6 },
+        { id: 'planter', at: ['north', 7.3], width: 1.6 },
+        { id: 'garden-shed', at: [1.1, 3.15], rotation: 270, width: 2, depth: 1.6 },
+        { id: 'picnic-table', at: [6.15, 3.1], rotation: 90 },
+        { id: 'tree', at: [8.15, 3.45], width: 1.8, depth: 1.8, height: 2.5 },
+        { id: 'hedge', at: ['south', 3], height: 0.9 },
+        { id: 'garden-light', at: [3.9, 1] },
+        { id: 'garden-light', at: [5.4, 1] },
+      ],
+    },
+  ],
+};

@@ -1,0 +1,102 @@
+import type { FloorDefinition } from '../../builder/definitions';
+
+export const groundFloor: FloorDefinition = {
+  type: 'ground',
+  shells: [[0, 0, 7.2, 6.6]],
+  facade: 'paint-white',
+  paint: 'paint-white',
+  rooms: [
+    {
+      type: 'livingKitchen',
+      outline: [
+        [0, 0],
+        [7.2, 0],
+        [7.2, 4.6],
+        [3.9, 4.6],
+        [3.9, 6.6],
+        [0, 6.6],
+      ],
+      floor: 'terrazzo',
+      accentWalls: { north: 'paint-ochre' },
+      openings: [
+        { style: 'window-sliding', at: ['west', 1.6], width: 1.2 },
+        { style: 'window-triple', at: ['west', 5], curtains: 'ochre', radiator: 'radiator-panel' },
+        { style: 'window-triple', at: ['south', 1.9] },
+        { style: 'window-triple', at: ['east', 2.7], curtains: 'linen', radiator: 'radiator-panel' },
+        { style: 'opening-plain', at: ['south', 4.4], width: 0.9 },
+      ],
+      furniture: [
+        { id: 'stairs-open', at: [2.8, 0.45], rotation: 270, tint: 'walnut' },
+        {
+          from: ['west', 0],
+          tint: 'teal',
+          row: [
+            { id: 'fridge-freezer', tint: 'linen' },
+            { id: 'kitchen-drawer-unit', width: 0.4, top: ['coffee-machine'] },
+            'kitchen-sink-double',
+            { id: 'kitchen-base-unit', width: 0.4 },
+            { id: 'kitchen-hob-oven', above: 'cooker-hood' },
+            {
+              id: 'kitchen-drawer-unit',
+              width: 0.4,
+              top: ['plant-small'],
+              above: { id: 'kitchen-wall-unit', width: 0.4 },
+            },
+          ],
+        },
+        {
+          id: 'kitchen-island',
+          at: [1.95, 2.55],
+          rotation: 90,
+          width: 1.5,
+          depth: 0.7,
+          tint: 'teal',
+          top: ['vase'],
+          seats: { id: 'bar-stool', count: 2, layout: 'back' },
+        },
+        {
+          id: 'dining-table-round',
+          at: [1.8, 4.9],
+          tint: 'walnut',
+          top: ['plant-small'],
+          above: 'pendant-globe',
+          rug: { id: 'rug-round', width: 2.3, depth: 2.3 },
+          seats: { id: 'chair-shell', tint: 'white', count: 4, layout: 'around' },
+        },
+        {
+          id: 'sofa-three-seat',
+          at: [5.55, 1.55],
+          tint: 'teal',
+          front: { id: 'coffee-table', tint: 'walnut', above: 'pendant-globe' },
+          rug: { id: 'rug-large', width: 2.6, depth: 1.8, tint: 'ochre' },
+        },
+        { id: 'armchair-tub', at: [4.05, 2.7], rotation: 280, tint: 'rust' },
+        { id: 'tv-unit', at: ['south', 5.85], top: ['television'] },
+        { id: 'plant-palm', at: [6.35, 0.5] },
+        { id: 'picture-set', at: ['north', 5.2] },
+        { id: 'plant-snake', at: [3.4, 6] },
+      ],
+    },
+    {
+      type: 'hall',
+      outline: [3.9, 4.6, 5.7, 6.6],
+      floor: 'tile-slate',
+      openings: [{ style: 'door-entrance', at: ['south', 1.1] }],
+      furniture: [{ id: 'hall-bench', at: ['west', 1.3], width: 0.8, tint: 'ochre', above: 'coat-rack' }],
+    },
+    {
+      type: 'toilet',
+      outline: [5.7, 4.6, 7.2, 6.6],
+      floor: 'tile-slate',
+      walls: 'wall-tile-green',
+      openings: [
+        { style: 'door-pocket', at: ['west', 0.45], width: 0.73, isHingeFlipped: true },
+        { style: 'window-awning', at: ['east', 0.9] },
+      ],
+      furniture: [
+        { id: 'toilet', at: ['south', 0.65] },
+        { id: 'basin-cloakroom', at: ['north', 0.95] },
+      ],
+    },
+  ],
+};
