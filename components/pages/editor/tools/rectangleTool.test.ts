@@ -42,6 +42,12 @@ describe('the rectangle tool', () => {
     expect(driver.record.hapticCount).toBe(1);
   });
 
+  it('selects a tapped wall', () => {
+    const driver = createToolDriver('rectangleRoom', buildRectangleFloor(4, 3));
+    driver.tap([2, 0]);
+    expect(driver.getState().selection?.kind).toBe('face');
+  });
+
   it('adds nothing for a straight stroke', () => {
     const driver = createToolDriver('rectangleRoom');
     driver.drag([0, 0], [4, 0.1]);

@@ -7,6 +7,7 @@ import type { SnappedRectangle } from '@/domain/plan/snapping/snapRectangle';
 import { annotateRectangle } from '../canvas/annotations/rectangleAnnotations';
 import { createSnapFeedback, createSnapOptions } from './planToolContext';
 import type { PlanToolContext } from './planToolContext';
+import { pressSelectTool } from './selectTool';
 import type { CanvasPointer, DragHandler, PressHandler } from './types';
 
 /** Points. A thinner drag is a slip of the finger and adds nothing. */
@@ -39,6 +40,10 @@ function startRectangleDrag(context: PlanToolContext, start: CanvasPointer): Dra
   };
 }
 
+/** A tap draws nothing, so it selects what it lands on. */
 export function pressRectangleTool(context: PlanToolContext, pointer: CanvasPointer): PressHandler {
-  return { startDrag: () => startRectangleDrag(context, pointer) };
+  return {
+    onTap: () => pressSelectTool(context, pointer).onTap?.(),
+    startDrag: () => startRectangleDrag(context, pointer),
+  };
 }
