@@ -1,3 +1,4 @@
+import { WALL_LENGTH_RANGE } from '@/constants/limits';
 import { refuseEdit } from '../editResult';
 import type { EditError, EditNotice, EditResult, LengthConflict } from '../editResult';
 import { isConstraintSatisfied, resolveConstraints } from '../queries/constraintSpans';
@@ -9,7 +10,8 @@ import { isShrinkLimit, propagate } from './propagation';
 import type { Propagation } from './propagation';
 import type { ShrinkRules } from './requirements';
 
-export type Strategy = ShrinkRules & { division: Division };
+/** A strategy with `maxChange` applies only when the typed value changes by less than that. */
+export type Strategy = ShrinkRules & { divisions: Division[]; maxChange?: number };
 
 /** `blockingId` is the length constraint whose release is most likely to let the edit through. */
 export type Attempt =
@@ -19,25 +21,31 @@ export type Attempt =
 /** Tries an edit that holds `constraints`. */
 export type TryEdit = (constraints: ResolvedConstraint[]) => Attempt;
 
+const KEEP_SIZE: ShrinkRules = { heldLength: 'initial', allowsStepRemoval: false };
+const SHRINK: ShrinkRules = { heldLength: 'minimum', allowsStepRemoval: false };
+
 /** From the strategy that changes the plan least. Whole walls move before any is divided. */
 const STRATEGIES: Strategy[] = [
-  { division: 'none', heldLength: 'initial', allowsStepRemoval: false },
-  { division: 'none', heldLength: 'minimum', allowsStepRemoval: false },
-  { division: 'none', heldLength: 'minimum', allowsStepRemoval: true },
-  { division: 'ownLine', heldLength: 'initial', allowsStepRemoval: false },
-  { division: 'ownFace', heldLength: 'initial', allowsStepRemoval: false },
-  { division: 'parallelLines', heldLength: 'initial', allowsStepRemoval: false },
-  { division: 'parallelLines', heldLength: 'minimum', allowsStepRemoval: false },
+  { ...KEEP_SIZE, divisions: [] },
+  { ...SHRINK, divisions: [] },
+  { ...SHRINK, divisions: [], allowsStepRemoval: true },
+  { ...KEEP_SIZE, divisions: ['ownLine'] },
+  // A step of a few centimetres is better on an outer wall than in the middle of another room's face.
+  { ...KEEP_SIZE, divisions: ['ownLine', 'parallelLines'], maxChange: WALL_LENGTH_RANGE.min },
+  { ...KEEP_SIZE, divisions: ['ownLine', 'ownFace'] },
+  { ...KEEP_SIZE, divisions: ['ownLine', 'ownFace', 'parallelLines'] },
+  { ...SHRINK, divisions: ['ownLine', 'ownFace', 'parallelLines'] },
 ];
 
 const MAX_RELEASED_COUNT = 4;
 
 /** Returns the first success, or else the last conflict, which names the lock nearest to the edit. */
-export function tryStrategies(tryStrategy: (strategy: Strategy) => Attempt): Attempt {
+export function tryStrategies(change: number, tryStrategy: (strategy: Strategy) => Attempt): Attempt {
   let attempt = tryStrategy(STRATEGIES[0]);
   let involvesShrinking = !attempt.ok && attempt.involvesShrinking;
   for (const strategy of STRATEGIES.slice(1)) {
     if (attempt.ok) break;
+    if (Math.abs(change) >= (strategy.maxChange ?? Infinity)) continue;
     // The shrink rules make no difference unless a face became too short.
     if (strategy.heldLength === 'minimum' && !involvesShrinking) continue;
     const next = tryStrategy(strategy);

@@ -1,30 +1,34 @@
-import { areParallel } from '../../geometry/direction';
 import type { FloorLayout } from '../graph/floorLayout';
 import { getRunEdges } from '../graph/wallGraph';
 import type { HalfEdge } from '../graph/wallGraph';
 import type { Vertex } from '../types';
-import { traceLine } from './lineModel';
+import { areNearlyCollinear, traceLine } from './lineModel';
 import type { GetContinuity } from './lineModel';
 
 /**
- * Which straight walls an edit can divide, from the least to the most.
+ * Where an edit can divide straight walls.
  * - `ownLine`: the moving wall, at junctions that no room's face passes.
- * - `ownFace`: also at both ends of its face, which puts a step in the face behind it.
- * - `parallelLines`: also every wall parallel to it, at junctions that no room's face passes.
+ * - `parallelLines`: every wall parallel to it, at those junctions.
+ * - `ownFace`: the moving wall at both ends of its face, which puts a step in the face behind it.
  */
-export type Division = 'none' | 'ownLine' | 'ownFace' | 'parallelLines';
+export type Division = 'ownLine' | 'parallelLines' | 'ownFace';
 
 export const keepStraight: GetContinuity = () => 'straight';
 
-export function createDivision(layout: FloorLayout, movingEdge: HalfEdge, division: Division): GetContinuity {
-  if (division === 'none') return keepStraight;
+export function createDivision(
+  layout: FloorLayout,
+  movingEdge: HalfEdge,
+  divisions: Division[],
+): GetContinuity {
+  if (divisions.length === 0) return keepStraight;
   const ownWalls = new Set(traceLine(layout, movingEdge, keepStraight).map(({ wall }) => wall));
-  const faceEnds = division === 'ownLine' ? [] : getEndVertices(getRunEdges(movingEdge));
+  const faceEnds = divisions.includes('ownFace') ? getEndVertices(getRunEdges(movingEdge)) : [];
+  const dividesParallelLines = divisions.includes('parallelLines');
+  const isParallel = ({ direction }: HalfEdge) => areNearlyCollinear(direction, movingEdge.direction);
   return (incoming, outgoing) => {
-    const isOwnLine = ownWalls.has(incoming.wall);
+    const isOwnLine = ownWalls.has(incoming.wall) || ownWalls.has(outgoing.wall);
     if (isOwnLine && faceEnds.includes(incoming.end)) return 'stepped';
-    const canDivide =
-      isOwnLine || (division === 'parallelLines' && areParallel(incoming.direction, movingEdge.direction));
+    const canDivide = isOwnLine || (dividesParallelLines && isParallel(incoming) && isParallel(outgoing));
     return canDivide && !doesRoomFacePass(layout, incoming, outgoing) ? 'stepped' : 'straight';
   };
 }

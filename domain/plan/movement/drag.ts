@@ -21,6 +21,7 @@ export function createDragPropagation(model: LineModel): Propagation {
     constraints: [],
     pivoting: 'preferred',
     carriesWalls: false,
+    maxDisplacement: Infinity,
     heldLength: 'minimum',
     allowsStepRemoval: true,
   });

@@ -1,4 +1,4 @@
-import { areDirectionsEqual, areParallel } from '../../geometry/direction';
+import { areParallel } from '../../geometry/direction';
 import type { Segment } from '../../geometry/segment';
 import { getCrossProduct, getDirection, getDotProduct, getNormal } from '../../geometry/vector';
 import type { Point } from '../../geometry/vector';
@@ -55,7 +55,7 @@ export type LineModel = {
 };
 
 /**
- * How two collinear walls that meet can move: as one line, as two lines with a step between them, or as two
+ * How two nearly collinear walls that meet can move: as one line, as two lines with a step between them, or as two
  * lines that stay attached at their vertex.
  */
 export type Continuity = 'straight' | 'stepped' | 'kinked';
@@ -64,7 +64,7 @@ export type Continuity = 'straight' | 'stepped' | 'kinked';
 export type GetContinuity = (incoming: HalfEdge, outgoing: HalfEdge) => Continuity;
 
 /** sin 15°. Lines that are nearer collinear do not fix a corner between them. */
-export const MIN_CROSSING_SINE = 0.2588;
+const MIN_CROSSING_SINE = 0.2588;
 /** cos 87°. */
 const MAX_SQUARE_COSINE = 0.0523;
 
@@ -83,7 +83,7 @@ export function buildLineModel(floor: Floor, getContinuity: GetContinuity): Line
   };
   const getPossibleContinuity: GetContinuity = (incoming, outgoing) => {
     const continuity = getContinuity(incoming, outgoing);
-    return continuity === 'stepped' && !canStep(layout, outgoing) ? 'straight' : continuity;
+    return continuity === 'stepped' && !canStep(layout, incoming, outgoing) ? 'straight' : continuity;
   };
 
   layout.edges.forEach((edge) => {
@@ -99,7 +99,7 @@ export function traceLine(layout: FloorLayout, edge: HalfEdge, getContinuity: Ge
     const edges = [first];
     for (;;) {
       const last = edges[edges.length - 1];
-      const next = findStraightSuccessor(layout, last);
+      const next = findSuccessor(layout, last, areParallel);
       if (!next || getContinuity(last, next) !== 'straight') return edges;
       edges.push(next);
     }
@@ -107,8 +107,12 @@ export function traceLine(layout: FloorLayout, edge: HalfEdge, getContinuity: Ge
   return traceForward(traceForward(edge.twin).pop()!.twin);
 }
 
+export function areNearlyCollinear(a: Point, b: Point): boolean {
+  return Math.abs(getCrossProduct(a, b)) <= MIN_CROSSING_SINE;
+}
+
 export function doLinesCross(a: WallLine, b: WallLine): boolean {
-  return Math.abs(getCrossProduct(a.direction, b.direction)) > MIN_CROSSING_SINE;
+  return !areNearlyCollinear(a.direction, b.direction);
 }
 
 /** True when no wall that meets the line is square to it, so that pivoting it loses no right angle. */
@@ -122,21 +126,29 @@ export function getLine(model: LineModel, edge: HalfEdge): WallLine {
   return model.lineByWall.get(edge.wall)!;
 }
 
-function findStraightSuccessor(layout: FloorLayout, edge: HalfEdge): HalfEdge | undefined {
+function findSuccessor(
+  layout: FloorLayout,
+  edge: HalfEdge,
+  isAligned: typeof areParallel,
+): HalfEdge | undefined {
   return layout.outgoingByVertexId
     .get(edge.end.id)!
-    .find((next) => areDirectionsEqual(edge.direction, next.direction));
+    .find(
+      ({ direction }) => getDotProduct(edge.direction, direction) > 0 && isAligned(edge.direction, direction),
+    );
 }
 
-/** The two parts of a divided line slide along one other line, so at most one may cross there. */
-function canStep(layout: FloorLayout, edge: HalfEdge): boolean {
+/** The two parts of a divided wall slide along the one line that crosses them, or along a new step. */
+function canStep(layout: FloorLayout, incoming: HalfEdge, outgoing: HalfEdge): boolean {
   const others = layout.outgoingByVertexId
-    .get(edge.start.id)!
-    .filter((other) => !areParallel(other.direction, edge.direction));
+    .get(outgoing.start.id)!
+    .filter((edge) => edge !== outgoing && edge !== incoming.twin);
+  if (others.length === 0) return areParallel(incoming.direction, outgoing.direction);
   return others.every(
     ({ direction }) =>
       areParallel(direction, others[0].direction) &&
-      Math.abs(getCrossProduct(direction, edge.direction)) > MIN_CROSSING_SINE,
+      !areNearlyCollinear(direction, incoming.direction) &&
+      !areNearlyCollinear(direction, outgoing.direction),
   );
 }
 
@@ -173,7 +185,7 @@ function addNodes(model: LineModel, vertex: Vertex, getContinuity: GetContinuity
   const steppedEdges = outgoing.filter((edge) => {
     const line = getLine(model, edge);
     const opposite =
-      (line.start === vertex || line.end === vertex) && findStraightSuccessor(layout, edge.twin);
+      (line.start === vertex || line.end === vertex) && findSuccessor(layout, edge.twin, areNearlyCollinear);
     return opposite && getContinuity(edge.twin, opposite) === 'stepped';
   });
   if (steppedEdges.length === 0) {

@@ -2,7 +2,7 @@ import { getDistanceAlong } from '../../geometry/direction';
 import type { Segment } from '../../geometry/segment';
 import { EPSILON } from '../../geometry/vector';
 import type { Point } from '../../geometry/vector';
-import { getOppositeEnd, packOpenings } from '../editing/placeOpenings';
+import { packOpenings } from '../editing/placeOpenings';
 import { getRunEdges } from '../graph/wallGraph';
 import type { HalfEdge } from '../graph/wallGraph';
 import { getOpeningSegment, getReferenceEdge } from '../queries/openingShapes';
@@ -69,7 +69,9 @@ function moveWallOpenings(model: LineModel, edge: HalfEdge, openings: Opening[],
 
 function getAnchorCorner(model: LineModel, edge: HalfEdge, anchorEnd: SegmentEnd): FaceEnd {
   const referenceEdge = getReferenceEdge(model.roomLayout, edge);
-  const end = referenceEdge === edge ? anchorEnd : getOppositeEnd(anchorEnd);
   const runEdges = getRunEdges(referenceEdge);
-  return createFaceEnd(model, runEdges[end === 'start' ? 0 : runEdges.length - 1], end);
+  const isAtRunEnd = (anchorEnd === 'end') === (referenceEdge === edge);
+  return isAtRunEnd
+    ? createFaceEnd(model, runEdges[runEdges.length - 1], 'end')
+    : createFaceEnd(model, runEdges[0], 'start');
 }

@@ -1,5 +1,5 @@
 import { memoizeByIdentity } from '@/utils/memoize';
-import { getDistance } from '../../geometry/vector';
+import { EPSILON, getDistance } from '../../geometry/vector';
 import { getRunEdges } from '../graph/wallGraph';
 import type { HalfEdge } from '../graph/wallGraph';
 import type { ResolvedConstraint } from '../queries/constraintSpans';
@@ -25,6 +25,8 @@ export type PropagationRules = ShrinkRules & {
   pivoting: 'slanted' | 'preferred';
   /** Whether a face that would become too short pushes the wall at its other end, or stops the edit. */
   carriesWalls: boolean;
+  /** Rejects solutions that distort the plan to absorb a small difference. */
+  maxDisplacement: number;
 };
 
 /** The requirements being enforced, with one variable each. A variable is used at most once. */
@@ -40,6 +42,8 @@ export type Propagation = {
 
 /** Bounds the time that an edit can take. No home has this many walls in one chain of lengths. */
 const MAX_ENFORCED_COUNT = 64;
+/** A wall that moves parallel to itself slides this much farther along one that it meets at 15°. */
+const MAX_AMPLIFICATION = 4;
 
 export function createPropagation(model: LineModel, rules: PropagationRules): Propagation {
   const lengthRequirements = memoizeByIdentity((resolved: ResolvedConstraint) =>
@@ -93,12 +97,12 @@ export function enforceRequirement(
   requirement: Requirement,
   candidates: Variable[],
 ): boolean {
-  const { model, rules, enforced, variables, pinned } = propagation;
+  const { enforced, variables, pinned } = propagation;
   if (enforced.length === MAX_ENFORCED_COUNT) return false;
   const freeCandidates = [...new Set(candidates)].filter(
     (candidate) => !variables.includes(candidate) && !pinned.includes(candidate),
   );
-  const isValid = () => rules.pivoting === 'preferred' || !model.lines.some(hasFlattenedCorner);
+  const isValid = () => isMovementValid(propagation);
   const variable = solveWithNewVariable(
     { equations: enforced, variables, isValid },
     requirement,
@@ -108,6 +112,16 @@ export function enforceRequirement(
   enforced.push(requirement);
   variables.push(variable);
   return true;
+}
+
+/** Returns the `maxDisplacement` for a length that changes by `change`. */
+export function getMaxDisplacement(change: number): number {
+  return MAX_AMPLIFICATION * Math.abs(change) + EPSILON;
+}
+
+function isMovementValid({ model, rules }: Propagation): boolean {
+  if (rules.pivoting === 'slanted' && model.lines.some(hasFlattenedCorner)) return false;
+  return model.nodes.every((node) => getDisplacement(node) <= rules.maxDisplacement);
 }
 
 export function isShrinkLimit({ kind }: Requirement): boolean {

@@ -148,6 +148,13 @@ describe('moving the adjoining wall', () => {
     expect(findFloorDefect(edited)).toBeNull();
   });
 
+  test('a face keeps its id when its oldest wall leaves it', () => {
+    const floor = addRectangle(buildRectangleFloor(4, 3), 2.5, 3.15, 1.5, 1);
+    const { id } = getFaceAt(floor, 1, 3);
+    const edited = unwrapFloor(setWallLength(floor, { faceId: id, length: 1, movingEnd: 'end' }));
+    expect(getFaceAt(edited, 3.5, 3).id).toBe(id);
+  });
+
   test('each room keeps its paint when partitions pass each other', () => {
     const floor = addRectangle(addRectangle(buildTwoRoomFloor(), 0, 3.15, 3.5, 2), 3.65, 3.15, 2.5, 2);
     const getSides = (current: Floor, roomIndex: number) =>
@@ -336,6 +343,20 @@ describe('division at a junction', () => {
     expect(getRoomSizes(floor).slice(0, 2)).toEqual([
       [3, 3],
       [3, 3.4],
+    ]);
+  });
+
+  test('a difference of 2 cm steps the outer wall and leaves the hall straight', () => {
+    const floor = typeLength(
+      typeLength(addRectangle(buildTwoRoomFloor(), 0, 3.15, 6.15, 2), 0, 1, 3),
+      6.15,
+      1,
+      3.02,
+    );
+    expect(getFaceLengths(floor).map((lengths) => lengths.length)).toEqual([4, 4, 4]);
+    expect(getRoomSizes(floor).slice(0, 2)).toEqual([
+      [3, 3],
+      [3, 3.02],
     ]);
   });
 

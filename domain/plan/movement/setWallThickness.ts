@@ -16,7 +16,7 @@ import type { Attempt, Strategy, TryEdit } from './constrainedEdit';
 import { createDivision } from './continuity';
 import { buildLineModel, getLine } from './lineModel';
 import type { GetContinuity } from './lineModel';
-import { createPropagation } from './propagation';
+import { createPropagation, getMaxDisplacement } from './propagation';
 
 type TypedThickness = { faceId: string; thickness: number; resolution?: 'changeBoth' };
 type ThicknessEdit = { floor: Floor; target: ResolvedFace; thickness: number };
@@ -37,7 +37,9 @@ export function setWallThickness(
 
   const constraints = resolveConstraints(floor);
   const tryEdit: TryEdit = (held) =>
-    tryStrategies((strategy) => tryThickness({ floor, target, thickness }, held, strategy));
+    tryStrategies(thickness - target.edges[0].wall.thickness, (strategy) =>
+      tryThickness({ floor, target, thickness }, held, strategy),
+    );
   const attempt = tryEdit(constraints);
   if (attempt.ok) return finishWallEdit(floor, attempt.floor, attempt.notices);
   const releasingAttempt = tryReleasingConstraints(tryEdit, constraints, attempt);
@@ -49,12 +51,12 @@ export function setWallThickness(
 function tryThickness(
   { floor, target, thickness }: ThicknessEdit,
   constraints: ResolvedConstraint[],
-  { division, ...shrinkRules }: Strategy,
+  { divisions, ...shrinkRules }: Strategy,
 ): Attempt {
   const [edge] = target.edges;
   const model = buildLineModel(
     floor,
-    separateFace(target.edges, createDivision(getFloorLayout(floor), edge, division)),
+    separateFace(target.edges, createDivision(getFloorLayout(floor), edge, divisions)),
   );
   target.edges.forEach(({ wall }) => model.thicknessByWall.set(wall, thickness));
 
@@ -66,6 +68,7 @@ function tryThickness(
     constraints,
     pivoting: 'slanted',
     carriesWalls: true,
+    maxDisplacement: getMaxDisplacement(growth),
   });
   propagation.pinned.push(line.offset, line.startShift, line.endShift);
   return completeAttempt(propagation);
