@@ -87,6 +87,18 @@ test('furniture is stacked from the rug up, whatever its stored order', () => {
   expect([...new Set(tiers)]).toEqual(['rug', 'seat', 'floor', 'surface', 'ceiling']);
 });
 
+test('stairs show even without the furniture', () => {
+  const floor = furnishRoom(createItem('stairs-straight'), createItem('dining-table'));
+  expect(drawFloor(floor, { showsFurniture: false })).toEqual(
+    drawFloor({ ...floor, furniture: [floor.furniture[0]] }),
+  );
+});
+
+test('the stairs of the floor below show through this floor', () => {
+  const floorBelow = furnishRoom(createItem('stairs-straight'));
+  expect(getPathKeys(furnishRoom(), { floorBelow })).toContainEqual(expect.stringMatching(/^below-stairs-/));
+});
+
 test('a tinted item shows a pale wash of its tint', () => {
   const { paths } = buildFurnitureDrawing(createItem('dining-table', { tint: '#0000FF' }), TRANSFORM);
   expect(paths[0].style.fill).toBe('#CCCCFF');

@@ -10,7 +10,7 @@ import type { FloorScene } from './floorScene';
 import { buildAnnotationPaths } from './labels/annotations';
 import { layoutCanvasLabels } from './labels/canvasLabels';
 import { buildFloorLayer, buildRoomOutline } from './layers/floorLayer';
-import { buildFurnitureLayer } from './layers/furnitureLayer';
+import { buildFurnitureLayer, buildStairwellLayer } from './layers/furnitureLayer';
 import { buildGridLayer } from './layers/gridLayer';
 import { buildOpeningLayer, getFrontSide } from './layers/openingLayer';
 import { buildFloorBelowLayer, buildWallLayer } from './layers/wallLayer';
@@ -59,7 +59,7 @@ export function buildFloorDrawing(floor: Floor, options: FloorDrawingOptions): D
     transform,
     bounds: expandBounds(getVisibleBounds(transform, size), CULLING_MARGIN / transform.scale),
   };
-  const scene = createScene(floor, viewport, options.showsFurniture);
+  const scene = createScene(floor, viewport, options);
   if (!showsLabels) return { paths: buildLayers(scene, options), labels: [] };
   const annotations = layoutCanvasLabels(scene, { text, showsDimensions, selectedRoomId, hiddenFaceId });
   const { lines, overlays } = buildAnnotationPaths(annotations);
@@ -86,6 +86,7 @@ export function buildLayers(
     showsGrid ? buildGridLayer(scene) : [],
     floorBelow ? buildFloorBelowLayer(floorBelow, scene) : [],
     buildFloorLayer(geometry, scene, selectedRoomId),
+    buildStairwellLayer(scene.stairwells, transform),
     floorMarks,
     buildFurnitureLayer(drawnItems, transform),
     buildWallLayer(geometry, scene),

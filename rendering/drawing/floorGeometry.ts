@@ -1,4 +1,5 @@
 import { getFootprintBounds } from '@/domain/furniture/footprint';
+import type { FurnitureItem } from '@/domain/furniture/types';
 import { getBounds, mergeBounds } from '@/domain/geometry/bounds';
 import type { Bounds } from '@/domain/geometry/bounds';
 import { getBoxBounds } from '@/domain/geometry/orientedBox';
@@ -64,13 +65,18 @@ export const getWallShapesById = memoizeByIdentity((shapes: WallShape[]) => {
   return shapesById;
 });
 
+/** Stairs belong to the building, so they show even without the furniture. */
+export function isStairs({ overlapGroup }: FurnitureItem): boolean {
+  return overlapGroup === 'stairs';
+}
+
 /** Returns the bounds of the walls, the door swings and the furniture; null for an empty floor. */
 export function getDrawnBounds(floor: Floor, includesFurniture = true): Bounds | null {
   const { bounds, openingShapes } = getFloorGeometry(floor);
   const parts = [
     ...(bounds ? [bounds] : []),
     ...openingShapes.map((shape) => getBoxBounds(getOpeningBox(shape))),
-    ...(includesFurniture ? floor.furniture.map(getFootprintBounds) : []),
+    ...floor.furniture.filter((item) => includesFurniture || isStairs(item)).map(getFootprintBounds),
   ];
   return parts.length > 0 ? parts.reduce(mergeBounds) : null;
 }

@@ -4,7 +4,7 @@ import { doBoundsOverlap } from '@/domain/geometry/bounds';
 import type { OpeningShape } from '@/domain/plan/measurementTypes';
 import type { Floor } from '@/domain/plan/types';
 import type { Viewport } from './drawingTypes';
-import { getFloorGeometry } from './floorGeometry';
+import { getFloorGeometry, isStairs } from './floorGeometry';
 import type { FloorGeometry } from './floorGeometry';
 import { getOpeningBounds } from './layers/openingLayer';
 
@@ -13,21 +13,25 @@ export type FloorScene = Viewport & {
   geometry: FloorGeometry;
   items: FurnitureItem[];
   openings: OpeningShape[];
+  /** The stairs of the floor below, which come up through this floor. */
+  stairwells: FurnitureItem[];
+  showsFurniture: boolean;
 };
 
 export function createScene(
   floor: Floor,
   { transform, bounds }: Viewport,
-  showsFurniture: boolean,
+  { showsFurniture, floorBelow }: { showsFurniture: boolean; floorBelow?: Floor | null },
 ): FloorScene {
   const geometry = getFloorGeometry(floor);
+  const isVisible = (item: FurnitureItem) => doBoundsOverlap(getFootprintBounds(item), bounds);
   return {
     transform,
     bounds,
     geometry,
-    items: showsFurniture
-      ? floor.furniture.filter((item) => doBoundsOverlap(getFootprintBounds(item), bounds))
-      : [],
+    showsFurniture,
+    items: floor.furniture.filter((item) => (showsFurniture || isStairs(item)) && isVisible(item)),
+    stairwells: floorBelow?.furniture.filter((item) => isStairs(item) && isVisible(item)) ?? [],
     openings: geometry.openingShapes.filter((shape) => doBoundsOverlap(getOpeningBounds(shape), bounds)),
   };
 }

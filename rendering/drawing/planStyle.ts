@@ -57,7 +57,12 @@ export const PLAN_STROKES = {
   warningOutline: 1.5,
 } as const;
 
-export const PLAN_OPACITIES = { warningFill: 0.4, swingFill: 0.4, labelBackdrop: 0.88 } as const;
+export const PLAN_OPACITIES = {
+  warningFill: 0.4,
+  swingFill: 0.4,
+  labelBackdrop: 0.88,
+  stairwell: 0.6,
+} as const;
 
 /** Points from a wall to its dimension line. */
 export const DIMENSION_OFFSET = 14;

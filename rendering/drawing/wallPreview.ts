@@ -37,10 +37,7 @@ export function buildWallPreviewDrawing(
     toPlanPoint({ x: minX, y: minY }, transform),
     toPlanPoint({ x: maxX, y: maxY }, transform),
   ]);
-  const paths = buildLayers(
-    createScene(previewFloor, { transform, bounds }, options.showsFurniture),
-    options,
-  );
+  const paths = buildLayers(createScene(previewFloor, { transform, bounds }, options), options);
   const background = createPath('background', traceScreenBounds(clipBounds), { fill: PLAN_COLORS.canvas });
   return { paths: background.concat(paths), labels: [], clipBounds };
 }

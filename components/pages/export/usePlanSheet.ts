@@ -5,7 +5,7 @@ import { buildPlanSheet } from '@/rendering/drawing/sheet';
 import type { PlanSheet } from '@/rendering/drawing/sheet';
 import { createSheetText } from '@/services/export/sheetText';
 import { useAppSelector } from '@/services/redux/hooks';
-import { selectActiveFloor, selectPlan } from '@/services/redux/selectors';
+import { selectActiveFloor, selectFloorBelow, selectPlan } from '@/services/redux/selectors';
 
 type Options = { isEnabled: boolean; showsFurniture: boolean; showsMark: boolean };
 
@@ -15,10 +15,11 @@ export function usePlanSheet({ isEnabled, showsFurniture, showsMark }: Options):
   const language = useLanguage();
   const planName = useAppSelector((state) => selectPlan(state).name);
   const floor = useAppSelector(selectActiveFloor);
+  const floorBelow = useAppSelector(selectFloorBelow);
   const [date] = useState(() => new Date());
   return useMemo(() => {
     if (!isEnabled) return null;
     const text = createSheetText({ planName, floor, date }, t, language);
-    return buildPlanSheet(floor, { text, showsFurniture, showsMark });
-  }, [isEnabled, planName, floor, date, t, language, showsFurniture, showsMark]);
+    return buildPlanSheet(floor, { text, floorBelow, showsFurniture, showsMark });
+  }, [isEnabled, planName, floor, floorBelow, date, t, language, showsFurniture, showsMark]);
 }

@@ -10,6 +10,7 @@ import type { Point } from '@/domain/geometry/vector';
 import type { OpeningShape, WallShape } from '@/domain/plan/measurementTypes';
 import { groupBy } from '@/utils/groupBy';
 import { memoizeByIdentity } from '@/utils/memoize';
+import { isStairs } from '../floorGeometry';
 import type { FloorGeometry, RoomGeometry } from '../floorGeometry';
 import type { FloorScene } from '../floorScene';
 import { getFrontSide, getOpeningBox } from '../layers/openingLayer';
@@ -22,7 +23,9 @@ import type { LabelSpace, Obstacle } from './labelSpace';
 export function createRoomSpace(scene: FloorScene, roomGeometry: RoomGeometry): LabelSpace {
   const { room, measurement, bounds } = roomGeometry;
   const { geometry, transform } = scene;
-  const items = scene.items.length > 0 ? findItemsInBounds(geometry.floor, bounds) : [];
+  const items = findItemsInBounds(geometry.floor, bounds)
+    .filter((item) => scene.showsFurniture || isStairs(item))
+    .concat(scene.stairwells);
   const getItemObstacle = (item: FurnitureItem) => createPlanObstacle(getFootprintBox(item), transform);
   return {
     containsPoint: (point) => isPointInPolygon(toPlanPoint(point, transform), measurement),

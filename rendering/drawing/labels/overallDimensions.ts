@@ -1,10 +1,11 @@
 import { mergeBounds } from '@/domain/geometry/bounds';
 import type { Point } from '@/domain/geometry/vector';
-import { getWallSilhouette } from '@/domain/plan';
+import { getFloorBounds, getWallSilhouette } from '@/domain/plan';
 import type { DrawingText, LabelStyle } from '../drawingTypes';
 import type { FloorScene } from '../floorScene';
 import { DIMENSION_OFFSET, EXTENSION_GAP } from '../planStyle';
 import { toScreenBounds } from '../viewTransform';
+import { removeLowWalls } from '../wallRole';
 import type { Annotations } from './annotations';
 import { placeDimension } from './dimension';
 import { createLine } from './faceDimensions';
@@ -17,20 +18,25 @@ type Axis = keyof Point;
 /** Metres within which a point of the walls counts as lying on their bounds. */
 const EXTREME_TOLERANCE = 0.005;
 
-/** Adds the outer width below the plan and the outer depth on its right, `rowGap` beyond everything in `outside`. */
+/**
+ * Adds the building's outer width below the plan and its outer depth on the right, `rowGap` beyond everything
+ * in `outside`. Terraces and gardens do not count.
+ */
 export function placeOverallDimensions(
   annotations: Annotations,
   outside: LabelSpace,
   { geometry, transform }: FloorScene,
   { text, style, rowGap, allowsOverhang }: OverallOptions,
 ): void {
-  if (!geometry.bounds || geometry.rooms.length === 0) return;
-  const { minX, minY, maxX, maxY } = geometry.bounds;
-  const wallBounds = toScreenBounds(geometry.bounds, transform);
+  const building = removeLowWalls(geometry);
+  const buildingBounds = getFloorBounds(building);
+  if (!buildingBounds || !geometry.bounds || geometry.rooms.length === 0) return;
+  const { minX, minY, maxX, maxY } = buildingBounds;
+  const wallBounds = toScreenBounds(buildingBounds, transform);
   const occupied = outside.labels
     .concat(outside.avoided)
-    .reduce((all, { bounds }) => mergeBounds(all, bounds), wallBounds);
-  const silhouette = getWallSilhouette(geometry.floor);
+    .reduce((all, { bounds }) => mergeBounds(all, bounds), toScreenBounds(geometry.bounds, transform));
+  const silhouette = getWallSilhouette(building);
   const end = { x: maxX, y: maxY };
 
   function placeOverall(along: Axis, start: Point, normal: Point, overhang: number): void {

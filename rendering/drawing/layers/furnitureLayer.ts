@@ -1,7 +1,7 @@
 import type { FurnitureItem } from '@/domain/furniture/types';
 import type { DrawingPath } from '../drawingTypes';
 import { PathBatch } from '../pathBatch';
-import { getSymbolStrokeFactor } from '../planStyle';
+import { getSymbolStrokeFactor, PLAN_OPACITIES } from '../planStyle';
 import { addSymbol } from '../symbolTracing';
 import type { ViewTransform } from '../viewTransform';
 import { getFurnitureParts, getFurniturePathStyle } from './furniturePaints';
@@ -26,4 +26,13 @@ export function buildFurnitureLayer(items: FurnitureItem[], transform: ViewTrans
       data: batch.getData(paint),
       style: getFurniturePathStyle(paint, strokeFactor),
     }));
+}
+
+/** Draws `stairs` of the floor below as seen from above: fainter than stairs that start on this floor. */
+export function buildStairwellLayer(stairs: FurnitureItem[], transform: ViewTransform): DrawingPath[] {
+  return buildFurnitureLayer(stairs, transform).map(({ key, data, style }) => ({
+    key: `below-${key}`,
+    data,
+    style: { ...style, fillOpacity: PLAN_OPACITIES.stairwell, strokeOpacity: PLAN_OPACITIES.stairwell },
+  }));
 }

@@ -39,6 +39,9 @@ const RUG_FILL_COLORS = { ...FILL_COLORS, base: PLAN_COLORS.rugBase, shade: PLAN
 /** The fraction of an item's tint in each fill. */
 const TINT_RATIOS: Partial<Record<SymbolFill, number>> = { base: 0.2, shade: 0.36 };
 
+/** Names and figures are written over rugs, so their wash is paler. */
+const RUG_TINT_RATIOS: typeof TINT_RATIOS = { base: 0.09, shade: 0.16 };
+
 const paintsByKey = new Map<string, FurniturePaint>();
 const getPartsCache = memoizeByIdentity((_symbol: SymbolShape[]) => new Map<string, FurnitureParts>());
 
@@ -93,12 +96,12 @@ function groupByPaint(shapes: SymbolShape[], tier: Tier, tint: string | null): S
 }
 
 function getPaint({ layer, fill, stroke }: SymbolShape, tier: Tier, tint: string | null): FurniturePaint {
-  const tintRatio = TINT_RATIOS[fill];
+  const isRug = tier === 'rug';
+  const tintRatio = (isRug ? RUG_TINT_RATIOS : TINT_RATIOS)[fill];
   const isTinted = tint !== null && tintRatio !== undefined;
   const key = `${tier}-${layer}-${fill}-${stroke}${isTinted ? tint : ''}`;
   let paint = paintsByKey.get(key);
   if (!paint) {
-    const isRug = tier === 'rug';
     const plainColor = (isRug ? RUG_FILL_COLORS : FILL_COLORS)[fill];
     const fillColor = isTinted ? mixColors(PLAN_COLORS.paper, tint, tintRatio) : plainColor;
     const order = (TIERS.indexOf(tier) * LAYER_COUNT + layer) * FILL_ORDER.length + FILL_ORDER.indexOf(fill);

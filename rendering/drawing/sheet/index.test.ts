@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { templates } from '@/content/templates';
 import { getBounds } from '@/domain/geometry/bounds';
-import { addRoom, createFloor, getWallFaces, renameRoom } from '@/domain/plan';
+import { addRoom, createFloor, getWallFaces, renameRoom, setRoomType } from '@/domain/plan';
 import type { Floor } from '@/domain/plan';
 import { SHEET_TEXT } from '@/test/builders/drawingText';
 import { buildFurnishedFlat } from '@/test/builders/furnishedFlat';
@@ -10,6 +10,7 @@ import {
   addWallPath,
   buildPolygonFloor,
   buildRectangleFloor,
+  buildTwoRoomFloor,
   DOOR_STYLE,
   getRectangleCorners,
   unwrapFloor,
@@ -100,6 +101,15 @@ describe('the page', () => {
 describe('the figures', () => {
   test('a 6.00 room with 0.15 walls is 6.30 overall', () => {
     expect(getLabelTexts(buildSheet(buildRectangleFloor(6, 3)).drawing)).toContain('6.30 overall');
+  });
+
+  test('a terrace does not count towards the overall size', () => {
+    const rooms = buildTwoRoomFloor();
+    const floor = unwrapFloor(setRoomType(rooms, { roomId: rooms.rooms[1].id, roomType: 'terrace' }));
+    expect(getLabelTexts(buildSheet(floor).drawing).filter((text) => text.endsWith('overall'))).toEqual([
+      '3.30 overall',
+      '3.30 overall',
+    ]);
   });
 
   test('a window is dimensioned from corner to corner', () => {

@@ -23,7 +23,12 @@ import { addTitleBlock, getTitleBlockHeight } from './titleBlock';
 
 export type { PlanSheet, SheetText } from './sheetTypes';
 
-type SheetOptions = { text: SheetText; showsFurniture: boolean; showsMark: boolean };
+type SheetOptions = {
+  text: SheetText;
+  floorBelow?: Floor | null;
+  showsFurniture: boolean;
+  showsMark: boolean;
+};
 
 type Page = { bounds: Bounds; contentBounds: Bounds; tables: TableLayout };
 
@@ -47,12 +52,12 @@ const MAX_HEIGHT_RATIO = Math.SQRT2;
  */
 export function buildPlanSheet(
   floor: Floor,
-  { text, showsFurniture, showsMark }: SheetOptions,
+  { text, floorBelow, showsFurniture, showsMark }: SheetOptions,
 ): PlanSheet | null {
   const drawnBounds = getDrawnBounds(floor, showsFurniture);
   if (!drawnBounds) return null;
   const transform = { scale: chooseScale(floor, drawnBounds), offsetX: 0, offsetY: 0 };
-  const scene = createScene(floor, { transform, bounds: drawnBounds }, showsFurniture);
+  const scene = createScene(floor, { transform, bounds: drawnBounds }, { showsFurniture, floorBelow });
   const annotations = createAnnotations();
   const annotated = annotatePlan(annotations, scene, text);
   const planBounds = expandBounds(
