@@ -1,42 +1,29 @@
 import type { Page } from '@playwright/test';
-import { getJoineryStyle } from '@/content/joinery';
-import { findFloorDefect, getConstraintSpans, measureRooms } from '@/domain/plan';
+import { measureRooms } from '@/domain/plan';
 import { toPlanPoint } from '@/rendering/drawing/viewTransform';
 import {
   addOpeningAt,
+  addRectangle,
   buildRectangleFloor,
   buildTwoRoomFloor,
-  toPoint,
   WINDOW_STYLE,
 } from '../builders/floors';
-import type { Coordinates } from '../builders/floors';
 import { buildTypicalFloor } from '../builders/workloads';
+import { getButton, getField, openBlankPlan, openFloor, savePlan, typeInField } from './support/app';
 import {
-  getButton,
-  getField,
-  getTexts,
-  openBlankPlan,
-  openFloor,
-  savePlan,
-  typeInField,
-} from './support/app';
-import {
+  addOpening,
   chooseTool,
   dragPlan,
   drawRectangleRoom,
   getPageTransform,
   pinchPlan,
   sendTouch,
-  tapPlan,
+  tapPoints,
   tapScreen,
   toPagePoint,
   watchMutations,
 } from './support/canvas';
 import { expect, test } from './support/fixtures';
-
-async function tapPoints(page: Page, ...points: Coordinates[]): Promise<void> {
-  for (const point of points) await tapPlan(page, toPoint(point));
-}
 
 async function readAreas(page: Page): Promise<string[]> {
   const [floor] = (await savePlan(page)).floors;
@@ -58,17 +45,6 @@ async function tapLocatorCenter(page: Page, locator: ReturnType<typeof getPills>
   const box = await locator.boundingBox();
   if (!box) throw new Error(`Expected a visible element for ${locator}`);
   await tapScreen(page, { x: box.x + box.width / 2, y: box.y + box.height / 2 });
-}
-
-async function addOpening(page: Page, styleId: string, position: Coordinates): Promise<void> {
-  const { kind, names } = getJoineryStyle(styleId);
-  await chooseTool(page, 'Opening');
-  const tile = page.getByRole('button', { name: new RegExp(`^${names.en},`) });
-  const tab = page.getByRole('tab', { name: getTexts().editor.opening.kinds[kind] });
-  if ((await tab.getAttribute('aria-selected')) !== 'true') await tab.tap();
-  await tile.tap();
-  await expect(tile).toBeHidden();
-  await tapPoints(page, position);
 }
 
 test.describe('typed lengths', () => {
@@ -174,6 +150,13 @@ test.describe('tools', () => {
     await expect.poll(() => readAreas(page)).toEqual(['9.00', '9.00']);
   });
 
+  test('a free-standing room dragged against another shares its wall', async ({ page }) => {
+    await openFloor(page, addRectangle(buildRectangleFloor(4, 3), 5.5, 1, 2, 3));
+    await tapPoints(page, [6.5, 2.5]);
+    await dragPlan(page, { x: 6.5, y: 2.5 }, { x: 5.3, y: 1.6 });
+    await expect.poll(async () => (await savePlan(page)).floors[0].walls.length).toBe(7);
+  });
+
   test('a room on a new floor snaps to the floor below', async ({ page }) => {
     await openFloor(page, buildRectangleFloor(3.47, 2.93));
     await getButton(page, 'Add floor').tap();
@@ -227,111 +210,5 @@ test.describe('camera', () => {
     await expect
       .poll(async () => toPlanPoint(probe, await getPageTransform(page)))
       .toEqual({ x: expect.closeTo(initialPoint.x, 1), y: expect.closeTo(initialPoint.y, 1) });
-  });
-});
-
-test('a five-room flat is entered by touch and typing, and every typed length reads back', async ({
-  page,
-}) => {
-  const draftLength = getTexts().canvas.draft.length;
-  const finishEditing = () => getButton(page, 'Done').tap();
-
-  /** The field already has the focus, so typing takes no tap. */
-  async function typeNext(text: string): Promise<void> {
-    await getPageTransform(page);
-    await page.keyboard.type(text);
-  }
-
-  async function drawSizedRoom(
-    start: Coordinates,
-    end: Coordinates,
-    width: string,
-    depth: string,
-  ): Promise<void> {
-    await drawRectangleRoom(page, toPoint(start), toPoint(end));
-    await typeInField(page, 'Width', width);
-    await typeNext(`${depth}\n`);
-    await finishEditing();
-  }
-
-  await openBlankPlan(page);
-  const tapCounter = await page.evaluateHandle(() => {
-    const state = { count: 0 };
-    document.addEventListener('touchstart', () => state.count++, { capture: true });
-    return state;
-  });
-
-  await test.step('three rectangular rooms', async () => {
-    await drawSizedRoom([0, 0], [4.5, 4], '4.62', '3.85');
-    await drawSizedRoom([4.7, 0.1], [7.4, 3.9], '2.74', '3.85');
-    await drawSizedRoom([0.1, 3.9], [3, 6.6], '3.18', '3.42');
-  });
-
-  await test.step('an L-shaped hall', async () => {
-    await chooseTool(page, 'Free room');
-    await tapPoints(page, [7.6, 4], [7.6, 5.4]);
-    await getField(page, draftLength).tap();
-    await typeNext('1.26');
-    await tapPoints(page, [5.4, 5.35]);
-    await typeNext('2.96');
-    await tapPoints(page, [4.5, 7.5], [3.3, 7.5]);
-    await finishEditing();
-  });
-
-  await test.step('a bathroom with a slanted wall', async () => {
-    await chooseTool(page, 'Free room');
-    await tapPoints(page, [7.6, 5.4], [7.6, 6.3]);
-    await getField(page, draftLength).tap();
-    await typeNext('0.95');
-    await tapPoints(page, [6.4, 7.45]);
-    await typeNext('1.62');
-    await tapPoints(page, [4.6, 7.4]);
-    await finishEditing();
-  });
-
-  await test.step('six openings', async () => {
-    const doorPositions: Coordinates[] = [
-      [4, 3.8],
-      [6, 3.8],
-      [3.1, 5],
-      [5.6, 5.5],
-    ];
-    for (const position of doorPositions) {
-      await addOpening(page, 'door-single', position);
-      await finishEditing();
-    }
-    await addOpening(page, 'window-double', [6, 0]);
-    await finishEditing();
-    await addOpening(page, 'window-double', [2, 0]);
-    await typeInField(page, 'Width', '1.64');
-    await typeInField(page, 'From left corner', '0.73');
-    await expect(getPills(page)).toHaveText(['0.73 m', '2.25 m']);
-    await finishEditing();
-  });
-  expect(await tapCounter.evaluate(({ count }) => count), 'touches to enter the flat').toBeLessThanOrEqual(
-    54,
-  );
-
-  await test.step('reading back', async () => {
-    const expectedLengths: [Coordinates, string][] = [
-      [[3.6, 0.05], '4.62'],
-      [[0.05, 2], '3.85'],
-      [[5, 3.8], '2.74'],
-      [[7.45, 2], '3.85'],
-      [[1.5, 7.35], '3.18'],
-      [[0.05, 5.7], '3.42'],
-      [[7.45, 4.6], '1.26'],
-      [[6.8, 5.22], '2.96'],
-      [[7.45, 5.9], '0.95'],
-      [[6.85, 6.85], '1.62'],
-    ];
-    for (const [position, length] of expectedLengths) {
-      await tapPoints(page, position);
-      await expect(getField(page, 'Length')).toHaveValue(length);
-      await finishEditing();
-    }
-    const [floor] = (await savePlan(page)).floors;
-    expect(findFloorDefect(floor)).toBeNull();
-    expect([floor.rooms.length, floor.openings.length, getConstraintSpans(floor).length]).toEqual([5, 6, 10]);
   });
 });

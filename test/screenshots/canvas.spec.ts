@@ -1,14 +1,8 @@
-import type { Page } from '@playwright/test';
-import type { Point } from '@/domain/geometry/vector';
-import { addOpeningAt, buildRectangleFloor, WINDOW_STYLE } from '../builders/floors';
+import { addOpeningAt, addRectangle, buildRectangleFloor, WINDOW_STYLE } from '../builders/floors';
 import { buildGridFloor } from '../builders/workloads';
 import { getButton, getTexts, openBlankPlan, openFloor, typeInField } from '../e2e/support/app';
-import { chooseTool, dragPlan, tapPlan } from '../e2e/support/canvas';
+import { chooseTool, dragPlan, tapPlan, tapPoints } from '../e2e/support/canvas';
 import { captureOnDevices } from './support';
-
-async function tapPoints(page: Page, points: Point[]): Promise<void> {
-  for (const point of points) await tapPlan(page, point);
-}
 
 captureOnDevices('drawing rectangles', async ({ page, device, capture }) => {
   const { editor } = getTexts(device.language);
@@ -42,10 +36,7 @@ captureOnDevices('drawing a free-shape room', async ({ page, device, capture }) 
   await capture('canvas-draft-first-point');
   await tapPlan(page, { x: 5, y: 0 });
   await typeInField(page, canvas.draft.length, '5.25');
-  await tapPoints(page, [
-    { x: 5.25, y: 2 },
-    { x: 2.5, y: 2 },
-  ]);
+  await tapPoints(page, [5.25, 2], [2.5, 2]);
   await dragPlan(
     page,
     { x: 2.5, y: 2 },
@@ -92,4 +83,24 @@ captureOnDevices('editing walls and openings', async ({ page, device, capture })
     { beforeRelease: () => capture('canvas-opening-drag') },
   );
   await capture('canvas-opening-selected');
+});
+
+captureOnDevices('dragging a corner and a room', async ({ page, device, capture }) => {
+  await openFloor(page, addRectangle(buildRectangleFloor(4, 3), 1, 4.5, 2.5, 2), device);
+  await tapPlan(page, { x: 2.2, y: 5.5 });
+  await dragPlan(
+    page,
+    { x: 2.2, y: 5.5 },
+    { x: 1.3, y: 4.2 },
+    { beforeRelease: () => capture('canvas-room-drag') },
+  );
+  await tapPlan(page, { x: 2, y: 1.5 });
+  await dragPlan(
+    page,
+    { x: 4, y: 0 },
+    { x: 3.2, y: 0.1 },
+    { beforeRelease: () => capture('canvas-corner-drag') },
+  );
+  await tapPlan(page, { x: 0, y: 1.5 });
+  await capture('canvas-vertical-face-selected');
 });

@@ -1,10 +1,14 @@
 import { expect } from '@playwright/test';
 import type { CDPSession, Page } from '@playwright/test';
 import { REFERENCE_SCALE } from '@/components/pages/editor/canvas/camera/cameraMath';
+import { getJoineryStyle } from '@/content/joinery';
 import { interpolatePoints } from '@/domain/geometry/vector';
 import type { Point } from '@/domain/geometry/vector';
 import { toScreenPoint } from '@/rendering/drawing/viewTransform';
 import type { ScreenPoint, ViewTransform } from '@/rendering/drawing/viewTransform';
+import { toPoint } from '../../builders/floors';
+import type { Coordinates } from '../../builders/floors';
+import { getTexts } from './app';
 
 /** Touch input for the plan canvas. A `Point` is in plan metres; a `ScreenPoint` is in page pixels. */
 
@@ -101,6 +105,10 @@ export async function tapPlan(page: Page, point: Point): Promise<void> {
   await tapScreen(page, await toPagePoint(page, point));
 }
 
+export async function tapPoints(page: Page, ...points: Coordinates[]): Promise<void> {
+  for (const point of points) await tapPlan(page, toPoint(point));
+}
+
 /** `end` may be off the canvas. */
 export async function dragPlan(page: Page, start: Point, end: Point, options?: DragOptions): Promise<void> {
   const pageStart = await toPagePoint(page, start);
@@ -145,4 +153,16 @@ export async function watchMutations(page: Page, selector: string): Promise<() =
     return state;
   }, selector);
   return () => counter.evaluate(({ count }) => count);
+}
+
+/** Chooses a joinery style and taps a wall. The new opening is then selected. */
+export async function addOpening(page: Page, styleId: string, position: Coordinates): Promise<void> {
+  const { kind, names } = getJoineryStyle(styleId);
+  await chooseTool(page, 'Opening');
+  const tile = page.getByRole('button', { name: new RegExp(`^${names.en},`) });
+  const tab = page.getByRole('tab', { name: getTexts().editor.opening.kinds[kind] });
+  if ((await tab.getAttribute('aria-selected')) !== 'true') await tab.tap();
+  await tile.tap();
+  await expect(tile).toBeHidden();
+  await tapPoints(page, position);
 }

@@ -1,10 +1,10 @@
-import { useLayoutEffect, useMemo, useRef, useState } from 'react';
+import { useLayoutEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { LayoutChangeEvent } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { PLAN_COLORS } from '@/rendering/drawing/planStyle';
-import type { Insets, Size, ViewTransform } from '@/rendering/drawing/viewTransform';
+import type { Insets, Size } from '@/rendering/drawing/viewTransform';
 import { useAppSelector, useAppStore } from '@/services/redux/hooks';
 import { selectActiveFloor, selectSelection } from '@/services/redux/selectors';
 import { CameraView } from './camera/CameraView';
@@ -56,16 +56,10 @@ function MeasuredCanvas({ size, obscuredInsets }: Props & { size: Size }) {
   const { camera, drawnTransform } = useCamera(scene);
   const baseDrawing = useBaseDrawing(drawnTransform, size, channels);
 
+  const createToolContext = useToolContext({ channels, visibleBounds, drawing: baseDrawing.drawing });
   // The listener holds the state of a touch, so it outlives the renders that the touch causes.
-  const createContext = useToolContext({ channels, visibleBounds, drawing: baseDrawing.drawing });
-  const latestCreateContext = useRef(createContext);
-  useLayoutEffect(() => {
-    latestCreateContext.current = createContext;
-  });
-  const listener = useMemo(() => {
-    const createToolContext = (transform: ViewTransform) => latestCreateContext.current(transform);
-    return createTouchListener({ store, camera, channels, createToolContext });
-  }, [camera, channels, store]);
+  const [listener] = useState(() => createTouchListener({ store, camera, channels, createToolContext }));
+  useLayoutEffect(() => listener.setToolContextFactory(createToolContext));
   const gesture = useCanvasGesture(camera.liveTransform, listener);
 
   const overlayProps = { floor, selection, transform: drawnTransform, visibleBounds };

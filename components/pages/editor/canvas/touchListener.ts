@@ -12,15 +12,21 @@ import type { TouchSession } from './touchSession';
 import type { TouchListener } from './useCanvasGesture';
 import type { CanvasChannels } from './useToolContext';
 
+type ToolContextFactory = (transform: ViewTransform) => PlanToolContext;
+
+type CanvasTouchListener = TouchListener & { setToolContextFactory: (factory: ToolContextFactory) => void };
+
 type Options = {
   store: AppStore;
   camera: Camera;
   channels: CanvasChannels;
-  createToolContext: (transform: ViewTransform) => PlanToolContext;
+  createToolContext: ToolContextFactory;
 };
 
 /** Connects the canvas's touches to the active tool and to the camera. */
-export function createTouchListener({ store, camera, channels, createToolContext }: Options): TouchListener {
+export function createTouchListener(options: Options): CanvasTouchListener {
+  const { store, camera, channels } = options;
+  let { createToolContext } = options;
   let session: TouchSession | null = null;
   let unsubscribeFromStore: (() => void) | null = null;
 
@@ -51,6 +57,9 @@ export function createTouchListener({ store, camera, channels, createToolContext
   }
 
   return {
+    setToolContextFactory(factory) {
+      createToolContext = factory;
+    },
     onTouchStart(startPoint, transform, onPan) {
       camera.controller.beginTouch(transform);
       camera.redrawAt(transform);
