@@ -123,8 +123,18 @@ describe('the ceiling', () => {
     expect(castRay([1, 0.5, 1], [0, 1, 0])?.distance).toBeCloseTo(3.6);
   });
 
+  test('is closed above a loft bed', () => {
+    const loftBed = createFurnitureItem(getCatalogEntry('loft-bed'), { floorId: room.id, x: 1, y: 1.5 });
+    expect(createRayCaster({ ...room, furniture: [loftBed] })([1, 0.5, 1.5], [0, 1, 0])).not.toBeNull();
+  });
+
+  test('has a closed shaft around stairs that arrive from a floor that is not displayed', () => {
+    const castRay = createRayCaster(room, { ...WALK_VIEW, isLowest: true }, { furnitureBelow: [stairs] });
+    expect(castRay([1, 1, 1], [0, -1, 0])?.distance).toBe(3.5);
+  });
+
   test('and the floor above it share the stairwell', () => {
-    const castRay = createRayCaster(room, WALK_VIEW, { furnitureBelow: [stairs] });
+    const castRay = createRayCaster(room, { ...WALK_VIEW, isLowest: false }, { furnitureBelow: [stairs] });
     expect([castRay([1, 1, 1], [0, -1, 0]), castRay([3, 1, 1], [0, -1, 0])?.distance]).toEqual([null, 1]);
   });
 });

@@ -2,7 +2,7 @@ import type { FurnitureItem } from '@/domain/furniture/types';
 import { findRoomAt, measureRooms } from '@/domain/plan';
 import type { RoomMeasurement } from '@/domain/plan/measurementTypes';
 import type { Floor } from '@/domain/plan/types';
-import { addRoomSurfaces, addSlabStyles, addWellRim, addWellShaft } from './roomSurfaces';
+import { addLowerShaft, addRoomSurfaces, addSlabStyles, addWellRim, addWellShaft } from './roomSurfaces';
 import type { SlabContext } from './roomSurfaces';
 import { findStairs, getStairwell } from './stairwells';
 import { SurfaceBuilder } from './surfaceBuilder';
@@ -34,10 +34,11 @@ function findIndoorStairs(floor: Floor): FurnitureItem[] {
 export function buildSurfaces(stackedFloor: StackedFloor, layout: WallLayout): SurfaceGeometry {
   const { floor, hasRoomsAbove } = stackedFloor;
   const builder = new SurfaceBuilder();
+  const arrivingStairs = findArrivingStairs(stackedFloor);
   const context: SlabContext = {
     builder,
     wallHeight: floor.wallHeight,
-    floorWells: findArrivingStairs(stackedFloor).map(getStairwell),
+    floorWells: arrivingStairs.map(getStairwell),
     ceilingWells: findIndoorStairs(floor).map(getStairwell),
     tags: addSlabStyles(builder),
   };
@@ -50,6 +51,7 @@ export function buildSurfaces(stackedFloor: StackedFloor, layout: WallLayout): S
     if (measurement) floorStyleIndices.set(room.id, addRoomSurfaces(context, room, measurement));
   });
   context.floorWells.forEach((well) => addWellRim(context, well));
+  arrivingStairs.forEach((stairs) => addLowerShaft(context, getStairwell(stairs), stairs.height));
   if (!hasRoomsAbove) context.ceilingWells.forEach((well) => addWellShaft(context, well));
 
   layout.walls.forEach((wall) => {

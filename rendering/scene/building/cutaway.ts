@@ -27,7 +27,7 @@ export type CutRule =
   | { kind: 'joinery'; wall: WallNode; isDoorLeaf: boolean };
 
 /** The cut heights that precede those of the walls and the junctions. */
-export const CUT_INDICES = { uncut: 0, ceiling: 1, shaft: 2, firstWall: 3 };
+export const CUT_INDICES = { uncut: 0, ceiling: 1, shaft: 2, lowerShaft: 3, firstWall: 4 };
 
 /** Metres. */
 export const CUT_HEIGHTS = { hidden: -100, nearWall: 0.4, parapet: 1, partition: 1.1, uncut: 100 };
@@ -67,6 +67,7 @@ export function computeCutHeights(layout: WallLayout, view: CutawayView): number
   heights[CUT_INDICES.uncut] = CUT_HEIGHTS.uncut;
   heights[CUT_INDICES.ceiling] = hasCeiling ? getCeilingHeight(layout, view) : CUT_HEIGHTS.hidden;
   heights[CUT_INDICES.shaft] = hasCeiling ? CUT_HEIGHTS.uncut : CUT_HEIGHTS.hidden;
+  heights[CUT_INDICES.lowerShaft] = view.isLowest ? CUT_HEIGHTS.uncut : CUT_HEIGHTS.hidden;
   layout.walls.forEach((wall) => {
     const height = getWallCutHeight(wall, layout, view);
     const { start, end } = wall.junctions;

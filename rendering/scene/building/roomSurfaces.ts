@@ -17,7 +17,7 @@ export type SlabContext = {
   wallHeight: number;
   floorWells: Point[][];
   ceilingWells: Point[][];
-  tags: Record<'ceiling' | 'roof' | 'slab' | 'shaft', FaceTags>;
+  tags: Record<'ceiling' | 'roof' | 'slab' | 'shaft' | 'lowerShaft', FaceTags>;
 };
 
 /** The ceiling meets the walls below their top edge, so that no crack opens between them. */
@@ -34,6 +34,7 @@ export function addSlabStyles(builder: SurfaceBuilder): SlabContext['tags'] {
     roof: { styleIndex: copingStyleIndex, cutIndex: CUT_INDICES.ceiling, base: 0 },
     slab: { styleIndex: copingStyleIndex, cutIndex: CUT_INDICES.uncut, base: ALWAYS_VISIBLE },
     shaft: { styleIndex: copingStyleIndex, cutIndex: CUT_INDICES.shaft, base: 0 },
+    lowerShaft: { styleIndex: copingStyleIndex, cutIndex: CUT_INDICES.lowerShaft, base: 0 },
   };
 }
 
@@ -72,6 +73,12 @@ function addWellSides(builder: SurfaceBuilder, well: Point[], heights: number[],
 /** Adds the edge of the slab around a hole in the floor. */
 export function addWellRim({ builder, tags }: SlabContext, well: Point[]): void {
   addWellSides(builder, well, [-SLAB_THICKNESS - CEILING_INSET, 0], tags.slab);
+}
+
+/** Closes the hole in the floor down to `depth`, while the floor below is not displayed. */
+export function addLowerShaft({ builder, tags }: SlabContext, well: Point[], depth: number): void {
+  addWellSides(builder, well, [-depth, -SLAB_THICKNESS - CEILING_INSET], tags.lowerShaft);
+  builder.addHorizontal({ outline: well, holes: [] }, -depth, 'up', tags.lowerShaft);
 }
 
 /** Closes the hole above stairs that lead to no drawn floor. */

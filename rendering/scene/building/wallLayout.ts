@@ -26,7 +26,7 @@ export type WallNode = {
   outwardNormal: Point | null;
   /** True when the wall bounds an outdoor room and no indoor room. */
   isParapet: boolean;
-  /** True for an outer wall with another wing of the home close behind it. */
+  /** True for an outer wall with another wing or an outdoor room close behind it. */
   screensRoom: boolean;
 };
 
@@ -76,6 +76,8 @@ export function createWallLayout(floor: Floor): WallLayout {
   const junctionsByVertexId = new Map<string, Junction>();
   const firstJunctionCutIndex = CUT_INDICES.firstWall + shapes.length;
 
+  const isInRoom = (point: Point) => findRoomAt(floor, point) !== null;
+
   function joinJunction(vertexId: string, shape: WallShape): Junction {
     const junction = junctionsByVertexId.get(vertexId) ?? {
       cutIndex: firstJunctionCutIndex + junctionsByVertexId.size,
@@ -92,7 +94,6 @@ export function createWallLayout(floor: Floor): WallLayout {
       outside: roomsById.get(shape.outside.roomId),
     };
     const outwardNormal = getOutwardNormal(shape, rooms, openPlanCenter);
-    const isIndoorsAt = (point: Point) => isIndoorRoom(roomsById.get(findRoomAt(floor, point)?.id ?? null));
     return {
       shape,
       cutIndex: CUT_INDICES.firstWall + index,
@@ -103,7 +104,7 @@ export function createWallLayout(floor: Floor): WallLayout {
       rooms,
       openings: [],
       outwardNormal,
-      screensRoom: outwardNormal !== null && getProbesBehind(shape, outwardNormal).some(isIndoorsAt),
+      screensRoom: outwardNormal !== null && getProbesBehind(shape, outwardNormal).some(isInRoom),
       isParapet: Math.max(getEnclosureRank(rooms.inside), getEnclosureRank(rooms.outside)) === 1,
     };
   });

@@ -53,7 +53,8 @@ export function findShadowOnWall(
   layout: WallLayout,
 ): Decal | null {
   const wall = findWallBehind(item, floor, layout);
-  if (!wall) return null;
+  // The front silhouette of stairs is mostly far from the wall.
+  if (!wall || item.overlapGroup === 'stairs') return null;
   const front = getSideDirection(item, 'front');
   const face = room.faces.find(
     ({ wallIds, normal }) =>
