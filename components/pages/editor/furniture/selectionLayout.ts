@@ -163,7 +163,11 @@ function selectFreePill(
 ): Pill {
   const createPill = (center: ScreenPoint) =>
     placeReadout({ center, text, variant: 'outlined' }, null, visibleBounds);
-  return createPill(centers.find((center) => isFree(getPillBounds(createPill(center)))) ?? centers[0]);
+  for (const center of centers) {
+    const pill = createPill(center);
+    if (isFree(getPillBounds(pill))) return pill;
+  }
+  return createPill(centers[0]);
 }
 
 function toBox(bounds: Bounds): OrientedBox {

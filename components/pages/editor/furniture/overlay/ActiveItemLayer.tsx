@@ -74,30 +74,38 @@ export function ActiveItemLayer({ floor, transform, visibleBounds, storedItem, p
       />
     ));
 
-  const centerStyle = [
-    styles.origin,
-    { transform: [{ translateX: box.center.x }, { translateY: box.center.y }] },
-  ];
   const { width, depth, rotationDeg } = item;
+  const itemView = (
+    <View
+      style={[styles.origin, { transform: [{ translateX: box.center.x }, { translateY: box.center.y }] }]}
+    >
+      {preview && <LiftedSymbol {...{ storedItem, width, depth, rotationDeg }} scale={transform.scale} />}
+      <SelectionFrame
+        halfWidth={box.halfWidth}
+        halfDepth={box.halfDepth}
+        rotationDeg={rotationDeg}
+        showsHandles={preview?.gesture !== 'move'}
+      />
+    </View>
+  );
+  // The warning areas lie over a lifted symbol, but under the handles of an item at rest.
   return (
     <>
-      {preview && (
-        <View style={centerStyle}>
-          <LiftedSymbol {...{ storedItem, width, depth, rotationDeg }} scale={transform.scale} />
-        </View>
-      )}
+      {preview && itemView}
       {marks.length > 0 && <WarningAreas marks={marks} transform={transform} visibleBounds={visibleBounds} />}
-      {clearanceLayouts.map(({ side, start, direction, length }) => (
-        <ClearanceLine key={side} x={start.x} y={start.y} angleDeg={getAngleDeg(direction)} length={length} />
-      ))}
-      <View style={centerStyle}>
-        <SelectionFrame
-          halfWidth={box.halfWidth}
-          halfDepth={box.halfDepth}
-          rotationDeg={rotationDeg}
-          showsHandles={preview?.gesture !== 'move'}
-        />
-      </View>
+      {clearanceLayouts.map(
+        ({ side, start, direction, length }) =>
+          length >= 1 && (
+            <ClearanceLine
+              key={side}
+              x={start.x}
+              y={start.y}
+              angleDeg={getAngleDeg(direction)}
+              length={length}
+            />
+          ),
+      )}
+      {!preview && itemView}
       {pills.map(({ key, ...pill }) => (
         <MeasurementPill key={key} {...pill} />
       ))}

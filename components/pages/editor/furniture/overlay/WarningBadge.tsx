@@ -10,32 +10,30 @@ type Props = BadgeLayout & { isError: boolean };
 
 const TAIL_SIZE = 8;
 
-export const WarningBadge = memo(function WarningBadge({
-  x,
-  y,
-  width,
-  text,
-  tailSide,
-  tailX,
-  isError,
-}: Props) {
-  const toneStyle = isError ? styles.error : styles.warning;
+export const WarningBadge = memo(function WarningBadge({ x, y, width, ...contentProps }: Props) {
+  const transform = [{ translateX: x }, { translateY: y }];
   return (
     <View
       testID="fit-warning-badge"
-      style={[styles.badge, toneStyle, { width, transform: [{ translateX: x }, { translateY: y }] }]}
+      style={[styles.badge, contentProps.isError ? styles.error : styles.warning, { width, transform }]}
     >
-      {tailSide !== 'none' && (
-        <View style={[styles.tail, toneStyle, styles[tailSide], { left: tailX - TAIL_SIZE / 2 }]} />
-      )}
-      <BadgeContent text={text} isError={isError} />
+      <BadgeContent {...contentProps} />
     </View>
   );
 });
 
-const BadgeContent = memo(function BadgeContent({ text, isError }: Pick<Props, 'text' | 'isError'>) {
+const BadgeContent = memo(function BadgeContent({
+  text,
+  tailSide,
+  tailX,
+  isError,
+}: Omit<Props, 'x' | 'y' | 'width'>) {
+  const toneStyle = isError ? styles.error : styles.warning;
   return (
     <>
+      {tailSide !== 'none' && (
+        <View style={[styles.tail, toneStyle, styles[tailSide], { left: tailX - TAIL_SIZE / 2 }]} />
+      )}
       <Icon
         name={isError ? 'alert-octagon' : 'alert'}
         color={isError ? 'error' : 'warning'}

@@ -56,7 +56,7 @@ export function layOutBadge(
     if (y < area.minY || y + BADGE_HEIGHT > area.maxY) continue;
     for (const left of lefts) {
       const x = clamp(left, area.minX, area.maxX - width);
-      const tailX = clamp(center.x - x, BADGE_HEIGHT / 2, width - BADGE_HEIGHT / 2);
+      const tailX = Math.round(clamp(center.x - x, BADGE_HEIGHT / 2, width - BADGE_HEIGHT / 2));
       const layout = { x, y, width, text, tailSide, tailX };
       const bounds = getBadgeBounds(layout);
       if (occupiedBounds.some((occupied) => doBoundsOverlap(occupied, bounds))) continue;
