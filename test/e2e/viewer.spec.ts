@@ -25,7 +25,7 @@ import {
   tapStage,
   walkIntoRoom,
 } from './support/viewer';
-import { captureStage, countPixels, measureDifference } from './support/viewerImages';
+import { captureStage, countPixels, isHighlight, measureDifference } from './support/viewerImages';
 import type { Rgb } from './support/viewerImages';
 
 /** Two 3 x 3 rooms, with a door in the middle of the wall whose left face is at x = 3. */
@@ -35,7 +35,6 @@ const FURNISHED_FLOOR = buildGridFloor(2, 2);
 const isForestPaint = ([red, green, blue]: Rgb) => green > red + 12 && green > blue + 4;
 const isBlueFabric = ([red, , blue]: Rgb) => blue > red + 45 && red > 50 && red < 140;
 const isOak = ([red, , blue]: Rgb) => red > blue + 50;
-const isHighlight = ([red, , blue]: Rgb) => red < 40 && blue > 220;
 
 function paintAllWalls(floor: Floor, materialId: string): Floor {
   const sides = getWallShapes(floor).flatMap(({ wall }) =>
@@ -87,6 +86,29 @@ test.describe('walk mode', () => {
       const positionAfterLook = await readPosition(page, TWO_ROOM_FLOOR);
       await expect.poll(() => readPosition(page, TWO_ROOM_FLOOR)).not.toEqual(positionAfterLook);
     });
+  });
+
+  test('React renders nothing while the walker turns', async ({ page }) => {
+    // React reports each commit to the hook of its developer tools, in production builds too.
+    await page.addInitScript(() => {
+      Reflect.set(window, '__REACT_DEVTOOLS_GLOBAL_HOOK__', {
+        supportsFiber: true,
+        renderers: new Map(),
+        inject: () => 1,
+        onCommitFiberRoot: () => performance.mark('commit'),
+      });
+    });
+    const countCommits = () => page.evaluate(() => performance.getEntriesByName('commit').length);
+    await startWalkInLeftRoom(page);
+    const commitCount = await countCommits();
+    const { frameCount } = await readGlActivity(page);
+
+    await holdJoystick(page, { x: 1, y: 0 }, () =>
+      expect.poll(async () => (await readGlActivity(page)).frameCount).toBeGreaterThan(frameCount + 10),
+    );
+
+    expect(commitCount).toBeGreaterThan(0);
+    expect(await countCommits()).toBe(commitCount);
   });
 
   test('a tap on the minimap goes to that room', async ({ page }) => {

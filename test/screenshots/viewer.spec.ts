@@ -1,5 +1,6 @@
+import { getTemplate } from '@/content/templates';
 import { createFloor } from '@/domain/plan';
-import { buildGridFloor, buildPlan } from '../builders/workloads';
+import { buildGridFloor } from '../builders/workloads';
 import { getButton, getTexts, openFloor, openPlan } from '../e2e/support/app';
 import { expect } from '../e2e/support/fixtures';
 import { waitForSceneRest } from '../e2e/support/glActivity';
@@ -9,11 +10,7 @@ import { captureOnDevices } from './support';
 captureOnDevices('3D view', async ({ page, device, capture }) => {
   const { common, viewer } = getTexts(device.language);
   const hideWalls = page.getByRole('switch', { name: viewer.hideWalls });
-  await openPlan(
-    page,
-    buildPlan([buildGridFloor(2, 3), { ...buildGridFloor(2, 2), floorType: 'first' }]),
-    device,
-  );
+  await openPlan(page, getTemplate('cottage').planJson, device);
   await openViewer(page);
   await capture('viewer-dollhouse');
 

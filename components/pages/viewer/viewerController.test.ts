@@ -9,7 +9,7 @@ import type { ViewerConfiguration } from './viewerController';
 
 const FLOOR = buildPartitionedFloor();
 const FORWARD = { x: 0, y: -1 };
-const RENDERER = { render: () => undefined } as unknown as WebGLRenderer;
+const RENDERER = { compile: jest.fn(), render: jest.fn(), info: {} } as unknown as WebGLRenderer;
 
 function buildConfiguration(mode: SceneMode, isMotionReduced = false): ViewerConfiguration {
   const floors = [FLOOR];

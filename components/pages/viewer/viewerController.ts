@@ -9,6 +9,7 @@ import type { SavedCamera } from '@/rendering/scene/camera/types';
 import type { Viewport } from '@/rendering/scene/camera/viewport';
 import type { HomeScene } from '@/rendering/scene/homeScene';
 import type { SceneMode } from '@/rendering/scene/lighting';
+import { linkPrograms } from '@/rendering/scene/linkPrograms';
 import type { Surface } from '@/rendering/scene/surface';
 import type { Activity } from '@/services/redux/settingsSlice';
 import type { ViewerContent } from '@/services/redux/viewerSlice';
@@ -88,9 +89,11 @@ export class ViewerController {
     const seconds = this.isAnimating ? Math.min(elapsedSeconds, MAX_FRAME_SECONDS) : FIRST_FRAME_SECONDS;
     if (this.rig.advance(seconds)) this.onActivity('passDoor');
 
+    const isFirstFrame = this.sceneState === null;
     const { bounds } = this.updateScene(home);
     applyCameraPose(this.camera, this.rig.getPose(), viewport.width / viewport.height, bounds);
     home.prepareFrame(this.camera);
+    if (isFirstFrame) linkPrograms(renderer, home.scene, this.camera);
     renderer.render(home.scene, this.camera);
 
     if (content.mode === 'walk')

@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 export type GlActivity = {
   frameCount: number;
-  /** `performance.now()` at the end of the script task that submitted the first frame. */
+  /** `performance.now()` at the end of the script task that first drew geometry. */
   firstFrameTime: number | null;
   liveContextCount: number;
 };
@@ -22,14 +22,17 @@ export async function watchGlActivity(page: Page): Promise<void> {
     if (window.readGlActivity) return;
     const counts = { frameCount: 0, firstFrameTime: null as number | null };
     const contexts = new Set<WebGL2RenderingContext>();
-    const { clear } = WebGL2RenderingContext.prototype;
+    const { clear, drawElements } = WebGL2RenderingContext.prototype;
 
     // three clears once per frame.
     WebGL2RenderingContext.prototype.clear = function (mask) {
       contexts.add(this);
       counts.frameCount += 1;
-      queueMicrotask(() => (counts.firstFrameTime ??= performance.now()));
       clear.call(this, mask);
+    };
+    WebGL2RenderingContext.prototype.drawElements = function (...drawArguments) {
+      queueMicrotask(() => (counts.firstFrameTime ??= performance.now()));
+      drawElements.apply(this, drawArguments);
     };
     window.readGlActivity = () => {
       contexts.forEach((gl) => gl.isContextLost() && contexts.delete(gl));

@@ -15,6 +15,10 @@ export async function captureStage(page: Page): Promise<Buffer> {
   return sharp(png).removeAlpha().raw().toBuffer();
 }
 
+export function isHighlight([red, , blue]: Rgb): boolean {
+  return red < 40 && blue > 220;
+}
+
 export function countPixels(pixels: Buffer, matches: (color: Rgb) => boolean): number {
   let count = 0;
   for (let offset = 0; offset < pixels.length; offset += CHANNEL_COUNT) {
