@@ -60,6 +60,7 @@ export const patioHouse: HomeDefinition = {
             { id: 'sideboard', at: ['south', 1.2], top: ['vase'] },
             { id: 'radiator-column', at: ['east', 1.75] },
             { id: 'ceiling-fan', at: [2.7, 2.1] },
+            { id: 'pendant-globe', at: [5, 3], height: 0.45 },
           ],
         },
         {
