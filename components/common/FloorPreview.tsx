@@ -11,6 +11,8 @@ import { DrawingSvg } from './DrawingSvg';
 
 type FloorPreviewProps = {
   floor: Floor;
+  /** Only its stairs are drawn. */
+  floorBelow?: Floor | null;
   /** Room names and areas. */
   showsLabels?: boolean;
   showsFurniture?: boolean;
@@ -22,6 +24,7 @@ type FloorPreviewProps = {
 /** A floor's drawing, fitted to the size that `style` gives. */
 export const FloorPreview = memo(function FloorPreview({
   floor,
+  floorBelow,
   showsLabels = false,
   showsFurniture = true,
   padding = SPACING.sm,
@@ -40,11 +43,13 @@ export const FloorPreview = memo(function FloorPreview({
       text,
       showsLabels,
       showsFurniture,
+      floorBelow,
+      showsWallsBelow: false,
       showsGrid: false,
       showsDimensions: false,
     };
     return { size, drawing: buildFloorDrawing(floor, options) };
-  }, [floor, size, text, showsLabels, showsFurniture, padding]);
+  }, [floor, floorBelow, size, text, showsLabels, showsFurniture, padding]);
 
   function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent) {
     if (layout.width > 0 && layout.height > 0) setSize({ width: layout.width, height: layout.height });

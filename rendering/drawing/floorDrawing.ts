@@ -21,8 +21,9 @@ import type { Size, ViewTransform } from './viewTransform';
 type LayerOptions = {
   showsGrid: boolean;
 
-  /** Drawn faintly beneath the floor. */
+  /** Its stairs show through the floor, and its walls faintly beneath it unless `showsWallsBelow` is false. */
   floorBelow?: Floor | null;
+  showsWallsBelow?: boolean;
   selectedRoomId?: string;
   /** Left out while a drag draws them on a layer of their own. */
   hiddenItemId?: string;
@@ -72,7 +73,14 @@ export function buildLayers(
   options: LayerOptions,
   floorMarks: DrawingPath[] = [],
 ): DrawingPath[] {
-  const { showsGrid, floorBelow, selectedRoomId, hiddenItemId, hiddenOpeningId } = options;
+  const {
+    showsGrid,
+    floorBelow,
+    showsWallsBelow = true,
+    selectedRoomId,
+    hiddenItemId,
+    hiddenOpeningId,
+  } = options;
   const { geometry, transform, items, openings } = scene;
   // Hidden records stay in the scene, so that labels do not jump when a drag starts.
   const drawnItems = hiddenItemId ? items.filter(({ id }) => id !== hiddenItemId) : items;
@@ -84,7 +92,7 @@ export function buildLayers(
     : undefined;
   return [
     showsGrid ? buildGridLayer(scene) : [],
-    floorBelow ? buildFloorBelowLayer(floorBelow, scene) : [],
+    floorBelow && showsWallsBelow ? buildFloorBelowLayer(floorBelow, scene) : [],
     buildFloorLayer(geometry, scene, selectedRoomId),
     buildStairwellLayer(scene.stairwells, transform),
     floorMarks,
