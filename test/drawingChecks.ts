@@ -1,11 +1,9 @@
 import { getUnitVector } from '@/domain/geometry/angle';
 import { getBoundsCenter } from '@/domain/geometry/bounds';
-
 import type { OrientedBox } from '@/domain/geometry/orientedBox';
 import type { Point } from '@/domain/geometry/vector';
 import { measureTextWidth } from '@/rendering/drawing';
 import type { Drawing, DrawingLabel } from '@/rendering/drawing';
-
 import { createObstacle, overlapsAny } from '@/rendering/drawing/labels/labelSpace';
 
 export function getLabelTexts({ labels }: Drawing): string[] {
