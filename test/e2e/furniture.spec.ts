@@ -7,6 +7,7 @@ import { addItems, buildAlcoveFloor } from '../builders/furniture';
 import { getButton, getField, openFloor, savePlan, typeInField } from './support/app';
 import { dragFingers, dragPlan, getPageTransform, tapPlan, tapScreen, toPagePoint } from './support/canvas';
 import type { DragOptions } from './support/canvas';
+import { getElementCenter } from './support/elements';
 import { expect, test } from './support/fixtures';
 
 const CENTER = { x: 2.5, y: 2 };
@@ -36,15 +37,9 @@ function getPill(page: Page, text: string): Locator {
   return page.getByTestId('measurement-pill').filter({ hasText: text });
 }
 
-async function getCenter(page: Page, locator: Locator) {
-  await getPageTransform(page);
-  const { x, y, width, height } = (await locator.boundingBox())!;
-  return { x: x + width / 2, y: y + height / 2 };
-}
-
 async function turnRotationHandle(page: Page, angleDeg: number, options?: DragOptions): Promise<void> {
-  const handle = await getCenter(page, page.getByTestId('furniture-rotation-handle'));
-  const pivot = await getCenter(page, page.getByTestId('furniture-selection'));
+  const handle = await getElementCenter(page, page.getByTestId('furniture-rotation-handle'));
+  const pivot = await getElementCenter(page, page.getByTestId('furniture-selection'));
   const end = addVectors(pivot, rotateVector(subtractVectors(handle, pivot), angleDeg));
   await dragFingers(page, [handle], [end], options);
 }
@@ -93,7 +88,7 @@ test('a drag is one undo step', async ({ page }) => {
 
 test('a tapped clearance is typed, and the piece moves there', async ({ page }) => {
   await openSelectedSofa(page, addItems(buildRectangleFloor(5, 4), { x: 2.3, y: 2 }));
-  await tapScreen(page, await getCenter(page, getPill(page, '1.20 m')));
+  await tapScreen(page, await getElementCenter(page, getPill(page, '1.20 m')));
   await expect(getField(page, 'Distance left')).toBeFocused();
   await page.keyboard.type('0,25');
   await page.keyboard.press('Enter');

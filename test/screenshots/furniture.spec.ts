@@ -1,3 +1,4 @@
+import type { Locator } from '@playwright/test';
 import { createFurnitureItem, getCatalogEntry } from '@/content/catalog';
 import { addFurniture } from '@/domain/furniture';
 import type { FurnitureItem } from '@/domain/furniture/types';
@@ -10,7 +11,8 @@ import {
   WINDOW_STYLE,
 } from '../builders/floors';
 import { getButton, getTexts, openFloor, typeInField } from '../e2e/support/app';
-import { dragFingers, dragPlan, getPageTransform, pinchPlan, tapPlan } from '../e2e/support/canvas';
+import { dragPlan, pinchPlan, sendTouch, tapPlan, tapScreen } from '../e2e/support/canvas';
+import { getElementCenter } from '../e2e/support/elements';
 import { captureOnDevices } from './support';
 
 const PANEL_ANIMATION_DURATION = 800;
@@ -48,6 +50,14 @@ captureOnDevices('furniture', async ({ page, device, capture }) => {
     await page.waitForTimeout(PANEL_ANIMATION_DURATION);
     await getButton(page, canvas.fit).tap();
   };
+  /** Captures the middle of a horizontal drag, and then cancels it. */
+  const dragHandle = async (handle: Locator, distance: number, stateName: string) => {
+    const { x, y } = await getElementCenter(page, handle);
+    await sendTouch(page, 'touchStart', [{ x, y }]);
+    await sendTouch(page, 'touchMove', [{ x: x + distance, y }]);
+    await capture(stateName);
+    await sendTouch(page, 'touchCancel', []);
+  };
   await openFloor(page, buildFurnishedFloor(), device);
   await capture('furniture-warnings');
 
@@ -62,13 +72,12 @@ captureOnDevices('furniture', async ({ page, device, capture }) => {
   await capture('furniture-clearances');
   await closePanel();
 
-  await getPageTransform(page);
-  const handle = (await page.getByTestId('furniture-rotation-handle').boundingBox())!;
-  const start = { x: handle.x + handle.width / 2, y: handle.y + handle.height / 2 };
-  await dragFingers(page, [start], [{ x: start.x - 30, y: start.y }], {
-    beforeRelease: () => capture('furniture-rotating'),
-  });
-  await typeInField(page, texts.angle, '0');
+  await tapScreen(page, await getElementCenter(page, page.getByTestId('measurement-pill').first()));
+  await capture('furniture-typing-clearance');
+  await closePanel();
+
+  await dragHandle(page.getByTestId('furniture-resize-handle').nth(2), 20, 'furniture-resizing');
+  await dragHandle(page.getByTestId('furniture-rotation-handle'), -30, 'furniture-rotating');
   await dragPlan(page, SOFA, { x: 3.9, y: 0.3 }, { beforeRelease: () => capture('furniture-dragging') });
 
   await getButton(page, texts.moveToRoom).tap();

@@ -1,4 +1,5 @@
 import { findFurnitureItem } from '@/domain/furniture';
+import { useAppSelector } from '@/services/redux/hooks';
 import type { OverlayProps } from '../canvas/overlayTypes';
 import { usePreviewValue } from '../canvas/previewChannel';
 import type { PreviewChannel } from '../canvas/previewChannel';
@@ -9,6 +10,9 @@ import { FloorWarnings } from './overlay/FloorWarnings';
 type Props = OverlayProps & { previewChannel: PreviewChannel<FurniturePreview> };
 
 export function FurnitureOverlay({ selection, previewChannel, ...viewProps }: Props) {
+  const typedSide = useAppSelector(({ furnitureEditor: { panelView } }) =>
+    panelView.kind === 'clearance' ? panelView.side : null,
+  );
   const draggedItemId = usePreviewValue(previewChannel, (preview) => preview?.itemId);
   const activeItemId = draggedItemId ?? (selection?.kind === 'furniture' ? selection.itemId : undefined);
   const activeItem =
@@ -17,7 +21,12 @@ export function FurnitureOverlay({ selection, previewChannel, ...viewProps }: Pr
     <>
       <FloorWarnings {...viewProps} activeItemId={activeItemId} />
       {activeItem && (
-        <ActiveItemLayer {...viewProps} storedItem={activeItem} previewChannel={previewChannel} />
+        <ActiveItemLayer
+          {...viewProps}
+          storedItem={activeItem}
+          typedSide={typedSide}
+          previewChannel={previewChannel}
+        />
       )}
     </>
   );

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useFormatters } from '@/components/hooks/useFormatters';
 import { getItemWarnings, measureClearances } from '@/domain/furniture';
-import type { FurnitureItem } from '@/domain/furniture/types';
+import type { FurnitureItem, FurnitureSide } from '@/domain/furniture/types';
 import { getAngleDeg } from '@/domain/geometry/angle';
 import { doBoundsOverlap } from '@/domain/geometry/bounds';
 import type { Bounds } from '@/domain/geometry/bounds';
@@ -26,11 +26,20 @@ import { createWarningMark, isErrorWarning } from './warningMarks';
 
 type Props = Omit<OverlayProps, 'selection'> & {
   storedItem: FurnitureItem;
+  /** The side whose clearance the panel's field is editing. */
+  typedSide: FurnitureSide | null;
   previewChannel: PreviewChannel<FurniturePreview>;
 };
 
 /** The selected or dragged item with its handles, clearances and warnings. Only this layer renders in a drag. */
-export function ActiveItemLayer({ floor, transform, visibleBounds, storedItem, previewChannel }: Props) {
+export function ActiveItemLayer({
+  floor,
+  transform,
+  visibleBounds,
+  storedItem,
+  typedSide,
+  previewChannel,
+}: Props) {
   const { formatLength, formatSize } = useFormatters();
   const { getBadgeText } = useFurnitureTexts();
   const preview = usePreview(previewChannel);
@@ -79,7 +88,15 @@ export function ActiveItemLayer({ floor, transform, visibleBounds, storedItem, p
     <View
       style={[styles.origin, { transform: [{ translateX: box.center.x }, { translateY: box.center.y }] }]}
     >
-      {preview && <LiftedSymbol {...{ storedItem, width, depth, rotationDeg }} scale={transform.scale} />}
+      {preview && (
+        <LiftedSymbol
+          storedItem={storedItem}
+          width={width}
+          depth={depth}
+          rotationDeg={rotationDeg}
+          scale={transform.scale}
+        />
+      )}
       <SelectionFrame
         halfWidth={box.halfWidth}
         halfDepth={box.halfDepth}

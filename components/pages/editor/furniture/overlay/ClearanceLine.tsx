@@ -6,8 +6,8 @@ import { PLAN_COLORS, PLAN_STROKES } from '@/rendering/drawing/planStyle';
 type Props = { x: number; y: number; angleDeg: number; length: number };
 
 const TICK_LENGTH = 10;
-/** Longer than the diagonal of a tablet. */
-const MAX_LENGTH = 1800;
+/** Spans a tablet's canvas, and at three pixels per point stays within a 4096 px texture. */
+const MAX_LENGTH = 1300;
 const DASHES = [4, 3];
 
 /** Drawn once: a drag changes only the view that clips it, so no Svg is repainted. */
@@ -28,7 +28,7 @@ const Dashes = memo(function Dashes() {
 export const ClearanceLine = memo(function ClearanceLine({ x, y, angleDeg, length }: Props) {
   const transform = [{ translateX: x }, { translateY: y }, { rotate: `${angleDeg}deg` }];
   return (
-    <View style={[styles.line, { width: length, transform }]}>
+    <View style={[styles.line, { width: Math.min(length, MAX_LENGTH), transform }]}>
       <Dashes />
     </View>
   );

@@ -4,6 +4,7 @@ import { MeasurementRow } from '@/components/common/MeasurementRow';
 import { useFloorEdit } from '@/components/hooks/useFloorEdit';
 import { measureClearances, setFurnitureClearance } from '@/domain/furniture';
 import type { FurnitureItem, FurnitureSide } from '@/domain/furniture/types';
+import { normalizeDegrees } from '@/domain/geometry/angle';
 import { EPSILON } from '@/domain/geometry/vector';
 import type { Floor } from '@/domain/plan/types';
 import { FocusedField } from './FocusedField';
@@ -19,8 +20,8 @@ const DIRECTION_ROWS = [
 
 /** A field is named for where its side points on screen, since the user sees no "left" on a turned item. */
 function getScreenDirection({ rotationDeg }: FurnitureItem, side: FurnitureSide) {
-  const quarterTurnCount = Math.round(rotationDeg / 90);
-  return CLOCKWISE_DIRECTIONS[(CLOCKWISE_SIDES.indexOf(side) + quarterTurnCount) & 3];
+  const quarterTurnCount = Math.round(normalizeDegrees(rotationDeg) / 90);
+  return CLOCKWISE_DIRECTIONS[(CLOCKWISE_SIDES.indexOf(side) + quarterTurnCount) % CLOCKWISE_SIDES.length];
 }
 
 function useClearanceFields({ floor, item }: Props) {
