@@ -1,5 +1,5 @@
+import { isStairs } from '@/content/catalog/isStairs';
 import { getFootprintBounds } from '@/domain/furniture/footprint';
-import type { FurnitureItem } from '@/domain/furniture/types';
 import { getBounds, mergeBounds } from '@/domain/geometry/bounds';
 import type { Bounds } from '@/domain/geometry/bounds';
 import { getBoxBounds } from '@/domain/geometry/orientedBox';
@@ -64,11 +64,6 @@ export const getWallShapesById = memoizeByIdentity((shapes: WallShape[]) => {
   shapes.forEach((shape) => shapesById.set(shape.wall.id, shape));
   return shapesById;
 });
-
-/** Stairs belong to the building, so they show even without the furniture. */
-export function isStairs({ overlapGroup }: FurnitureItem): boolean {
-  return overlapGroup === 'stairs';
-}
 
 /** Returns the bounds of the walls, the door swings and the furniture; null for an empty floor. */
 export function getDrawnBounds(floor: Floor, includesFurniture = true): Bounds | null {

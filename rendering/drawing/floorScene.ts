@@ -1,10 +1,11 @@
+import { isStairs } from '@/content/catalog/isStairs';
 import { getFootprintBounds } from '@/domain/furniture/footprint';
 import type { FurnitureItem } from '@/domain/furniture/types';
 import { doBoundsOverlap } from '@/domain/geometry/bounds';
 import type { OpeningShape } from '@/domain/plan/measurementTypes';
 import type { Floor } from '@/domain/plan/types';
 import type { Viewport } from './drawingTypes';
-import { getFloorGeometry, isStairs } from './floorGeometry';
+import { getFloorGeometry } from './floorGeometry';
 import type { FloorGeometry } from './floorGeometry';
 import { getOpeningBounds } from './layers/openingLayer';
 
@@ -30,6 +31,7 @@ export function createScene(
     bounds,
     geometry,
     showsFurniture,
+    // Stairs belong to the building, so they show even without the furniture.
     items: floor.furniture.filter((item) => (showsFurniture || isStairs(item)) && isVisible(item)),
     stairwells: floorBelow?.furniture.filter((item) => isStairs(item) && isVisible(item)) ?? [],
     openings: geometry.openingShapes.filter((shape) => doBoundsOverlap(getOpeningBounds(shape), bounds)),

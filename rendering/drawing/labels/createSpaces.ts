@@ -1,3 +1,4 @@
+import { isStairs } from '@/content/catalog/isStairs';
 import { getFloorMaterial } from '@/content/materials';
 import { getFootprintBox } from '@/domain/furniture/footprint';
 import { findItemsInBounds } from '@/domain/furniture/stacking';
@@ -10,7 +11,6 @@ import type { Point } from '@/domain/geometry/vector';
 import type { OpeningShape, WallShape } from '@/domain/plan/measurementTypes';
 import { groupBy } from '@/utils/groupBy';
 import { memoizeByIdentity } from '@/utils/memoize';
-import { isStairs } from '../floorGeometry';
 import type { FloorGeometry, RoomGeometry } from '../floorGeometry';
 import type { FloorScene } from '../floorScene';
 import { getFrontSide, getOpeningBox } from '../layers/openingLayer';

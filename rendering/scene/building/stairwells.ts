@@ -1,5 +1,5 @@
 import { differenceD, FillRule } from 'clipper2-ts';
-import { findCatalogEntry } from '@/content/catalog';
+import { isStairs } from '@/content/catalog/isStairs';
 import { doBoundsOverlap, getBounds } from '@/domain/geometry/bounds';
 import { getFootprintBox } from '@/domain/furniture/footprint';
 import type { FurnitureItem } from '@/domain/furniture/types';
@@ -12,11 +12,8 @@ import type { Point } from '@/domain/geometry/vector';
 const WELL_INSET = 0.015;
 const DECIMAL_PLACES = 6;
 
-/** A loft bed is in the `stairs` overlap group too, but leads to no other floor. */
 export function findStairs(furniture: FurnitureItem[]): FurnitureItem[] {
-  return furniture.filter(
-    (item) => findCatalogEntry(item.catalogId)?.category === 'stairs' && item.overlapGroup === 'stairs',
-  );
+  return furniture.filter(isStairs);
 }
 
 /** Returns the clockwise outline of the hole above `stairs`. */
