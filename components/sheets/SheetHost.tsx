@@ -4,7 +4,7 @@ import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanima
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBackHandler } from '@/components/hooks/useBackHandler';
 import { usePaneLayout } from '@/components/layout/usePaneLayout';
-import { COLORS, OPACITIES, SIZES, SPACING } from '@/constants/theme';
+import { COLORS, DURATIONS, OPACITIES, SIZES, SPACING } from '@/constants/theme';
 import { useAppDispatch, useAppSelector } from '@/services/redux/hooks';
 import { sheetClosed } from '@/services/redux/sheetSlice';
 import type { Sheet } from '@/services/redux/sheetSlice';
@@ -14,6 +14,16 @@ import { SheetContent } from './SheetContent';
 import { SheetContentHeightContext } from './SheetFrame';
 
 const INITIAL_CONTENT_HEIGHT = 200;
+
+/** True while the sheet slides to new content. The second tap of a double tap must not land on it or close it. */
+function useIsMoving(sheet: Sheet): boolean {
+  const [settledSheet, setSettledSheet] = useState<Sheet | null>(null);
+  useEffect(() => {
+    const timeout = setTimeout(() => setSettledSheet(sheet), DURATIONS.medium);
+    return () => clearTimeout(timeout);
+  }, [sheet]);
+  return settledSheet !== sheet;
+}
 
 function OpenSheet({ sheet }: { sheet: Sheet }) {
   const dispatch = useAppDispatch();
@@ -25,6 +35,8 @@ function OpenSheet({ sheet }: { sheet: Sheet }) {
   const scrimStyle = useAnimatedStyle(() => ({
     opacity: clamp(animatedIndex.get() + 1, 0, 1) * OPACITIES.scrim,
   }));
+
+  const isMoving = useIsMoving(sheet);
 
   const closeSheet = () => dispatch(sheetClosed());
   useBackHandler(true, closeSheet);
@@ -52,6 +64,7 @@ function OpenSheet({ sheet }: { sheet: Sheet }) {
           </SheetContentHeightContext>
         </BaseSheet>
       </View>
+      {isMoving && <View style={StyleSheet.absoluteFill} onStartShouldSetResponder={() => true} />}
     </View>
   );
 }

@@ -25,8 +25,8 @@ export type EditorState = {
   joineryStyleId: string;
   /** The end of the selected face that a typed length moves; null for the default end. */
   movingEnd: SegmentEnd | null;
-  /** True until the wall panel has focused its length field. */
-  isLengthFocusRequested: boolean;
+  /** The panel field to focus: a face's length, or an opening's distance from one end. Null once it has focus. */
+  requestedField: 'length' | SegmentEnd | null;
   /** Incremented to make the canvas frame the selection. */
   frameRequestCount: number;
   /** The part of the plan, in metres, in the unobscured canvas after the last pan, pinch or framing. */
@@ -39,7 +39,7 @@ const initialState: EditorState = {
   selection: null,
   joineryStyleId: 'door-single',
   movingEnd: null,
-  isLengthFocusRequested: false,
+  requestedField: null,
   frameRequestCount: 0,
   visibleBounds: { minX: 0, minY: 0, maxX: 0, maxY: 0 },
 };
@@ -47,7 +47,7 @@ const initialState: EditorState = {
 function setSelection(state: EditorState, selection: Selection | null): void {
   state.selection = selection;
   state.movingEnd = null;
-  state.isLengthFocusRequested = false;
+  state.requestedField = null;
   if (selection) state.tool = 'select';
 }
 
@@ -79,10 +79,14 @@ export const editorSlice = createSlice({
     /** Selects a face and opens the keyboard on its length. */
     lengthEditRequested(state, action: PayloadAction<{ faceId: string }>) {
       setSelection(state, { kind: 'face', faceId: action.payload.faceId });
-      state.isLengthFocusRequested = true;
+      state.requestedField = 'length';
     },
-    lengthFieldFocused(state) {
-      state.isLengthFocusRequested = false;
+    /** Opens the keyboard on the selected opening's distance from one corner. */
+    distanceEditRequested(state, action: PayloadAction<SegmentEnd>) {
+      state.requestedField = action.payload;
+    },
+    requestedFieldFocused(state) {
+      state.requestedField = null;
     },
     movingEndChosen(state, action: PayloadAction<SegmentEnd>) {
       state.movingEnd = action.payload;
@@ -101,7 +105,8 @@ export const {
   selectionChanged,
   selectionFramed,
   lengthEditRequested,
-  lengthFieldFocused,
+  distanceEditRequested,
+  requestedFieldFocused,
   movingEndChosen,
   visibleBoundsChanged,
 } = editorSlice.actions;

@@ -24,7 +24,10 @@ test('acceptance check 4: at three floors add and duplicate are disabled, and re
 }) => {
   await openPlan(page, addFloor(buildFurnishedPlan()));
   const [start, end] = [await getTabCenter(page, 'Ground floor'), await getTabCenter(page, 'First floor')];
-  await dragFingers(page, [start], [end], { holdDuration: 800 });
+  await dragFingers(page, [start], [end], {
+    holdDuration: 800,
+    beforeRelease: () => page.waitForTimeout(300),
+  });
 
   await getButton(page, `Add floor. ${LIMIT_MESSAGE}`).tap();
   await expect(page.getByText(LIMIT_MESSAGE)).toBeVisible();

@@ -21,6 +21,7 @@ import { useAppDispatch, useAppSelector } from '@/services/redux/hooks';
 import { selectActiveFloor } from '@/services/redux/selectors';
 import { sheetOpened } from '@/services/redux/sheetSlice';
 import { JoineryThumbnail } from './JoineryThumbnail';
+import { useRequestedFieldRef } from './useRequestedFieldRef';
 
 const SIZE_LABEL_KEYS = {
   width: 'common.width',
@@ -49,6 +50,7 @@ function SizeFields({ opening }: { opening: Opening }) {
 function DistanceFields({ floor, openingId }: { floor: Floor; openingId: string }) {
   const { t } = useTranslation();
   const { applyFieldEdit } = useFloorEdit();
+  const fieldRefs = { start: useRequestedFieldRef('start'), end: useRequestedFieldRef('end') };
   const measurement = measureOpening(floor, openingId);
   if (!measurement) return null;
 
@@ -62,6 +64,7 @@ function DistanceFields({ floor, openingId }: { floor: Floor; openingId: string 
   return (
     <MeasurementRow
       fields={ends.map((fromEnd, index) => ({
+        ref: fieldRefs[fromEnd],
         label: t(`editor.opening.${labelKeys[index]}`),
         value: measurement[`${fromEnd}Distance`],
         onCommit: (distance) =>

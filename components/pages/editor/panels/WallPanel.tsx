@@ -1,28 +1,22 @@
-import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/common/Button';
 import { IconButton } from '@/components/common/IconButton';
 import { IconChip } from '@/components/common/IconChip';
 import { MeasurementField } from '@/components/common/MeasurementField';
-import type { MeasurementFieldHandle } from '@/components/common/MeasurementField';
 import { PanelHeader } from '@/components/common/PanelHeader';
 import { useFloorEdit } from '@/components/hooks/useFloorEdit';
 import { usePlanNames } from '@/components/hooks/usePlanNames';
 import { SPACING } from '@/constants/theme';
 import { getConstraintSpans, getWallFaces, releaseLengthConstraint } from '@/domain/plan';
 import type { WallFace } from '@/domain/plan';
-import {
-  lengthEditRequested,
-  lengthFieldFocused,
-  movingEndChosen,
-  selectionChanged,
-} from '@/services/redux/editorSlice';
+import { lengthEditRequested, movingEndChosen, selectionChanged } from '@/services/redux/editorSlice';
 import { useAppSelector, useAppStore } from '@/services/redux/hooks';
 import { selectActiveFloor, selectMovingEnd } from '@/services/redux/selectors';
 import { FieldWithAction } from './FieldWithAction';
 import { LengthConflictChoices } from './LengthConflictChoices';
 import { useLengthEdit } from './useLengthEdit';
+import { useRequestedFieldRef } from './useRequestedFieldRef';
 import { WallThicknessRow } from './WallThicknessRow';
 
 function LockButton({ faceId, onLock }: { faceId: string; onLock: () => void }) {
@@ -60,16 +54,10 @@ export function WallPanel({ face }: { face: WallFace }) {
   const { getRoomName } = usePlanNames();
   const room = useAppSelector((state) => selectActiveFloor(state).rooms.find(({ id }) => id === face.roomId));
   const movingEnd = useAppSelector(selectMovingEnd) ?? undefined;
-  const isFocusRequested = useAppSelector((state) => state.editor.isLengthFocusRequested);
-  const { commitLength, pendingConflict, resolveConflict } = useLengthEdit();
-  const lengthRef = useRef<MeasurementFieldHandle>(null);
-  const faceId = face.id;
 
-  useEffect(() => {
-    if (!isFocusRequested) return;
-    lengthRef.current?.focus();
-    dispatch(lengthFieldFocused());
-  }, [dispatch, isFocusRequested]);
+  const { commitLength, pendingConflict, resolveConflict } = useLengthEdit();
+  const lengthRef = useRequestedFieldRef('length');
+  const faceId = face.id;
 
   function selectNextFace(): void {
     if (!lengthRef.current?.commit()) return;
