@@ -48,6 +48,7 @@ export const cabin: HomeDefinition = {
               front: { id: 'coffee-table-round', width: 0.65, depth: 0.65 },
               rug: { id: 'rug-large', width: 2.3, depth: 1.6, tint: 'rust' },
             },
+            { id: 'picture-set', at: ['east', 1.9] },
             { id: 'floor-lamp', at: [0.25, 0.55] },
             {
               id: 'dining-table',

@@ -88,6 +88,7 @@ export const cornerFlat: HomeDefinition = {
             },
             { id: 'armchair-tub', at: [3.5, 1.35], rotation: 80, tint: 'blush' },
             { id: 'armchair-tub', at: [3.5, 2.45], rotation: 100, tint: 'blush' },
+            { id: 'wall-art', at: ['west', 1.9], width: 1.4, height: 1 },
             { id: 'floor-lamp', at: [0.25, 0.58] },
             {
               id: 'dining-table-round',

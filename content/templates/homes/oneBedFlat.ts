@@ -58,7 +58,12 @@ export const oneBedFlat: HomeDefinition = {
               above: 'pendant-globe',
               seats: { id: 'chair-shell', tint: 'blush', count: 4, layout: 'sides' },
             },
-            { id: 'sideboard', at: ['east', 2.4], top: ['table-lamp', 'plant-small'] },
+            {
+              id: 'sideboard',
+              at: ['east', 2.4],
+              top: ['table-lamp', 'plant-small'],
+              above: { id: 'mirror-round', elevation: 1.3 },
+            },
             {
               id: 'sofa-three-seat',
               at: ['west', 4.65],

@@ -89,18 +89,18 @@ export const studio: HomeDefinition = {
           walls: 'wall-tile-white',
           openings: [
             { style: 'door-single', at: ['north', 0.5], width: 0.73 },
-            { style: 'window-awning', at: ['east', 1.1] },
+            { style: 'window-awning', at: ['east', 0.85] },
           ],
           furniture: [
-            { id: 'shower-enclosure', at: ['west', 1.75] },
-            { id: 'toilet', at: ['south', 1.38] },
+            { id: 'shower-enclosure', at: ['east', 1.75] },
+            { id: 'toilet', at: ['south', 0.45] },
             {
               id: 'vanity-unit',
               at: ['north', 1.4],
               above: { id: 'bathroom-mirror', width: 0.6 },
               front: { id: 'bath-mat', width: 0.7, tint: 'sage' },
             },
-            { id: 'radiator-towel', at: ['east', 1], height: 0.9 },
+            { id: 'radiator-towel', at: ['west', 1.15] },
           ],
         },
       ],

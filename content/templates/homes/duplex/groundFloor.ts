@@ -75,6 +75,7 @@ export const groundFloor: FloorDefinition = {
         { id: 'floor-lamp', at: [5.5, 4.15] },
         { id: 'plant-palm', at: [6.35, 0.5] },
         { id: 'picture-set', at: ['north', 5.2] },
+        { id: 'wall-art', at: ['east', 5.3] },
         { id: 'plant-snake', at: [3.4, 6] },
       ],
     },
