@@ -1,4 +1,7 @@
 import { findFloorDefect, findRoomAt, measureRooms } from '@/domain/plan';
+import { buildPlanSheet } from '@/rendering/drawing/sheet';
+import { SHEET_TEXT } from '@/test/builders/drawingText';
+import { findLabelOverlaps } from '@/test/drawingChecks';
 import { loadReferenceFloors } from './referenceFloors';
 import type { ReferenceFloor } from './referenceFloors';
 
@@ -28,6 +31,8 @@ function checkFloor({ floor, expectedRooms }: ReferenceFloor) {
       failures.push(`room at ${location} has ${room.area} m², expected ${clearArea} m²`);
   }
   unmatchedRooms.forEach(({ area }) => failures.push(`unexpected room of ${area} m²`));
+  const sheet = buildPlanSheet(floor, { text: SHEET_TEXT, showsFurniture: true, showsMark: true });
+  if (sheet) failures.push(...findLabelOverlaps(sheet.drawing));
   return { failures, largestError };
 }
 

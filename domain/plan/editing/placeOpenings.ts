@@ -13,7 +13,7 @@ import { WELD_DISTANCE } from './insertSegment';
 import { reuseArray, updateRecord } from './records';
 
 /** `movedCount` openings had to slide. `squeezedOpening` fits nowhere. */
-export type OpeningPlacement = { openings: Opening[]; movedCount: number } | { squeezedOpening: Opening };
+type OpeningPlacement = { openings: Opening[]; movedCount: number } | { squeezedOpening: Opening };
 
 /** A weld can bend a wall by up to `WELD_DISTANCE` at each end. */
 const ON_WALL_DISTANCE = 2 * WELD_DISTANCE;

@@ -63,19 +63,6 @@ export function isStraightJoint(outgoing: HalfEdge[]): boolean {
   return outgoing.length === 2 && areDirectionsEqual(outgoing[0].twin.direction, outgoing[1].direction);
 }
 
-/** Returns the outgoing half-edge nearest in angle to `direction`. */
-export function findOutgoingEdge(graph: WallGraph, vertexId: string, direction: Point): HalfEdge | null {
-  let nearest: HalfEdge | null = null;
-  let largestCosine = -Infinity;
-  for (const edge of graph.outgoingByVertexId.get(vertexId) ?? []) {
-    const cosine = edge.direction.x * direction.x + edge.direction.y * direction.y;
-    if (cosine <= largestCosine) continue;
-    nearest = edge;
-    largestCosine = cosine;
-  }
-  return nearest;
-}
-
 function createHalfEdge(wall: Wall, wallIndex: number, side: WallSide, start: Vertex, end: Vertex): HalfEdge {
   const deltaX = end.x - start.x;
   const deltaY = end.y - start.y;

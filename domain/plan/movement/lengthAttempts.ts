@@ -5,6 +5,7 @@ import { getOppositeEnd } from '../editing/placeOpenings';
 import { getFloorLayout } from '../graph/floorLayout';
 import { getEdgeBeyond, getRunEdges } from '../graph/wallGraph';
 import type { HalfEdge } from '../graph/wallGraph';
+import { resolveConstraints } from '../queries/constraintSpans';
 import type { ResolvedConstraint } from '../queries/constraintSpans';
 import { findRoomFaceOfEdge } from '../queries/roomLayout';
 import type { ResolvedFace } from '../queries/wallFaces';
@@ -121,10 +122,17 @@ function tryLength(
   if (!enforceRequirement(propagation, requirement, variables))
     return { ok: false, error: { code: 'roomCollapses' } };
   const attempt = completeAttempt(propagation);
-  // The typed length itself fails only where a third wall comes to cover its corner.
-  return !attempt.ok && attempt.blockingId === constraintId
-    ? { ok: false, error: { code: 'wallsCross' } }
-    : attempt;
+  // The typed length itself fails only where another wall comes to cover or divide its face.
+  const isFaceBroken = attempt.ok
+    ? !isSingleFace(attempt.floor, constraintId)
+    : attempt.blockingId === constraintId;
+  return isFaceBroken ? { ok: false, error: { code: 'wallsCross' } } : attempt;
+}
+
+function isSingleFace(floor: Floor, constraintId: string): boolean {
+  return resolveConstraints(floor).some(
+    ({ constraint, first, last }) => constraint.id === constraintId && first.face.id === last.face.id,
+  );
 }
 
 function isInTriangle({ floor, target: { face, edges } }: LengthEdit): boolean {

@@ -58,7 +58,7 @@ export type LineModel = {
  * How two nearly collinear walls that meet can move: as one line, as two lines with a step between them, or as two
  * lines that stay attached at their vertex.
  */
-export type Continuity = 'straight' | 'stepped' | 'kinked';
+type Continuity = 'straight' | 'stepped' | 'kinked';
 
 /** Must give the same answer for both directions of travel. */
 export type GetContinuity = (incoming: HalfEdge, outgoing: HalfEdge) => Continuity;

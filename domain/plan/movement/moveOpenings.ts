@@ -15,7 +15,7 @@ import type { LineModel } from './lineModel';
 import { getCornersAtStart, getOpeningsByWallId } from './requirements';
 
 /** `slidCount` openings could not keep their distance from their anchor corner. */
-export type MovedOpenings = { segmentByOpening: Map<Opening, Segment>; slidCount: number };
+type MovedOpenings = { segmentByOpening: Map<Opening, Segment>; slidCount: number };
 
 /** Returns where the openings near the moved nodes are at the model's current values. */
 export function moveOpenings(model: LineModel): MovedOpenings {

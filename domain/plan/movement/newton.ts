@@ -7,7 +7,7 @@ export type Variable = { value: number };
 export type Equation = { getResidual: () => number; dependencies: Variable[] };
 
 /** Equations that hold, with as many variables. `isValid` tells the intended solution from its mirror images. */
-export type EquationSystem = { equations: Equation[]; variables: Variable[]; isValid: () => boolean };
+type EquationSystem = { equations: Equation[]; variables: Variable[]; isValid: () => boolean };
 
 const RESIDUAL_TOLERANCE = 1e-11;
 const DIFFERENCE_STEP = 1e-5;

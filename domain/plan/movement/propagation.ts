@@ -18,7 +18,7 @@ import {
 } from './requirements';
 import type { Requirement, ShrinkRules } from './requirements';
 
-export type PropagationRules = ShrinkRules & {
+type PropagationRules = ShrinkRules & {
   /** The locked lengths that must hold. */
   constraints: ResolvedConstraint[];
   /** `slanted`: only a wall that is square to none of its neighbours can change its angle, as a last resort. */

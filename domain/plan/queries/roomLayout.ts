@@ -30,7 +30,7 @@ export function getRoomLayout(floor: Floor): RoomLayout {
 }
 
 /** Returns the half-edge from the room's first vertex to its second, which has the room on its right. */
-export function findRoomEdge(layout: FloorLayout, { vertexIds }: Room): HalfEdge | undefined {
+function findRoomEdge(layout: FloorLayout, { vertexIds }: Room): HalfEdge | undefined {
   return layout.outgoingByVertexId.get(vertexIds[0])?.find((edge) => edge.end.id === vertexIds[1]);
 }
 
