@@ -52,6 +52,7 @@ export function ActiveItemLayer({
   const pills: (Pill & { key: string })[] = clearanceLayouts.map(({ side, pill }) => ({
     ...pill,
     key: side,
+    variant: side === typedSide ? 'solid' : 'outlined',
   }));
   if (preview && preview.gesture !== 'move') {
     const text =
