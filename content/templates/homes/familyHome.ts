@@ -5,7 +5,7 @@ export const familyHome: HomeDefinition = {
   names: {
     en: 'Family home',
     fr: 'Plain-pied',
-    de: 'Familienhaus',
+    de: 'Bungalow',
     es: 'Casa familiar',
     it: 'Villetta',
     pt: 'Casa familiar',

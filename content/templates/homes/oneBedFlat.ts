@@ -5,10 +5,10 @@ export const oneBedFlat: HomeDefinition = {
   names: {
     en: 'One-bed flat',
     fr: 'Deux-pièces',
-    de: 'Zwei Zimmer',
-    es: 'Apartamento',
+    de: '2 Zimmer',
+    es: 'Piso',
     it: 'Bilocale',
-    pt: 'Apartamento',
+    pt: 'Apto. T1',
   },
   descriptions: {
     en: 'A flat for two in navy and blush, whose living room opens onto a balcony.',
