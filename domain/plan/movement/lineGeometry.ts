@@ -16,7 +16,9 @@ import { getLine } from './lineModel';
 import type { LineModel, LineNode, WallLine } from './lineModel';
 
 /** sin 4°. A smaller bend is an inaccuracy in a straight wall, and can go either way. */
-const MIN_CORNER_SINE = 0.07;
+const MAX_BEND_SINE = 0.07;
+/** sin 15°. A pivot leaves a corner at least this sharp, or half as sharp as it was. */
+const MIN_CORNER_SINE = 0.2588;
 
 /** Returns the centreline at the current values of the line's variables. */
 export function getCurrentLine(line: WallLine): Line {
@@ -56,7 +58,10 @@ export function hasFlattenedCorner(line: WallLine): boolean {
   const isFlattened = (other: WallLine) => {
     const initialSine = getCrossProduct(line.direction, other.direction);
     const sine = getCrossProduct(direction, getCurrentLine(other).direction);
-    return Math.abs(initialSine) >= MIN_CORNER_SINE && sine * Math.sign(initialSine) < MIN_CORNER_SINE;
+    return (
+      Math.abs(initialSine) > MAX_BEND_SINE &&
+      sine * Math.sign(initialSine) < Math.min(Math.abs(initialSine) / 2, MIN_CORNER_SINE)
+    );
   };
   return line.nodes.some((node) => node.lines.some(isFlattened));
 }
