@@ -65,7 +65,7 @@ export const SIZES = {
   focusBorder: 2,
   sheetHandle: 20,
   sidePane: 312,
-  maxContentWidth: 720,
+  maxContentWidth: 900,
   maxSheetWidth: 600,
 } as const;
 

@@ -55,15 +55,14 @@ test('the core job: draw, type a length, furnish, walk through and reopen', asyn
   await test.step('walk into the wall, then through the door', async () => {
     await openViewer(page);
     await chooseMode(page, 'walk');
-    await tapMinimap(page, floor, { x: 4, y: 0.7 });
-    await lookAtPoint(page, floor, { x: 9, y: 0.7 });
+    await lookAtPoint(page, floor, { x: 5.2, y: 0.4 });
     await holdJoystick(page, FORWARD, async () => {
       await expect.poll(async () => (await readPosition(page, floor)).x).toBeGreaterThan(4.8);
       await page.waitForTimeout(1000);
     });
     await expectCurrentRoom(page, 'Room 1');
 
-    await tapMinimap(page, floor, { x: 4, y: DOOR_POSITION.y });
+    await tapMinimap(page, floor, { x: 2.6, y: 1.5 });
     await lookAtPoint(page, floor, DOOR_POSITION);
     await walkIntoRoom(page, 'Room 2');
   });

@@ -6,7 +6,7 @@ import { COLORS, FONTS, TYPOGRAPHY } from '@/constants/theme';
 const GRID_STEP = 22;
 const GRID_PATH = Array.from({ length: 40 }, (_, index) => {
   const offset = (index - 12) * GRID_STEP + 3;
-  return `M${offset} 0V200M-260 ${offset - 2}H620`;
+  return `M${offset} -260V620M-260 ${offset - 2}H620`;
 }).join('');
 const ILLUSTRATED_LENGTH = 4.2;
 

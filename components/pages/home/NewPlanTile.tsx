@@ -7,16 +7,16 @@ import { Touchable } from '@/components/common/Touchable';
 import { COLORS, SPACING } from '@/constants/theme';
 import { BlankPlanIllustration } from './BlankPlanIllustration';
 import { usePlanActions } from './usePlanActions';
-
-const PICTURE_HEIGHT = 208;
+import { usePlanPictureHeight } from './usePlanPictureHeight';
 
 export function NewPlanTile() {
   const { t } = useTranslation();
   const { addBlankPlan } = usePlanActions();
+  const pictureHeight = usePlanPictureHeight();
   return (
     <Card>
       <Touchable label={t('home.newBlankPlan')} onPress={addBlankPlan}>
-        <View style={styles.picture}>
+        <View style={[styles.picture, { height: pictureHeight }]}>
           <BlankPlanIllustration />
         </View>
         <View style={styles.caption}>
@@ -33,6 +33,6 @@ export function NewPlanTile() {
 }
 
 const styles = StyleSheet.create({
-  picture: { height: PICTURE_HEIGHT, backgroundColor: COLORS.backdrop3d },
+  picture: { backgroundColor: COLORS.backdrop3d },
   caption: { padding: SPACING.lg },
 });

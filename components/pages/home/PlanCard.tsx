@@ -17,8 +17,7 @@ import { useAppDispatch } from '@/services/redux/hooks';
 import { getEntranceFloor } from '@/services/redux/selectors';
 import { sheetOpened } from '@/services/redux/sheetSlice';
 import { usePlanActions } from './usePlanActions';
-
-const PICTURE_HEIGHT = 220;
+import { usePlanPictureHeight } from './usePlanPictureHeight';
 
 /** Home stays mounted under the editor, where redrawing the picture on each edit would be wasted. */
 function usePlanWhileFocused(plan: Plan): Plan {
@@ -32,6 +31,7 @@ export function PlanCard({ plan: currentPlan }: { plan: Plan }) {
   const language = useLanguage();
   const dispatch = useAppDispatch();
   const { openPlan } = usePlanActions();
+  const pictureHeight = usePlanPictureHeight();
   const plan = usePlanWhileFocused(currentPlan);
   const picturedFloor = [getEntranceFloor(plan), ...plan.floors].find(({ walls }) => walls.length > 0);
   const floorCount = t('common.floorCount', { count: plan.floors.length });
@@ -42,7 +42,7 @@ export function PlanCard({ plan: currentPlan }: { plan: Plan }) {
       <Touchable
         label={t('home.openPlan', { name: plan.name })}
         onPress={() => openPlan(plan.id)}
-        style={styles.picture}
+        style={[styles.picture, { minHeight: pictureHeight }]}
       >
         {picturedFloor ? (
           <FloorPreview floor={picturedFloor} showsFurniture style={styles.preview} />
@@ -70,7 +70,7 @@ export function PlanCard({ plan: currentPlan }: { plan: Plan }) {
 }
 
 const styles = StyleSheet.create({
-  picture: { minHeight: PICTURE_HEIGHT, padding: SPACING.sm, backgroundColor: COLORS.backdrop3d },
+  picture: { padding: SPACING.sm, backgroundColor: COLORS.backdrop3d },
   preview: { flex: 1 },
   menuButton: { position: 'absolute', top: SPACING.sm, right: SPACING.sm },
   caption: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },

@@ -19,7 +19,7 @@ import { useTemplateSummary } from './useTemplateSummary';
 
 const FLOOR_PICTURE_HEIGHT = 340;
 
-function FloorCard({ floor }: { floor: Floor }) {
+function FloorCard({ floor, floorBelow }: { floor: Floor; floorBelow?: Floor }) {
   const { t } = useTranslation();
   const { formatArea } = useFormatters();
   const { getFloorName } = usePlanNames();
@@ -34,7 +34,13 @@ function FloorCard({ floor }: { floor: Floor }) {
           </Text>
         }
       />
-      <FloorPreview floor={floor} showsFurniture showsLabels style={styles.floorPicture} />
+      <FloorPreview
+        floor={floor}
+        floorBelow={floorBelow}
+        showsFurniture
+        showsLabels
+        style={styles.floorPicture}
+      />
     </Card>
   );
 }
@@ -48,8 +54,8 @@ export function TemplatePreviewPage({ template }: { template: Template }) {
     <Screen
       header={<Header title={template.names[language]} />}
       footer={<Button label={t('home.useTemplate')} onPress={() => addTemplatePlan(template)} />}
-      secondaryContent={template.planJson.floors.map((floor) => (
-        <FloorCard key={floor.id} floor={floor} />
+      secondaryContent={template.planJson.floors.map((floor, index, floors) => (
+        <FloorCard key={floor.id} floor={floor} floorBelow={floors[index - 1]} />
       ))}
     >
       <Card>

@@ -60,7 +60,7 @@ describe('a tap with the select tool', () => {
   it('asks for the length field on a dimension label', () => {
     const driver = createToolDriver('select', ROOM_FLOOR);
     tapLabelBox(driver, driver.createContext().drawing.labels.find(({ faceId }) => faceId)?.hitBox);
-    expect(driver.store.getState().editor.isLengthFocusRequested).toBe(true);
+    expect(driver.store.getState().editor.requestedField).toBe('length');
   });
 
   it('releases the lock of a dimension label', () => {
