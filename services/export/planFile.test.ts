@@ -63,6 +63,11 @@ it.each([
   expect(parsePlanFile(damageFile(damage))).toEqual({ ok: false, error: { code: 'inconsistent', detail } });
 });
 
+it('turns control characters in a name into spaces', () => {
+  const text = damageFile((file) => (file.plan.name = 'Elm\nRoad\0'));
+  expect(parsePlanFile(text).plan.name).toBe('Elm Road');
+});
+
 it('refuses a wall whose vertex is missing', () => {
   expect(parsePlanFile(damageFile((_file, floor) => floor.vertices.pop())).error.code).toBe('inconsistent');
 });

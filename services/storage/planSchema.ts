@@ -10,9 +10,11 @@ import {
   WALL_SIDES,
 } from '@/domain/plan/types';
 import type { Floor, LengthConstraint, Opening, Plan, Room, Vertex, Wall } from '@/domain/plan/types';
+import { normalizeName } from '@/utils/normalizeName';
 
 /** These schemas check the shape of records, for the database and the plan file alike. */
 const id = z.string().min(1);
+const name = z.string().overwrite(normalizeName);
 
 export const vertexSchema = z.object({
   id,
@@ -34,7 +36,7 @@ export const wallSchema = z.object({
 export const roomSchema = z.object({
   id,
   floorId: id,
-  name: z.string(),
+  name,
   roomType: z.enum(ROOM_TYPES),
   ordinal: z.int().positive(),
   kind: z.enum(ROOM_KINDS),
@@ -88,7 +90,7 @@ export const lengthConstraintSchema = z.object({
 export const floorFieldsSchema = z.object({
   id,
   planId: id,
-  name: z.string(),
+  name,
   floorType: z.enum(FLOOR_TYPES),
   elevation: z.number(),
   wallHeight: z.number(),
@@ -105,7 +107,7 @@ const floorSchema = floorFieldsSchema.extend({
 
 export const planFieldsSchema = z.object({
   id,
-  name: z.string(),
+  name,
   createdAt: z.iso.datetime(),
   updatedAt: z.iso.datetime(),
   sourceTemplateId: z.string().nullable(),
