@@ -47,6 +47,7 @@ export function findFreePositionAlongWidth(
   avoidedBoxes: OrientedBox[] = [],
 ): Point | null {
   const { obstacles, isFree } = createFreeSpace(region, box, avoidedBoxes);
+  if (isFree(box.center)) return box.center;
   const line = { origin: box.center, direction: box.axis, enter: -maxDistance, exit: maxDistance };
   const position = getCandidatePositions(line, obstacles).find(isFree);
   return position && getDistance(position, box.center) <= maxDistance + EPSILON ? position : null;
