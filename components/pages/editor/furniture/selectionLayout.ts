@@ -147,9 +147,9 @@ function getPillCenters(
   ];
   return [
     ...(length >= Math.max(2 * reach - PILL_MARGIN, 2 * PILL_HEIGHT) ? [getMidpoint(start, end)] : []),
-    ...(length >= MIN_VISIBLE_LINE_LENGTH ? getBothSides(getReach(normal)) : []),
-    pastEnd,
+    ...(length >= MIN_VISIBLE_LINE_LENGTH ? getBothSides(getReach(normal)) : [pastEnd]),
     ...getBothSides(getReach(normal) + ROTATION_HANDLE_SIZE / 2),
+    pastEnd,
     offsetPoint(pastEnd, direction, 2 * reach),
     ...getBothSides(2 * getReach(normal) + ROTATION_HANDLE_SIZE / 2),
   ];
