@@ -142,6 +142,13 @@ test.describe('tools', () => {
     await expect(getField(page, 'From right corner')).toHaveValue('0.50');
   });
 
+  test('a tap on a corner distance of a window edits it', async ({ page }) => {
+    await openFloor(page, addOpeningAt(buildRectangleFloor(4, 3), { x: 1, y: 0 }, WINDOW_STYLE));
+    await tapPoints(page, [1, 0]);
+    await tapLocatorCenter(page, getPills(page).filter({ hasText: '2.40 m' }));
+    await expect(getField(page, 'From right corner')).toBeFocused();
+  });
+
   test('a wall drag is one undo step', async ({ page }) => {
     await openFloor(page, buildTwoRoomFloor());
     await dragPlan(page, { x: 3.05, y: 1 }, { x: 4.05, y: 1 });

@@ -27,7 +27,7 @@ const DEFAULT_STEP_COUNT = 8;
 const REST_FRAME_COUNT = 4;
 const REST_DURATION = 120;
 
-const sessions = new WeakMap<Page, CDPSession>();
+const sessions = new WeakMap<Page, Promise<CDPSession>>();
 
 /** `fingers` lists every finger that is down after the event. */
 export async function sendTouch(
@@ -35,9 +35,11 @@ export async function sendTouch(
   type: 'touchStart' | 'touchMove' | 'touchEnd' | 'touchCancel',
   fingers: ScreenPoint[],
 ): Promise<void> {
-  const session = sessions.get(page) ?? (await page.context().newCDPSession(page));
+  const session = sessions.get(page) ?? page.context().newCDPSession(page);
   sessions.set(page, session);
-  await session.send('Input.dispatchTouchEvent', {
+  await (
+    await session
+  ).send('Input.dispatchTouchEvent', {
     type,
     touchPoints: fingers.map(({ x, y }, id) => ({ x, y, id })),
   });

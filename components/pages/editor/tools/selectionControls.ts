@@ -1,21 +1,25 @@
 import { SIZES } from '@/constants/theme';
+import { expandBounds, isPointInBounds } from '@/domain/geometry/bounds';
 import { getDistance } from '@/domain/geometry/vector';
 import type { Point } from '@/domain/geometry/vector';
-import { findWallFace, releaseLengthConstraint } from '@/domain/plan';
+import { findWallFace, measureOpening, releaseLengthConstraint, SEGMENT_ENDS } from '@/domain/plan';
 import type { WallFace } from '@/domain/plan/measurementTypes';
 import { pickCornerVertexId } from '@/domain/plan/snapping/picking';
 import type { SegmentEnd } from '@/domain/plan/types';
-import { lengthEditRequested, movingEndChosen } from '@/services/redux/editorSlice';
+import { distanceEditRequested, lengthEditRequested, movingEndChosen } from '@/services/redux/editorSlice';
 import {
   findFaceConstraintId,
   findMovingFace,
   getFacePill,
   getOppositeEnd,
 } from '../canvas/annotations/faceAnnotations';
+import { MIN_DISPLAYED_DISTANCE } from '../canvas/annotations/measurements';
+import { annotateOpening, findOpeningShape } from '../canvas/annotations/openingAnnotations';
 import { findRoomMeasurement } from '../canvas/annotations/selectionAnnotations';
-import { getPillWidth, PILL_HEIGHT, PILL_LOCK_WIDTH, toPillPoint } from '../canvas/pillLayout';
+import { getPillBounds, getPillWidth, PILL_HEIGHT, PILL_LOCK_WIDTH, toPillPoint } from '../canvas/pillLayout';
 import { startCornerDrag } from './cornerDrag';
 import { startFaceDrag } from './faceDrag';
+import { startOpeningDrag } from './openingDrag';
 import type { PlanToolContext } from './planToolContext';
 import type { CanvasPointer, PressHandler } from './types';
 
@@ -88,6 +92,27 @@ function pressFaceHandle(
   };
 }
 
+/** A tap on a corner distance edits it, and a drag from there slides the opening. */
+function pressOpeningPill(
+  context: PlanToolContext,
+  openingId: string,
+  pointer: CanvasPointer,
+): PressHandler | null {
+  const { floor } = context;
+  const shape = findOpeningShape(floor, openingId);
+  if (!shape) return null;
+  const measurement = measureOpening(floor, openingId);
+  const displayedEnds = SEGMENT_ENDS.filter((end) => measurement[`${end}Distance`] >= MIN_DISPLAYED_DISTANCE);
+  const pillIndex = annotateOpening(floor, { shape, finger: null }, context).pills.findIndex((pill) =>
+    isPointInBounds(pointer.screen, expandBounds(getPillBounds(pill), PILL_HIT_MARGIN)),
+  );
+  if (pillIndex < 0) return null;
+  return {
+    onTap: () => context.dispatch(distanceEditRequested(displayedEnds[pillIndex])),
+    startDrag: () => startOpeningDrag(context, shape, pointer),
+  };
+}
+
 function pressRoomCorner(
   context: PlanToolContext,
   roomId: string,
@@ -98,10 +123,11 @@ function pressRoomCorner(
   return face ? { startDrag: createCornerDrag(context, face, 'start', pointer) } : null;
 }
 
-/** The handles and the pill of the selected face or room. */
+/** The handles and pills of the selected face, opening or room. */
 export function pressSelectionControl(context: PlanToolContext, pointer: CanvasPointer): PressHandler | null {
   const { floor, selection } = context;
   if (selection?.kind === 'room') return pressRoomCorner(context, selection.roomId, pointer);
+  if (selection?.kind === 'opening') return pressOpeningPill(context, selection.openingId, pointer);
   const face = selection?.kind === 'face' ? findWallFace(floor, selection.faceId) : null;
   return face && (pressFaceHandle(context, face, pointer) ?? pressFacePill(context, face, pointer));
 }

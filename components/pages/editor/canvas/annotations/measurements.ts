@@ -15,7 +15,7 @@ const EXTENSION_OVERSHOOT = 5;
 const DISTANCE_LINE_OFFSET = READOUT_GAP + PILL_HEIGHT / 2;
 
 /** Metres. A shorter distance is displayed as 0.00 and gets no dimension. */
-const MIN_DISPLAYED_DISTANCE = 0.005;
+export const MIN_DISPLAYED_DISTANCE = 0.005;
 
 export function toScreenSegment({ start, end }: Segment, transform: ViewTransform): Segment {
   return { start: toScreenPoint(start, transform), end: toScreenPoint(end, transform) };
