@@ -17,7 +17,7 @@ export function DollhouseToolbar({ isVertical = false, style, ...props }: Props)
   const commands = useViewerCommands(props);
   return (
     <View role="toolbar" style={[styles.toolbar, isVertical ? styles.rail : styles.bar, style]}>
-      <ToolbarItem {...commands.chooseFloor} />
+      <ToolbarItem {...commands.chooseFloor} style={styles.floorItem} />
       <ToolbarItem
         {...commands.hideWalls}
         isChecked={props.content.areWallsHidden}
@@ -33,16 +33,17 @@ type ItemProps = ViewerCommand & {
   /** When defined, the item is a switch. */
   isChecked?: boolean;
   tutorialTaskId?: TutorialTaskId;
+  style?: StyleProp<ViewStyle>;
 };
 
-function ToolbarItem({ icon, isChecked, tutorialTaskId, ...props }: ItemProps) {
+function ToolbarItem({ icon, isChecked, tutorialTaskId, style, ...props }: ItemProps) {
   const color = isChecked ? 'accentText' : 'primary';
   return (
     <Touchable
       {...props}
       role={isChecked === undefined ? 'button' : 'switch'}
       aria-checked={isChecked}
-      style={[styles.item, isChecked && styles.checkedItem]}
+      style={[styles.item, isChecked && styles.checkedItem, style]}
       pressedStyle={styles.pressedItem}
     >
       <Icon name={icon} color={color} />
@@ -60,7 +61,6 @@ const styles = StyleSheet.create({
   rail: { width: TOOLBAR.railWidth },
   item: {
     flexGrow: 1,
-    flexShrink: 1,
     minWidth: TOOLBAR.itemSize,
     minHeight: TOOLBAR.itemSize - 2 * SPACING.xs,
     alignItems: 'center',
@@ -70,6 +70,8 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.xs,
     borderRadius: RADII.medium,
   },
+  // Only the floor's name can be too long, so only it is truncated.
+  floorItem: { flexShrink: 1 },
   checkedItem: { backgroundColor: COLORS.chip },
   pressedItem: { backgroundColor: COLORS.chipPressed },
 });

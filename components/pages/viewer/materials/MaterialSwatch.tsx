@@ -73,5 +73,5 @@ const styles = StyleSheet.create({
     borderRadius: RADII.pill,
     backgroundColor: COLORS.accent,
   },
-  name: { textAlign: 'center' },
+  name: { paddingHorizontal: SPACING.xxs, textAlign: 'center' },
 });
