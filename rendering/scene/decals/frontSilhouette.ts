@@ -1,6 +1,5 @@
 import { getBounds } from '@/domain/geometry/bounds';
 import type { Bounds } from '@/domain/geometry/bounds';
-import { getSignedArea } from '@/domain/geometry/polygon';
 import type { Point } from '@/domain/geometry/vector';
 import { memoizeByIdentity } from '@/utils/memoize';
 import type { ModelMesh } from '../meshData';
@@ -15,16 +14,18 @@ export const findFrontSilhouette = memoizeByIdentity((mesh: ModelMesh): Bounds |
   const corners: Point[] = [];
   let coveredArea = 0;
   [mesh.solid, mesh.unlit].forEach(({ positions, indices }) => {
-    const getCorner = (index: number) => ({
-      x: positions[indices[index] * 3],
-      y: positions[indices[index] * 3 + 1],
-    });
+    // Most triangles are too small, so the area is computed before any point is allocated.
     for (let index = 0; index < indices.length; index += 3) {
-      const triangle = [getCorner(index), getCorner(index + 1), getCorner(index + 2)];
-      const area = getSignedArea(triangle);
+      const a = indices[index] * 3;
+      const b = indices[index + 1] * 3;
+      const c = indices[index + 2] * 3;
+      const area =
+        ((positions[b] - positions[a]) * (positions[c + 1] - positions[a + 1]) -
+          (positions[c] - positions[a]) * (positions[b + 1] - positions[a + 1])) /
+        2;
       if (area < MIN_TRIANGLE_AREA) continue;
       coveredArea += area;
-      corners.push(...triangle);
+      [a, b, c].forEach((offset) => corners.push({ x: positions[offset], y: positions[offset + 1] }));
     }
   });
   if (corners.length === 0) return null;
