@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { buildRectangleFloor } from '@/test/builders/floors';
-import { getButton, getField, openFloor, savePlan } from './support/app';
+import { getButton, getField, openFloor, readFloor } from './support/app';
 import {
   addCatalogEntry,
   getEntryTile,
@@ -20,7 +20,7 @@ test('a tapped piece lands at the centre of the room, selected', async ({ page }
   await getEntryTile(page, 'sofa-three-seat').tap();
 
   await expect(getField(page, 'Width')).toHaveValue('2.20');
-  const [item] = (await savePlan(page)).floors[0].furniture;
+  const [item] = (await readFloor(page)).furniture;
   expect(item).toMatchObject({ catalogId: 'sofa-three-seat', x: expect.closeTo(2), y: expect.closeTo(1.5) });
 });
 
@@ -32,7 +32,7 @@ test('a placed piece is offered again among the recent ones', async ({ page }) =
   await getButton(page, 'Add again: Bar stool').tap();
 
   await expect(getSearchField(page)).toBeHidden();
-  expect((await savePlan(page)).floors[0].furniture).toHaveLength(2);
+  expect((await readFloor(page)).furniture).toHaveLength(2);
 });
 
 test('the grid renders only the pieces near the viewport, and scrolls to the last one', async ({ page }) => {

@@ -1,5 +1,5 @@
 import { measureRooms } from '@/domain/plan';
-import { getButton, launchApp, openBlankPlan, readSavedPlans, savePlan, typeInField } from './support/app';
+import { getButton, launchApp, openBlankPlan, readFloor, readSavedPlans, typeInField } from './support/app';
 import { chooseTool, dragPlan, drawRectangleRoom, pinchPlan, tapPlan } from './support/canvas';
 import { addCatalogEntry } from './support/catalog';
 import { expect, test } from './support/fixtures';
@@ -16,10 +16,6 @@ import {
 } from './support/viewer';
 
 const DOOR_POSITION = { x: 5.275, y: 2.2 };
-
-async function readFloor(page) {
-  return (await savePlan(page)).floors[0];
-}
 
 test('the core job: draw, type a length, furnish, walk through and reopen', async ({ page }) => {
   await openBlankPlan(page);

@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 import { measureRooms } from '@/domain/plan';
 import { toPlanPoint } from '@/rendering/drawing/viewTransform';
 import {
@@ -9,7 +9,7 @@ import {
   WINDOW_STYLE,
 } from '../builders/floors';
 import { buildTypicalFloor } from '../builders/workloads';
-import { getButton, getField, openBlankPlan, openFloor, savePlan, typeInField } from './support/app';
+import { getButton, getField, openBlankPlan, openFloor, readFloor, typeInField } from './support/app';
 import {
   addOpening,
   chooseTool,
@@ -23,10 +23,11 @@ import {
   toPagePoint,
   watchMutations,
 } from './support/canvas';
+import { getElementCenter } from './support/elements';
 import { expect, test } from './support/fixtures';
 
 async function readAreas(page: Page): Promise<string[]> {
-  const [floor] = (await savePlan(page)).floors;
+  const floor = await readFloor(page);
   return measureRooms(floor)
     .map(({ area }) => area.toFixed(2))
     .sort();
@@ -40,11 +41,8 @@ function getPills(page: Page) {
   return page.getByTestId('measurement-pill');
 }
 
-async function tapLocatorCenter(page: Page, locator: ReturnType<typeof getPills>): Promise<void> {
-  await getPageTransform(page);
-  const box = await locator.boundingBox();
-  if (!box) throw new Error(`Expected a visible element for ${locator}`);
-  await tapScreen(page, { x: box.x + box.width / 2, y: box.y + box.height / 2 });
+async function tapLocatorCenter(page: Page, locator: Locator): Promise<void> {
+  await tapScreen(page, await getElementCenter(page, locator));
 }
 
 test.describe('typed lengths', () => {
@@ -95,7 +93,7 @@ test.describe('tools', () => {
     await openFloor(page, buildRectangleFloor(4, 3));
     await drawRectangleRoom(page, { x: 3.9, y: -0.2 }, { x: 6.63, y: 3.2 });
     await expect(getField(page, 'Width')).toHaveValue('2.50');
-    expect((await savePlan(page)).floors[0].walls).toHaveLength(7);
+    expect((await readFloor(page)).walls).toHaveLength(7);
   });
 
   test('a second finger cancels the rectangle', async ({ page }) => {
@@ -161,7 +159,7 @@ test.describe('tools', () => {
     await openFloor(page, addRectangle(buildRectangleFloor(4, 3), 5.5, 1, 2, 3));
     await tapPoints(page, [6.5, 2.5]);
     await dragPlan(page, { x: 6.5, y: 2.5 }, { x: 5.3, y: 1.6 });
-    await expect.poll(async () => (await savePlan(page)).floors[0].walls.length).toBe(7);
+    await expect.poll(async () => (await readFloor(page)).walls.length).toBe(7);
   });
 
   test('a room on a new floor snaps to the floor below', async ({ page }) => {

@@ -1,7 +1,7 @@
 import { findFloorDefect, getConstraintSpans } from '@/domain/plan';
 import { toPoint } from '../builders/floors';
 import type { Coordinates } from '../builders/floors';
-import { getButton, getField, getTexts, openBlankPlan, savePlan, typeInField } from './support/app';
+import { getButton, getField, getTexts, openBlankPlan, readFloor, typeInField } from './support/app';
 import { addOpening, chooseTool, drawRectangleRoom, getPageTransform, tapPoints } from './support/canvas';
 import { expect, test } from './support/fixtures';
 
@@ -105,7 +105,7 @@ test('a five-room flat is entered by touch and typing, and every typed length re
       await expect(getField(page, 'Length')).toHaveValue(length);
       await finishEditing();
     }
-    const [floor] = (await savePlan(page)).floors;
+    const floor = await readFloor(page);
     expect(findFloorDefect(floor)).toBeNull();
     expect([floor.rooms.length, floor.openings.length, getConstraintSpans(floor).length]).toEqual([5, 6, 10]);
   });

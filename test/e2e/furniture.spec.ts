@@ -4,7 +4,7 @@ import { rotateVector } from '@/domain/geometry/angle';
 import { addVectors, subtractVectors } from '@/domain/geometry/vector';
 import { addOpeningAt, buildRectangleFloor, buildTwoRoomFloor } from '../builders/floors';
 import { addItems, buildAlcoveFloor } from '../builders/furniture';
-import { getButton, getField, openFloor, savePlan, typeInField } from './support/app';
+import { getButton, getField, openFloor, readFloor, typeInField } from './support/app';
 import { dragFingers, dragPlan, getPageTransform, tapPlan, tapScreen, toPagePoint } from './support/canvas';
 import type { DragOptions } from './support/canvas';
 import { getElementCenter } from './support/elements';
@@ -19,7 +19,7 @@ function buildSofaFloor() {
 }
 
 async function readItems(page: Page): Promise<FurnitureItem[]> {
-  return (await savePlan(page)).floors[0].furniture;
+  return (await readFloor(page)).furniture;
 }
 
 async function expectSofa(page: Page, values: Partial<Record<keyof FurnitureItem, number>>): Promise<void> {

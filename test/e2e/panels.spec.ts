@@ -1,12 +1,8 @@
 import { buildFurnishedFlat } from '../builders/furnishedFlat';
 import { addOpeningAt, buildRectangleFloor } from '../builders/floors';
-import { getButton, getField, openFloor, savePlan, typeInField } from './support/app';
+import { getButton, getField, openFloor, readFloor, typeInField } from './support/app';
 import { tapPlan } from './support/canvas';
 import { expect, test } from './support/fixtures';
-
-async function readFloor(page) {
-  return (await savePlan(page)).floors[0];
-}
 
 test.describe('the wall panel', () => {
   test.beforeEach(async ({ page }) => {

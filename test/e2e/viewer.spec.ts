@@ -4,7 +4,7 @@ import { getWallShapes, setWallMaterial } from '@/domain/plan';
 import type { Floor } from '@/domain/plan';
 import { addOpeningAt, buildTwoRoomFloor, unwrapFloor } from '../builders/floors';
 import { buildGridFloor, buildPlan } from '../builders/workloads';
-import { getButton, openFloor, openPlan, savePlan, waitForEditor } from './support/app';
+import { getButton, openFloor, openPlan, readFloor, waitForEditor } from './support/app';
 import { dragFingers, sendTouch } from './support/canvas';
 import { expect, test } from './support/fixtures';
 import { readGlActivity, waitForSceneRest } from './support/glActivity';
@@ -180,13 +180,13 @@ test.describe('materials', () => {
 
     await page.getByRole('radio', { name: 'Walnut parquet' }).tap();
 
-    expect((await savePlan(page)).floors[0].rooms[0].floorMaterial).toBe('parquet-walnut');
+    expect((await readFloor(page)).rooms[0].floorMaterial).toBe('parquet-walnut');
   });
 
   test('a tapped wall is painted alone, and Undo restores it', async ({ page }) => {
     await openFloorIn3d(page, buildGridFloor(1, 1));
     const countPaintedSides = async () =>
-      (await savePlan(page)).floors[0].walls
+      (await readFloor(page)).walls
         .flatMap((wall) => [wall.materialInside, wall.materialOutside])
         .filter((id) => id === 'paint-sage').length;
     await tapStage(page, 0.6, 0.35);

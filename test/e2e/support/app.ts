@@ -82,3 +82,8 @@ export async function savePlan(page: Page): Promise<Plan> {
   const [plan] = await readSavedPlans(page);
   return plan;
 }
+
+/** Saves the plan and returns its lowest floor. */
+export async function readFloor(page: Page): Promise<Floor> {
+  return (await savePlan(page)).floors[0];
+}
