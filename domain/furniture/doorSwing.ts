@@ -1,6 +1,7 @@
 import { memoizeByIdentity } from '@/utils/memoize';
 import { getBounds } from '../geometry/bounds';
 import type { Bounds } from '../geometry/bounds';
+import { createBoundsSearch } from '../geometry/boundsIndex';
 import { clipSegment } from '../geometry/clipSegment';
 import { getDistanceToBox } from '../geometry/orientedBox';
 import { getRingEdges } from '../geometry/polygon';
@@ -10,7 +11,6 @@ import type { Point } from '../geometry/vector';
 import type { DoorSwing, OpeningShape } from '../plan/measurementTypes';
 import { getOpeningShapes } from '../plan/queries/openingShapes';
 import type { Floor } from '../plan/types';
-import { createBoundsSearch } from './boundsIndex';
 import { ITEM_OVERLAP_TOLERANCE } from './clearances';
 import { getFootprint, getFootprintBounds, getFootprintBox } from './footprint';
 import { getBaseElevation } from './stacking';

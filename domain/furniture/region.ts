@@ -8,7 +8,7 @@ import { getDistanceToSegment } from '../geometry/segment';
 import { arePointsEqual, getMidpoint } from '../geometry/vector';
 import type { Point } from '../geometry/vector';
 import type { RoomMeasurement, WallShape } from '../plan/measurementTypes';
-import { findRoomAt, measureRooms } from '../plan/queries/rooms';
+import { findRoomAt, findRoomMeasurement } from '../plan/queries/rooms';
 import { getWallShapes } from '../plan/queries/wallShapes';
 import type { Floor } from '../plan/types';
 import { findWallBodyAt, findWallsInBounds, getWallEdges } from './wallBodies';
@@ -37,10 +37,6 @@ export function getRegion(floor: Floor, roomId: string | null): Region {
   const region = cache.get(roomId) ?? createRegion(floor, findRoomMeasurement(floor, roomId));
   cache.set(roomId, region);
   return region;
-}
-
-export function findRoomMeasurement(floor: Floor, roomId: string | null): RoomMeasurement | undefined {
-  return measureRooms(floor).find((room) => room.id === roomId);
 }
 
 /** Returns the room at `point`. A point inside a wall belongs to the room on the wall's nearer side. */

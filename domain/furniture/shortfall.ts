@@ -1,4 +1,5 @@
 import { memoizeByIdentity } from '@/utils/memoize';
+import { roundDownToCentimetre, roundUpToCentimetre } from '../geometry/centimetres';
 import { doBoxesOverlap, getBoxBounds, getHalfExtent, scaleBox } from '../geometry/orientedBox';
 import type { OrientedBox } from '../geometry/orientedBox';
 import { EPSILON, getDotProduct, getNormal, scaleVector } from '../geometry/vector';
@@ -14,7 +15,7 @@ export type Shortfall = { needed: number; available: number; shortfall: number }
 /** The largest scale, up to 1, at which a footprint fits somewhere in a region. */
 type LargestFit = { scale: number; shortfall: Shortfall | null };
 
-const CENTIMETRES_PER_METRE = 100;
+const MIN_SHORTFALL = 0.01;
 const BISECTION_COUNT = 14;
 /** Two edges form a recess when the angle between them is below about 25°. */
 const MIN_OPPOSING_COSINE = 0.9;
@@ -24,12 +25,12 @@ const POINT_SCALE = 0.001;
 const getFitCache = memoizeByIdentity((_region: Region) => new Map<string, LargestFit>());
 
 export function roundShortfallUp(length: number): number {
-  return Math.max(1, Math.ceil((length - EPSILON) * CENTIMETRES_PER_METRE)) / CENTIMETRES_PER_METRE;
+  return Math.max(MIN_SHORTFALL, roundUpToCentimetre(length));
 }
 
 /** Returns the largest whole number of centimetres within `limit`, which the user can type back. */
 export function roundLimitDown(limit: number): number {
-  return Math.max(0, Math.floor((limit + EPSILON) * CENTIMETRES_PER_METRE)) / CENTIMETRES_PER_METRE;
+  return Math.max(0, roundDownToCentimetre(limit));
 }
 
 /** The result does not depend on `box.center`, so a drag computes it once. */

@@ -1,10 +1,10 @@
 import { memoizeByIdentity } from '@/utils/memoize';
 import { getBounds } from '../geometry/bounds';
 import type { Bounds } from '../geometry/bounds';
+import { createBoundsSearch } from '../geometry/boundsIndex';
 import { getDistanceToBox } from '../geometry/orientedBox';
 import { EPSILON } from '../geometry/vector';
 import type { Floor } from '../plan/types';
-import { createBoundsSearch } from './boundsIndex';
 import { getFootprintBounds, getFootprintBox } from './footprint';
 import type { FurnitureItem, OverlapGroup } from './types';
 

@@ -1,6 +1,7 @@
 import { memoizeByIdentity } from '@/utils/memoize';
 import { getBounds } from '../geometry/bounds';
 import type { Bounds } from '../geometry/bounds';
+import { createBoundsSearch } from '../geometry/boundsIndex';
 import { createSegmentBox, doBoxesOverlap, getBoxBounds } from '../geometry/orientedBox';
 import type { OrientedBox } from '../geometry/orientedBox';
 import { getRingEdges, isPointInRing } from '../geometry/polygon';
@@ -9,7 +10,6 @@ import type { Point } from '../geometry/vector';
 import type { WallShape } from '../plan/measurementTypes';
 import type { Floor } from '../plan/types';
 import { getWallShapes } from '../plan/queries/wallShapes';
-import { createBoundsSearch } from './boundsIndex';
 
 export const getWallBounds = memoizeByIdentity((shape: WallShape) => getBounds(shape.outline));
 

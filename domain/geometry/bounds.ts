@@ -37,6 +37,17 @@ export function doBoundsOverlap(a: Bounds, b: Bounds): boolean {
   return a.minX <= b.maxX && b.minX <= a.maxX && a.minY <= b.maxY && b.minY <= a.maxY;
 }
 
+/** Returns null for bounds that are disjoint. */
+export function intersectBounds(a: Bounds, b: Bounds): Bounds | null {
+  if (!doBoundsOverlap(a, b)) return null;
+  return {
+    minX: Math.max(a.minX, b.minX),
+    minY: Math.max(a.minY, b.minY),
+    maxX: Math.min(a.maxX, b.maxX),
+    maxY: Math.min(a.maxY, b.maxY),
+  };
+}
+
 export function isPointInBounds({ x, y }: Point, bounds: Bounds): boolean {
   return x >= bounds.minX && x <= bounds.maxX && y >= bounds.minY && y <= bounds.maxY;
 }

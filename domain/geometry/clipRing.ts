@@ -12,7 +12,7 @@ export function clipRing(ring: Point[], { minX, minY, maxX, maxY }: Bounds): Poi
 }
 
 /** Keeps the points whose projection on the normal is at least `limit`. */
-function clipToHalfPlane(ring: Point[], normalX: number, normalY: number, limit: number): Point[] {
+export function clipToHalfPlane(ring: Point[], normalX: number, normalY: number, limit: number): Point[] {
   if (ring.length === 0 || limit === -Infinity) return ring;
   const clipped: Point[] = [];
   let previous = ring[ring.length - 1];

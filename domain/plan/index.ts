@@ -53,9 +53,17 @@ export { moveWallFace } from './movement/moveWallFace';
 export { setWallLength } from './movement/setWallLength';
 export type { LengthResolution } from './movement/setWallLength';
 export { setWallThickness } from './movement/setWallThickness';
+export { getOppositeEnd } from './opposites';
 export { getConstraintSpans } from './queries/constraintSpans';
 export { getOpeningShapes, measureOpening } from './queries/openingShapes';
-export { findRoomAt, getFloorArea, getRoomSize, isOutdoorRoom, measureRooms } from './queries/rooms';
+export {
+  findRoomAt,
+  findRoomMeasurement,
+  getFloorArea,
+  getRoomSize,
+  isOutdoorRoom,
+  measureRooms,
+} from './queries/rooms';
 export { findWallFace, getDefaultMovingEnd, getWallFaces } from './queries/wallFaces';
 export { getFloorBounds, getWallShapes, getWallSilhouette } from './queries/wallShapes';
 export * from './types';

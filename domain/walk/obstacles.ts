@@ -1,11 +1,12 @@
-import Flatbush from 'flatbush';
 import { memoizeByIdentity } from '@/utils/memoize';
 import { roundToStep } from '@/utils/numbers';
 import { expandBounds, getBounds } from '../geometry/bounds';
 import type { Bounds } from '../geometry/bounds';
+import { createBoundsSearch } from '../geometry/boundsIndex';
+import { clipToHalfPlane } from '../geometry/clipRing';
 import { getRingEdges } from '../geometry/polygon';
 import type { Segment } from '../geometry/segment';
-import { getDotProduct, getMidpoint, interpolatePoints, subtractVectors } from '../geometry/vector';
+import { getDotProduct, getMidpoint } from '../geometry/vector';
 import type { Point } from '../geometry/vector';
 import { getFloorBounds, getOpeningShapes, getWallShapes } from '../plan';
 import type { OpeningShape, WallShape } from '../plan/measurementTypes';
@@ -83,27 +84,14 @@ function createPassage({ opening, wallShape, start, end }: OpeningShape): Passag
 
 /** Returns the rings of the wall's body that remain between `openings`. */
 function cutWallOutline({ outline, start, direction }: WallShape, openings: Opening[]): Point[][] {
-  const getOffset = (point: Point) => getDotProduct(subtractVectors(point, start), direction);
+  const startProjection = getDotProduct(start, direction);
   const rings: Point[][] = [];
   let remainder = outline;
   for (const { offset, width } of [...openings].sort((a, b) => a.offset - b.offset)) {
-    rings.push(clipRing(remainder, (point) => offset - getOffset(point)));
-    remainder = clipRing(remainder, (point) => getOffset(point) - offset - width);
+    rings.push(clipToHalfPlane(remainder, -direction.x, -direction.y, -(startProjection + offset)));
+    remainder = clipToHalfPlane(remainder, direction.x, direction.y, startProjection + offset + width);
   }
   return [...rings, remainder];
-}
-
-/** Returns the part of `ring` where the linear function `getSignedDistance` is not negative. */
-function clipRing(ring: Point[], getSignedDistance: (point: Point) => number): Point[] {
-  return getRingEdges(ring).flatMap(({ start, end }) => {
-    const startDistance = getSignedDistance(start);
-    const endDistance = getSignedDistance(end);
-    const points = startDistance >= 0 ? [start] : [];
-    if (startDistance * endDistance < 0) {
-      points.push(interpolatePoints(start, end, startDistance / (startDistance - endDistance)));
-    }
-    return points;
-  });
 }
 
 /** Returns a search for at least the items within `distance` of a point. It keeps the last grid cell's result. */
@@ -112,23 +100,14 @@ function createProximitySearch<Item>(
   getItemBounds: (item: Item) => Bounds,
   distance: number,
 ): (point: Point) => Item[] {
-  // Flatbush rejects an item count of 0.
-  if (items.length === 0) return () => items;
-  const index = new Flatbush(items.length);
-  items.map(getItemBounds).forEach(({ minX, minY, maxX, maxY }) => index.add(minX, minY, maxX, maxY));
-  index.finish();
-
+  const searchBounds = createBoundsSearch(items, getItemBounds);
   const reach = distance + CELL_SIZE / 2;
   let cell = { x: NaN, y: NaN, items };
   return (point) => {
     const x = roundToStep(point.x, CELL_SIZE);
     const y = roundToStep(point.y, CELL_SIZE);
     if (x !== cell.x || y !== cell.y) {
-      cell = {
-        x,
-        y,
-        items: index.search(x - reach, y - reach, x + reach, y + reach).map((itemIndex) => items[itemIndex]),
-      };
+      cell = { x, y, items: searchBounds(expandBounds(getBounds([{ x, y }]), reach)) };
     }
     return cell.items;
   };

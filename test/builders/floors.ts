@@ -174,7 +174,7 @@ export function getRoomSizes(floor: Floor): number[][] {
     .map(({ width, depth }) => [roundExact(width), roundExact(depth)]);
 }
 
-export function toCoordinates({ x, y }: Point): Coordinates {
+export function toExactCoordinates({ x, y }: Point): Coordinates {
   return [roundExact(x), roundExact(y)];
 }
 

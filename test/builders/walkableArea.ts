@@ -1,7 +1,7 @@
 import { getFootprintBounds, getFootprintBox } from '@/domain/furniture';
-import { createBoundsSearch } from '@/domain/furniture/boundsIndex';
 import type { FurnitureItem } from '@/domain/furniture/types';
 import { expandBounds, getBounds, isPointInBounds } from '@/domain/geometry/bounds';
+import { createBoundsSearch } from '@/domain/geometry/boundsIndex';
 import { getDistanceToBox } from '@/domain/geometry/orientedBox';
 import type { Point } from '@/domain/geometry/vector';
 import type { Floor } from '@/domain/plan';

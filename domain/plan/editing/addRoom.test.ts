@@ -10,7 +10,7 @@ import {
   getRectangleCorners,
   getRoomAreas,
   getRoomSizes,
-  toCoordinates,
+  toExactCoordinates,
   toPoint,
   unwrapError,
   unwrapFloor,
@@ -90,7 +90,7 @@ describe('addRoom', () => {
     'a room drawn from x = %d shifts onto the face of the wall that it reuses',
     (x) => {
       const floor = addRectangle(buildRectangleFloor(3, 3), x, 0, 4, 3);
-      expect(measureRooms(floor)[1].outline.map(toCoordinates).sort()).toEqual([
+      expect(measureRooms(floor)[1].outline.map(toExactCoordinates).sort()).toEqual([
         [3.15, 0],
         [3.15, 3],
         [7.15, 0],

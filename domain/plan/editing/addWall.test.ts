@@ -7,7 +7,7 @@ import {
   getNotices,
   getRoomAreas,
   roundExact,
-  toCoordinates,
+  toExactCoordinates,
   unwrapError,
   unwrapFloor,
 } from '@/test/builders/floors';
@@ -173,7 +173,7 @@ describe('openings on a split wall', () => {
         [2.5, 2],
       ]),
     );
-    expect(toCoordinates(wallShape.start)).toEqual([2.5, 0]);
+    expect(toExactCoordinates(wallShape.start)).toEqual([2.5, 0]);
     expect(roundExact(opening.offset)).toBe(1.5);
   });
 

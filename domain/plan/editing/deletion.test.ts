@@ -8,7 +8,7 @@ import {
   getFaceLengths,
   getNotices,
   getRoomAreas,
-  toCoordinates,
+  toExactCoordinates,
   unwrapError,
   unwrapFloor,
 } from '@/test/builders/floors';
@@ -37,7 +37,7 @@ describe('deleteWallFace', () => {
 
   test('a door on a wall that merges with its neighbour stays in place', () => {
     const floor = addOpeningAt(buildTwoRoomFloor(), { x: 5, y: 0 });
-    const getHinge = (current: Floor) => toCoordinates(getOpeningShapes(current)[0].swings[0].hinge);
+    const getHinge = (current: Floor) => toExactCoordinates(getOpeningShapes(current)[0].swings[0].hinge);
     expect(getHinge(unwrapFloor(deleteFaceAt(floor, 3, 1)))).toEqual(getHinge(floor));
   });
 

@@ -6,7 +6,7 @@ import {
   buildRectangleFloor,
   getFaceAt,
   roundExact,
-  toCoordinates,
+  toExactCoordinates,
   unwrapError,
   unwrapFloor,
 } from '@/test/builders/floors';
@@ -138,7 +138,10 @@ describe('door swings', () => {
     ]);
     const swings = floors.map((current) => getOpeningShapes(current)[0].swings[0]);
     expect(
-      swings.map(({ hinge, openDirection }) => [toCoordinates(hinge), toCoordinates(openDirection)]),
+      swings.map(({ hinge, openDirection }) => [
+        toExactCoordinates(hinge),
+        toExactCoordinates(openDirection),
+      ]),
     ).toEqual([
       [
         [0.55, 0],

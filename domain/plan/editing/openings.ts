@@ -2,6 +2,7 @@ import { WALL_HEIGHT_RANGE, WALL_LENGTH_RANGE } from '@/constants/limits';
 import type { NumberRange } from '@/constants/limits';
 import { createId } from '@/utils/createId';
 import { clamp } from '@/utils/numbers';
+import { roundDownToCentimetre, roundUpToCentimetre } from '../../geometry/centimetres';
 import { getDistanceAlong } from '../../geometry/direction';
 import { EPSILON } from '../../geometry/vector';
 import type { Point } from '../../geometry/vector';
@@ -9,11 +10,11 @@ import { acceptEdit, refuseEdit } from '../editResult';
 import type { EditError, EditResult } from '../editResult';
 import { getFloorLayout } from '../graph/floorLayout';
 import { SELECTION_NOT_FOUND, findPositionError, findRangeError } from '../limits';
+import { getOppositeEnd, getOppositeSide } from '../opposites';
 import { measureOpening } from '../queries/openingShapes';
 import type { Span } from '../queries/openingShapes';
 import type { Floor, Opening, OpeningKind, SegmentEnd, WallSide } from '../types';
 import { findNearestOffset, findNearestSpan, getFreeSpans, getOwnFreeSpan } from './freeSpans';
-import { getOppositeEnd, getOppositeSide } from './placeOpenings';
 import { removeRecords, updateRecord, updateRecordById } from './records';
 
 /** The fields of a joinery style that an opening copies. */
@@ -31,7 +32,6 @@ type NewOpening = { wallId: string; position: Point; style: OpeningStyle; swingS
 type OpeningSize = Partial<Pick<Opening, 'width' | 'height' | 'sillHeight'>>;
 
 export const MIN_OPENING_SIZE = 0.1;
-const CENTIMETRES_PER_METRE = 100;
 
 /** Centres the opening on `position`, or as near to it as the wall's free spans allow. */
 export function addOpening(
@@ -189,16 +189,15 @@ function getStyleFields(style: OpeningStyle, wallHeight: number) {
 }
 
 function refuseForSpace(freeSpans: Span[], width: number): EditResult {
-  const maximum = roundDown(Math.max(0, ...freeSpans.map(({ start, end }) => end - start)));
+  const maximum = roundDownToCentimetre(Math.max(0, ...freeSpans.map(({ start, end }) => end - start)));
   return refuseEdit({ code: 'noSpaceForOpening', lengths: { width, maximum } });
 }
 
 /** Makes the limits that the message shows, to the centimetre, values that are accepted when typed. */
 function roundRangeInwards(error: EditError): EditError {
   const { minimum, maximum } = error.lengths!;
-  return { ...error, lengths: { minimum: Math.abs(roundDown(-minimum)), maximum: roundDown(maximum) } };
-}
-
-function roundDown(length: number): number {
-  return Math.floor((length + EPSILON) * CENTIMETRES_PER_METRE) / CENTIMETRES_PER_METRE;
+  return {
+    ...error,
+    lengths: { minimum: Math.abs(roundUpToCentimetre(minimum)), maximum: roundDownToCentimetre(maximum) },
+  };
 }

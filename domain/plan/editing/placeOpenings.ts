@@ -6,9 +6,10 @@ import { EPSILON, getMidpoint } from '../../geometry/vector';
 import { getFloorLayout } from '../graph/floorLayout';
 import type { FloorLayout } from '../graph/floorLayout';
 import type { HalfEdge } from '../graph/wallGraph';
+import { getOppositeEnd, getOppositeSide } from '../opposites';
 import { getClearSpan, getOpeningSegment } from '../queries/openingShapes';
 import type { Span } from '../queries/openingShapes';
-import type { Floor, Opening, SegmentEnd, WallSide } from '../types';
+import type { Floor, Opening } from '../types';
 import { WELD_DISTANCE } from './insertSegment';
 import { reuseArray, updateRecord } from './records';
 
@@ -89,14 +90,6 @@ export function packOpenings(openings: Opening[], span: Span): number[] {
     limit = offsets[index];
   }
   return offsets;
-}
-
-export function getOppositeEnd(end: SegmentEnd): SegmentEnd {
-  return end === 'start' ? 'end' : 'start';
-}
-
-export function getOppositeSide(side: WallSide): WallSide {
-  return side === 'inside' ? 'outside' : 'inside';
 }
 
 function hasSpace(layout: FloorLayout, edge: HalfEdge, wallOpenings: Opening[], opening: Opening): boolean {

@@ -11,7 +11,7 @@ import {
   getFaceLengths,
   getRoomAreas,
   roundExact,
-  toCoordinates,
+  toExactCoordinates,
 } from '@/test/builders/floors';
 import { sumValues } from '@/utils/numbers';
 import {
@@ -137,7 +137,7 @@ describe('inside outlines', () => {
         [0, 0.5],
       ]),
     );
-    expect(outline.map(toCoordinates)).toEqual([
+    expect(outline.map(toExactCoordinates)).toEqual([
       [0, 0],
       [6, 0],
       [0, 0.5],
@@ -194,7 +194,7 @@ describe('wall bodies', () => {
       ],
       0.1,
     );
-    expect(getWallShapes(floor)[0].outline.map(toCoordinates)).toEqual([
+    expect(getWallShapes(floor)[0].outline.map(toExactCoordinates)).toEqual([
       [0, -0.2],
       [2.05, -0.2],
       [1.95, 0.2],

@@ -7,7 +7,7 @@ import {
   getNotices,
   getRoomAreas,
   roundExact,
-  toCoordinates,
+  toExactCoordinates,
   typeLength,
   unwrapError,
   unwrapFloor,
@@ -56,7 +56,7 @@ describe('conflicts', () => {
 
   test('moveCornerOnly leaves the other three inside corners in place', () => {
     const { outline } = measureRooms(unwrapFloor(typeBottom(buildLockedRectangle(), 'moveCornerOnly')))[0];
-    expect([outline[0], outline[1], outline[3]].map(toCoordinates)).toEqual([
+    expect([outline[0], outline[1], outline[3]].map(toExactCoordinates)).toEqual([
       [0, 0],
       [4, 0],
       [0, 3],
@@ -115,7 +115,7 @@ describe('moving the corner only by default', () => {
       0,
       3.5,
     );
-    expect(toCoordinates(getFaceAt(floor, 1, 0).end)).toEqual([3.5, 0]);
+    expect(toExactCoordinates(getFaceAt(floor, 1, 0).end)).toEqual([3.5, 0]);
     expect(roundExact(getFaceAt(floor, 3, 3).length)).toBe(6);
   });
 });

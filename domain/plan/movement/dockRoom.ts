@@ -14,7 +14,7 @@ import type { DraftWall, WallDraft } from '../editing/wallDraft';
 import type { EditResult } from '../editResult';
 import { getFloorLayout } from '../graph/floorLayout';
 import type { HalfEdge } from '../graph/wallGraph';
-import { measureRooms } from '../queries/rooms';
+import { findRoomMeasurement } from '../queries/rooms';
 import { resolveFace } from '../queries/wallFaces';
 import type { Floor } from '../types';
 import { translateRecord, translateVertices } from './movedFloor';
@@ -36,7 +36,7 @@ export function dockRoom(
   displacement: Point,
 ): EditResult | null {
   const fixedWalls = createWallDraft(floor).walls.filter(({ start }) => !movingVertexIds.has(start.id));
-  const room = measureRooms(floor).find(({ id }) => id === roomId)!;
+  const room = findRoomMeasurement(floor, roomId)!;
   const edges = room.faces.map((face) => {
     const { thickness } = resolveFace(floor, face.id)!.edges[0].wall;
     return createRoomEdge(fixedWalls, translateSegment(face, displacement), thickness + DOCKING_MARGIN);

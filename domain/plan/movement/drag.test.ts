@@ -14,7 +14,7 @@ import {
   getRoomSizes,
   getVertexIdAt,
   roundExact,
-  toCoordinates,
+  toExactCoordinates,
   typeLength,
   unwrapError,
   unwrapFloor,
@@ -174,7 +174,7 @@ describe('moveCorner', () => {
     const moved = dragCorner(floor, [4, 3], [5, 4]).vertices.filter(
       (vertex) => !floor.vertices.includes(vertex),
     );
-    expect(moved.map(toCoordinates)).toEqual([[5, 4]]);
+    expect(moved.map(toExactCoordinates)).toEqual([[5, 4]]);
   });
 
   test('a partition behind a pivoting face stays on it', () => {
@@ -200,7 +200,7 @@ describe('moveCorner', () => {
         [4, 3],
       ],
     );
-    expect(dragCorner(floor, [4, 3], [2, 4]).vertices.map(toCoordinates)).toContainEqual([2, 4]);
+    expect(dragCorner(floor, [4, 3], [2, 4]).vertices.map(toExactCoordinates)).toContainEqual([2, 4]);
   });
 });
 
@@ -209,8 +209,8 @@ describe('moveRoom', () => {
 
   test('the room takes its furniture along', () => {
     const floor = dragRoom(addItemAt(addItemAt(buildSeparateRooms(), 1, 1), 7, 1), 1, 1, 2);
-    expect(toCoordinates(measureRooms(floor)[1].outline[0])).toEqual([7, 2]);
-    expect(floor.furniture.map(toCoordinates)).toEqual([
+    expect(toExactCoordinates(measureRooms(floor)[1].outline[0])).toEqual([7, 2]);
+    expect(floor.furniture.map(toExactCoordinates)).toEqual([
       [1, 1],
       [8, 3],
     ]);
@@ -235,7 +235,7 @@ describe('moveRoom', () => {
     const docked = dragRoom(floor, 1, -1.85, 1);
     expect(docked.rooms.map(({ id }) => id)).toEqual(floor.rooms.map(({ id }) => id));
     expect([docked.lengthConstraints.length, docked.openings.length]).toEqual([1, 1]);
-    expect(docked.furniture.map(toCoordinates)).toEqual([[5.15, 2]]);
+    expect(docked.furniture.map(toExactCoordinates)).toEqual([[5.15, 2]]);
     expect(findFloorDefect(docked)).toBeNull();
   });
 

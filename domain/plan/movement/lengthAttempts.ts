@@ -1,10 +1,10 @@
 import { areParallel } from '../../geometry/direction';
 import { reverseSegment } from '../../geometry/segment';
 import { getDotProduct } from '../../geometry/vector';
-import { getOppositeEnd } from '../editing/placeOpenings';
 import { getFloorLayout } from '../graph/floorLayout';
 import { getEdgeBeyond, getRunEdges } from '../graph/wallGraph';
 import type { HalfEdge } from '../graph/wallGraph';
+import { getOppositeEnd } from '../opposites';
 import { resolveConstraints } from '../queries/constraintSpans';
 import type { ResolvedConstraint } from '../queries/constraintSpans';
 import { findRoomFaceOfEdge } from '../queries/roomLayout';

@@ -12,7 +12,7 @@ import {
   getFaceLengths,
   getRoomAreas,
   getRoomSizes,
-  toCoordinates,
+  toExactCoordinates,
   typeLength,
   unwrapError,
 } from '@/test/builders/floors';
@@ -50,7 +50,7 @@ describe('propagation', () => {
 
   test('a room that moves whole carries its furniture', () => {
     const floor = typeLength(addItemAt(addItemAt(buildTwoRoomFloor(), 1, 1), 4, 1), 1, 0, 6.5);
-    expect(floor.furniture.map(toCoordinates)).toEqual([
+    expect(floor.furniture.map(toExactCoordinates)).toEqual([
       [1, 1],
       [7.5, 1],
     ]);

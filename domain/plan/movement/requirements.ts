@@ -1,4 +1,5 @@
 import { WALL_LENGTH_RANGE } from '@/constants/limits';
+import { groupBy } from '@/utils/groupBy';
 import { memoizeByIdentity } from '@/utils/memoize';
 import { sumValues } from '@/utils/numbers';
 import { areDirectionsEqual, getDistanceAcross, getDistanceAlong } from '../../geometry/direction';
@@ -41,13 +42,9 @@ const getNodeVariables = memoizeByIdentity(({ slide, lines }: LineNode) => [
   ...lines.flatMap(({ offset, startShift, endShift }) => [offset, startShift, endShift]),
 ]);
 
-export const getOpeningsByWallId = memoizeByIdentity((openings: Opening[]) => {
-  const openingsByWallId = new Map<string, Opening[]>();
-  openings.forEach((opening) =>
-    openingsByWallId.set(opening.wallId, [...(openingsByWallId.get(opening.wallId) ?? []), opening]),
-  );
-  return openingsByWallId;
-});
+export const getOpeningsByWallId = memoizeByIdentity((openings: Opening[]) =>
+  groupBy(openings, ({ wallId }) => wallId),
+);
 
 /** Holds the distance from the start of `first` to the end of `last`. */
 export function createLengthRequirement(

@@ -11,7 +11,7 @@ import {
   getRoomAreas,
   getRoomSizes,
   roundExact,
-  toCoordinates,
+  toExactCoordinates,
   typeLength,
   unwrapError,
   unwrapFloor,
@@ -36,7 +36,7 @@ import type { Floor } from '..';
 describe('moving the adjoining wall', () => {
   test('acceptance check 2: typing 5.2 on a 4 x 3 room gives 15.60 m² and four right angles', () => {
     const floor = typeLength(buildRectangleFloor(4, 3), 2, 0, 5.2);
-    expect(measureRooms(floor)[0].outline.map(toCoordinates)).toEqual([
+    expect(measureRooms(floor)[0].outline.map(toExactCoordinates)).toEqual([
       [0, 0],
       [5.2, 0],
       [5.2, 3],
@@ -70,12 +70,12 @@ describe('moving the adjoining wall', () => {
 
   test('the right end of the bottom face moves', () => {
     const floor = typeLength(buildRectangleFloor(4, 3), 2, 3, 5);
-    expect(toCoordinates(measureRooms(floor)[0].outline[2])).toEqual([5, 3]);
+    expect(toExactCoordinates(measureRooms(floor)[0].outline[2])).toEqual([5, 3]);
   });
 
   test('the lower end of the left face moves', () => {
     const floor = typeLength(buildRectangleFloor(4, 3), 0, 1.5, 5);
-    expect(toCoordinates(measureRooms(floor)[0].outline[3])).toEqual([0, 5]);
+    expect(toExactCoordinates(measureRooms(floor)[0].outline[3])).toEqual([0, 5]);
   });
 
   test('movingEnd switches the end that moves', () => {
@@ -83,7 +83,7 @@ describe('moving the adjoining wall', () => {
     const edited = unwrapFloor(
       setWallLength(floor, { faceId: getFaceAt(floor, 2, 0).id, length: 5, movingEnd: 'start' }),
     );
-    expect(toCoordinates(measureRooms(edited)[0].outline[0])).toEqual([-1, 0]);
+    expect(toExactCoordinates(measureRooms(edited)[0].outline[0])).toEqual([-1, 0]);
   });
 
   test('the face keeps its id', () => {
@@ -110,7 +110,7 @@ describe('moving the adjoining wall', () => {
       1,
       10,
     );
-    expect(toCoordinates(getWallFaces(floor)[0].end)).toEqual([6, 8]);
+    expect(toExactCoordinates(getWallFaces(floor)[0].end)).toEqual([6, 8]);
   });
 
   test('the tip of a stub moves', () => {
@@ -118,7 +118,9 @@ describe('moving the adjoining wall', () => {
       [2, -0.075],
       [2, 1],
     ]);
-    expect(toCoordinates(getFaceAt(typeLength(floor, 1.9, 0.5, 1.4), 1.9, 0.5).end)).toEqual([1.925, 1.4]);
+    expect(toExactCoordinates(getFaceAt(typeLength(floor, 1.9, 0.5, 1.4), 1.9, 0.5).end)).toEqual([
+      1.925, 1.4,
+    ]);
   });
 
   test('a partition can pass the partition on the other side of its wall', () => {

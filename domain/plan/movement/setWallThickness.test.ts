@@ -6,7 +6,7 @@ import {
   getFaceAt,
   getRoomSizes,
   roundExact,
-  toCoordinates,
+  toExactCoordinates,
   typeLength,
   unwrapError,
   unwrapFloor,
@@ -58,7 +58,7 @@ test('thickening an outer wall room by room leaves one straight wall', () => {
     typeThickness(unwrapFloor(typeThickness(buildTwoRoomFloor(), 1, 0, 0.3)), 5, 0, 0.3),
   );
   expect(floor.walls).toHaveLength(7);
-  expect(measureRooms(floor)[1].outline.map(toCoordinates)).toContainEqual([6.15, 0]);
+  expect(measureRooms(floor)[1].outline.map(toExactCoordinates)).toContainEqual([6.15, 0]);
 });
 
 test('a wall that bounds no room grows around its centreline', () => {

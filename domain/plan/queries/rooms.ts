@@ -20,6 +20,10 @@ export function measureRooms(floor: Floor): RoomMeasurement[] {
   return getRoomLayout(floor).measurements;
 }
 
+export function findRoomMeasurement(floor: Floor, roomId: string | null): RoomMeasurement | undefined {
+  return measureRooms(floor).find(({ id }) => id === roomId);
+}
+
 export function findRoomAt(floor: Floor, point: Point): RoomMeasurement | null {
   const rooms = measureRooms(floor);
   const index = getBoundsOfRooms(rooms).findIndex(

@@ -1,5 +1,6 @@
 import { roundToStep } from '@/utils/numbers';
 import { areDirectionsEqual } from '../../geometry/direction';
+import { translateSegment } from '../../geometry/segment';
 import type { Segment } from '../../geometry/segment';
 import {
   addVectors,
@@ -22,10 +23,6 @@ export type SnappedDisplacement = { displacement: Point; guides: Segment[] };
 /** Two faces constrain independent directions when they are at least 30° apart. */
 const MIN_INDEPENDENT_SINE = 0.5;
 
-function translateFace({ start, end }: WallFace, displacement: Point): Segment {
-  return { start: addVectors(start, displacement), end: addVectors(end, displacement) };
-}
-
 /**
  * Snaps a drag of `face` along its normal: in line with another wall side, back to where it was, or to a
  * round distance from `referencePoint`, the far corner of an adjoining face.
@@ -36,7 +33,7 @@ export function snapFaceDistance(
   { lines, resolution }: SnapOptions,
 ): SnappedDistance {
   if (Math.abs(distance) < resolution.lengthStep / 2) return { distance: 0, guides: [] };
-  const movedFace = translateFace(face, offsetPoint({ x: 0, y: 0 }, face.normal, distance));
+  const movedFace = translateSegment(face, offsetPoint({ x: 0, y: 0 }, face.normal, distance));
   const match = findSnapMatch(
     movedFace,
     { lines, resolution: { ...resolution, contactTolerance: resolution.alignmentTolerance } },
@@ -57,7 +54,7 @@ type FaceMatch = SnapMatch & { face: Segment };
 function findFaceMatches(faces: WallFace[], displacement: Point, options: SnapOptions): FaceMatch[] {
   return faces
     .flatMap((face) => {
-      const movedFace = translateFace(face, displacement);
+      const movedFace = translateSegment(face, displacement);
       const match = findSnapMatch(movedFace, options, (line) => areDirectionsEqual(line.normal, face.normal));
       return match ? [{ ...match, face: movedFace }] : [];
     })

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { getFootprintBounds } from '@/domain/furniture/footprint';
 import { doBoundsOverlap } from '@/domain/geometry/bounds';
-import { createFloor, renameRoom, setWallLength } from '@/domain/plan';
+import { createFloor, renameRoom } from '@/domain/plan';
 import type { Floor } from '@/domain/plan';
 import { DRAWING_TEXT } from '@/test/builders/drawingText';
 import { buildFurnishedFlat } from '@/test/builders/furnishedFlat';
@@ -11,6 +11,7 @@ import {
   buildRectangleFloor,
   buildTwoRoomFloor,
   getFaceAt,
+  typeLength,
   unwrapFloor,
 } from '@/test/builders/floors';
 import { findLabelOverlaps, getLabel, getLabelTexts } from '@/test/drawingChecks';
@@ -32,10 +33,6 @@ function drawFloor(floor: Floor, scale = 45, options: Partial<FloorDrawingOption
     showsLabels: true,
     ...options,
   });
-}
-
-function typeLength(floor: Floor, x: number, y: number, length: number): Floor {
-  return unwrapFloor(setWallLength(floor, { faceId: getFaceAt(floor, x, y).id, length }));
 }
 
 function nameRoom(floor: Floor, name: string): Floor {

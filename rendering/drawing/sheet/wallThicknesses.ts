@@ -1,3 +1,4 @@
+import { roundToCentimetre } from '@/domain/geometry/centimetres';
 import { areParallel } from '@/domain/geometry/direction';
 import type { WallShape } from '@/domain/plan/measurementTypes';
 import { groupBy } from '@/utils/groupBy';
@@ -14,8 +15,6 @@ type WallThicknesses = {
   /** The other walls, in ascending order of thickness. */
   exceptions: ThicknessGroup[];
 };
-
-const STEPS_PER_METRE = 100;
 
 export function summarizeWallThicknesses(geometry: FloorGeometry): WallThicknesses {
   const wallsByRole = groupBy(geometry.wallShapes, (shape) => getWallRole(geometry, shape));
@@ -44,10 +43,7 @@ export function isLongestOfRun(shape: WallShape, walls: WallShape[]): boolean {
 
 /** Thicknesses that print alike share a group. */
 function groupByThickness(shapes: WallShape[]): ThicknessGroup[] {
-  const groups = groupBy(
-    shapes,
-    ({ wall }) => Math.round(wall.thickness * STEPS_PER_METRE) / STEPS_PER_METRE,
-  );
+  const groups = groupBy(shapes, ({ wall }) => roundToCentimetre(wall.thickness));
   return Array.from(groups, ([thickness, walls]) => ({ thickness, walls }));
 }
 

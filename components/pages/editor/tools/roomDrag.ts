@@ -1,9 +1,8 @@
 import { getBounds } from '@/domain/geometry/bounds';
-import { moveRoom } from '@/domain/plan';
+import { findRoomMeasurement, moveRoom } from '@/domain/plan';
 import type { RoomMeasurement } from '@/domain/plan';
 import { snapRoomDisplacement } from '@/domain/plan/snapping/snapDrag';
 import { getWallSideLines } from '@/domain/plan/snapping/snapLines';
-import { findRoomMeasurement } from '../canvas/annotations/selectionAnnotations';
 import { createSnapOptions } from './planToolContext';
 import type { PlanToolContext } from './planToolContext';
 import type { CanvasPointer, DragHandler } from './types';

@@ -2,20 +2,21 @@ import { SIZES } from '@/constants/theme';
 import { expandBounds, isPointInBounds } from '@/domain/geometry/bounds';
 import { getDistance } from '@/domain/geometry/vector';
 import type { Point } from '@/domain/geometry/vector';
-import { findWallFace, measureOpening, releaseLengthConstraint, SEGMENT_ENDS } from '@/domain/plan';
+import {
+  findRoomMeasurement,
+  findWallFace,
+  getOppositeEnd,
+  measureOpening,
+  releaseLengthConstraint,
+  SEGMENT_ENDS,
+} from '@/domain/plan';
 import type { WallFace } from '@/domain/plan/measurementTypes';
 import { pickCornerVertexId } from '@/domain/plan/snapping/picking';
 import type { SegmentEnd } from '@/domain/plan/types';
 import { distanceEditRequested, lengthEditRequested, movingEndChosen } from '@/services/redux/editorSlice';
-import {
-  findFaceConstraintId,
-  findMovingFace,
-  getFacePill,
-  getOppositeEnd,
-} from '../canvas/annotations/faceAnnotations';
+import { findFaceConstraintId, findMovingFace, getFacePill } from '../canvas/annotations/faceAnnotations';
 import { MIN_DISPLAYED_DISTANCE } from '../canvas/annotations/measurements';
 import { annotateOpening, findOpeningShape } from '../canvas/annotations/openingAnnotations';
-import { findRoomMeasurement } from '../canvas/annotations/selectionAnnotations';
 import { getPillBounds, getPillWidth, PILL_HEIGHT, PILL_LOCK_WIDTH, toPillPoint } from '../canvas/pillLayout';
 import { startCornerDrag } from './cornerDrag';
 import { startFaceDrag } from './faceDrag';

@@ -6,7 +6,7 @@ import {
   offsetPoint,
   scaleVector,
 } from '@/domain/geometry/vector';
-import { getConstraintSpans, getWallFaces } from '@/domain/plan';
+import { getConstraintSpans, getOppositeEnd, getWallFaces } from '@/domain/plan';
 import type { WallFace } from '@/domain/plan/measurementTypes';
 import type { Floor, SegmentEnd } from '@/domain/plan/types';
 import { PLAN_STROKES } from '@/rendering/drawing/planStyle';
@@ -21,10 +21,6 @@ const DIMENSION_GAP = 20;
 /** The sine of 15°. A typed length moves only the corner when the adjoining face is closer to collinear. */
 const MIN_ADJOINING_SINE = 0.26;
 const TRIANGLE_FACE_COUNT = 3;
-
-export function getOppositeEnd(end: SegmentEnd): SegmentEnd {
-  return end === 'start' ? 'end' : 'start';
-}
 
 export function findAdjoiningFace(floor: Floor, face: WallFace, end: SegmentEnd): WallFace | null {
   const adjoiningFace = getWallFaces(floor).find(

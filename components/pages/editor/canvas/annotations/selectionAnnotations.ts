@@ -1,5 +1,4 @@
-import { findWallFace, measureRooms } from '@/domain/plan';
-import type { RoomMeasurement } from '@/domain/plan/measurementTypes';
+import { findRoomMeasurement, findWallFace } from '@/domain/plan';
 import type { Floor, SegmentEnd } from '@/domain/plan/types';
 import { toScreenPoint } from '@/rendering/drawing/viewTransform';
 import type { Selection } from '@/services/redux/editorSlice';
@@ -7,10 +6,6 @@ import { annotateFaceControls, annotateFaceHighlight } from './faceAnnotations';
 import { annotateOpening, findOpeningShape } from './openingAnnotations';
 import { mergeAnnotations } from './types';
 import type { Annotations, AnnotationView } from './types';
-
-export function findRoomMeasurement(floor: Floor, roomId: string): RoomMeasurement | null {
-  return measureRooms(floor).find(({ id }) => id === roomId) ?? null;
-}
 
 /** Furniture has an overlay of its own, and the base drawing tints a selected room. */
 export function annotateSelection(

@@ -1,13 +1,12 @@
 import { getSideDirection, measureClearances, replaceFurniture, stretchItem } from '@/domain/furniture';
 import type { FurnitureItem, FurnitureSide } from '@/domain/furniture/types';
+import { roundToCentimetre } from '@/domain/geometry/centimetres';
 import { getDotProduct, subtractVectors } from '@/domain/geometry/vector';
 import type { Point } from '@/domain/geometry/vector';
 import { TAP_SLOP } from '../../canvas/touchSession';
 import type { CanvasPointer, DragHandler, ToolContext } from '../../tools/types';
 import type { ResizeHandle } from '../selectionLayout';
 import { countContacts } from './moveGesture';
-
-const CENTIMETRES_PER_METRE = 100;
 
 /** The corner opposite the handle stays, and the dragged sides stop at walls. */
 export function startResizeGesture(
@@ -24,7 +23,7 @@ export function startResizeGesture(
   function getDraggedSize(storedSize: number, side: FurnitureSide, displacement: Point): number {
     const growth = getDotProduct(displacement, getSideDirection(storedItem, side));
     if (Math.abs(growth) * context.transform.scale < TAP_SLOP / 2) return storedSize;
-    return Math.round((storedSize + growth) * CENTIMETRES_PER_METRE) / CENTIMETRES_PER_METRE;
+    return roundToCentimetre(storedSize + growth);
   }
 
   return {

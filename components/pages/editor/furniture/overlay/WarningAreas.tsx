@@ -1,8 +1,7 @@
 import { memo } from 'react';
 import { DrawingSvg } from '@/components/common/DrawingSvg';
-import { expandBounds, mergeBounds } from '@/domain/geometry/bounds';
+import { expandBounds, intersectBounds, mergeBounds } from '@/domain/geometry/bounds';
 import type { Bounds } from '@/domain/geometry/bounds';
-import { intersectBounds } from '@/domain/geometry/intersectBounds';
 import type { PathStyle } from '@/rendering/drawing/drawingTypes';
 import { createPath } from '@/rendering/drawing/pathBatch';
 import { traceRing } from '@/rendering/drawing/pathData';

@@ -1,5 +1,5 @@
 import Flatbush from 'flatbush';
-import type { Bounds } from '../geometry/bounds';
+import type { Bounds } from './bounds';
 
 /** Returns the records whose bounds intersect or touch `bounds`, in their original order. */
 export type BoundsSearch<Record> = (bounds: Bounds) => Record[];
@@ -8,6 +8,7 @@ export function createBoundsSearch<Record>(
   records: Record[],
   getRecordBounds: (record: Record) => Bounds,
 ): BoundsSearch<Record> {
+  // Flatbush rejects an item count of 0.
   if (records.length === 0) return () => [];
   const index = new Flatbush(records.length);
   for (let recordIndex = 0; recordIndex < records.length; recordIndex++) {
