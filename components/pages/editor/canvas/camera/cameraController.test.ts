@@ -96,6 +96,14 @@ describe('the camera', () => {
     expect({ center, scale: state.transform.scale }).toEqual({ center: [3, 5], scale: 40 });
   });
 
+  it('keeps the centre when the insets change before the size does', () => {
+    const { controller, state, panTo } = createCamera();
+    panTo({ scale: 60, offsetX: 0, offsetY: 0 });
+    controller.setScene(createScene(360, 600, 200));
+    controller.setScene(createScene(600, 260));
+    expect(toCoordinates(toPlanPoint({ x: 300, y: 130 }, state.transform))).toEqual([3, 5]);
+  });
+
   it('frames the selection on request', () => {
     const { controller, state } = createCamera();
     controller.setScene(

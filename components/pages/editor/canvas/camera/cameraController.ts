@@ -1,8 +1,8 @@
 import { getBoundsCenter } from '@/domain/geometry/bounds';
 import type { ViewTransform } from '@/rendering/drawing/viewTransform';
 import { areTransformsEqual, zoomTransform } from './cameraMath';
-import { createFrameAnchor, createViewAnchor, getCameraTarget } from './cameraTarget';
-import type { CameraIntent, CameraScene } from './cameraTarget';
+import { createFrameAnchor, createViewAnchor, getCameraTarget, getInitialTransform } from './cameraTarget';
+import type { CameraAnchor, CameraIntent, CameraScene } from './cameraTarget';
 
 export type CameraMove = { from: ViewTransform; to: ViewTransform; isAnimated: boolean };
 
@@ -17,6 +17,8 @@ export function createCameraController(
   let scene = initialScene;
   let transform = initialTransform;
   let intent: CameraIntent = { isFitted: true, anchor: null };
+  // Recorded when the user sets the view. At a resize it is too late: the insets change before the size does.
+  let userView = createViewAnchor(transform, scene);
   let isTouching = false;
   let hasDeferredUpdate = false;
 
@@ -32,12 +34,16 @@ export function createCameraController(
     if (!isTouching) moveTo(getCameraTarget(transform, intent, scene), isAnimated);
   }
 
+  function getResizeAnchor(nextScene: CameraScene): CameraAnchor {
+    return intent.isFitted ? createViewAnchor(getInitialTransform(nextScene), nextScene) : userView;
+  }
+
   return {
     setScene(nextScene: CameraScene): void {
       if (nextScene === scene) return;
       const isResized =
         nextScene.size.width !== scene.size.width || nextScene.size.height !== scene.size.height;
-      if (isResized) intent = { ...intent, anchor: intent.anchor ?? createViewAnchor(transform, scene) };
+      if (isResized) intent = { ...intent, anchor: intent.anchor ?? getResizeAnchor(nextScene) };
       else if (intent.isFitted && !scene.focus) intent = { ...intent, anchor: null };
       scene = nextScene;
       updateTarget(!isResized);
@@ -54,6 +60,7 @@ export function createCameraController(
     zoomBy(factor: number): void {
       intent = { isFitted: false, anchor: null };
       moveTo(zoomTransform(transform, getBoundsCenter(scene.visibleBounds), factor));
+      userView = createViewAnchor(transform, scene);
     },
     /** A touch stops an animation at `liveTransform`. */
     beginTouch(liveTransform: ViewTransform): void {
@@ -66,6 +73,7 @@ export function createCameraController(
     },
     endTouch(liveTransform: ViewTransform): void {
       isTouching = false;
+      userView = createViewAnchor(liveTransform, scene);
       if (!areTransformsEqual(liveTransform, transform)) {
         intent = { isFitted: false, anchor: null };
         transform = liveTransform;

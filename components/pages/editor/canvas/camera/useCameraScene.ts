@@ -48,7 +48,7 @@ function getFocus(
   if (points.length === 0) return null;
   const margin = FOCUS_MARGINS[selection?.kind ?? 'draft'];
   const margins = createUniformInsets(margin);
-  if (showsControls) {
+  if (showsControls && selection?.kind !== 'furniture') {
     margins.bottom = Math.max(margin, ZOOM_CONTROLS_INSET + margin / 2);
     if (!selection) margins.top = HINT_INSET + margin / 2;
   }
