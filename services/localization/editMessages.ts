@@ -6,7 +6,8 @@ import { formatLength } from '@/utils/formatNumber';
 function getInterpolationValues({ lengths = {}, count }: EditError | EditNotice, language: Language) {
   const formattedLengths = Object.entries(lengths).map(([name, metres]) => [
     name,
-    formatLength(metres, language),
+    // A message must not wrap between a number and its unit.
+    formatLength(metres, language).replace(' ', '\u00a0'),
   ]);
   return { replace: { ...Object.fromEntries(formattedLengths), count }, count };
 }

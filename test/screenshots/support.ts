@@ -8,6 +8,7 @@ export type Device = LaunchOptions & { name: string; width: number; height: numb
 
 const DEVICES: Device[] = [
   { name: 'phone-en', width: 390, height: 844, language: 'en' },
+  { name: 'large-de', width: 430, height: 932, language: 'de' },
   { name: 'small-de', width: 320, height: 568, language: 'de' },
   { name: 'small-fr', width: 320, height: 568, language: 'fr' },
   { name: 'landscape-en', width: 844, height: 390, language: 'en' },
@@ -15,6 +16,29 @@ const DEVICES: Device[] = [
   { name: 'dual-en', width: 1106, height: 720, language: 'en', query: 'hinge' },
   { name: 'stacked-de', width: 720, height: 1106, language: 'de', query: 'hinge' },
 ];
+
+/** Returns the visible texts that end in an ellipsis, or that wrap inside a word. */
+function findClippedTexts(page: Page): Promise<string[]> {
+  return page
+    .locator('[dir=auto]:not(input)')
+    .filter({ visible: true })
+    .evaluateAll((elements) => {
+      const isWordBroken = (node: Node) =>
+        node instanceof Text &&
+        [...node.data.matchAll(/\p{L}+/gu)].some(({ 0: word, index }) => {
+          const range = new Range();
+          range.setStart(node, index);
+          range.setEnd(node, index + word.length);
+          return range.getClientRects().length > 1;
+        });
+      const isTruncated = (element: Element) =>
+        getComputedStyle(element).overflow !== 'visible' &&
+        (element.scrollWidth > element.clientWidth || element.scrollHeight > element.clientHeight + 2);
+      return elements
+        .filter((element) => isTruncated(element) || [...element.childNodes].some(isWordBroken))
+        .map((element) => element.textContent);
+    });
+}
 
 type Scenario = { page: Page; device: Device; capture: (stateName: string) => Promise<void> };
 
@@ -30,6 +54,8 @@ export function captureOnDevices(title: string, scenario: (scenario: Scenario) =
           async capture(stateName) {
             await page.waitForTimeout(SETTLE_TIME_MS);
             await page.screenshot({ path: `screenshots/${device.name}/${stateName}.png` });
+            for (const text of await findClippedTexts(page))
+              console.warn(`Clipped in ${device.name}/${stateName}: ${text}`);
           },
         }),
       );
