@@ -13,7 +13,6 @@ export const COLORS = {
   handle: '#C9D0D9',
   text: '#161A20',
   textSecondary: '#58616D',
-  textDisabled: '#A5ADB8',
   textOnPrimary: '#FFFFFF',
   error: '#C50F1F',
   errorSurface: '#FDECEC',
@@ -50,7 +49,7 @@ export const TYPOGRAPHY = {
 
 export const SPACING = { xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 
-export const RADII = { small: 8, medium: 12, large: 16, sheet: 24, pill: 999 } as const;
+export const RADII = { medium: 12, large: 16, sheet: 24, pill: 999 } as const;
 
 export const SIZES = {
   touchTarget: 44,

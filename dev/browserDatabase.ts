@@ -3,7 +3,7 @@ import type { Database, SqlConnection } from '@/services/storage/database';
 
 const DATABASE_NAME_KEY = 'devDatabaseName';
 
-export type BrowserDatabase = Database & {
+type BrowserDatabase = Database & {
   /** The app's open connection. A browser allows only one. */
   connection: SqlConnection | null;
 };

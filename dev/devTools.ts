@@ -3,7 +3,7 @@ import type { SqlConnection } from '@/services/storage/database';
 import { readPlans } from '@/services/storage/readPlans';
 import type { DevServices } from './createDevServices';
 
-export type DevTools = {
+type DevTools = {
   services: DevServices;
   readSavedPlans(): Promise<Plan[]>;
   /** Sends the app to the background and back, and waits for the save that this starts. */

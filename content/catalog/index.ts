@@ -1,4 +1,4 @@
 export { catalogEntries, findCatalogEntry, getCatalogEntry, getCategoryName } from './catalogEntries';
 export { createFurnitureItem } from './createFurnitureItem';
 export type { CatalogId } from './entries';
-export { CATALOG_CATEGORIES, type CatalogCategory, type CatalogEntry } from './types';
+export { CATALOG_CATEGORIES, type CatalogEntry } from './types';

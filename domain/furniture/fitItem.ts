@@ -10,7 +10,7 @@ import type { Shortfall } from './shortfall';
 import type { FurnitureItem } from './types';
 import { doesBoxOverlapWall } from './wallBodies';
 
-export type ItemFit = {
+type ItemFit = {
   item: FurnitureItem;
   /** The item's footprint, scaled down until it fits when `shortfall` is set. It overlaps no wall. */
   collisionBox: OrientedBox;

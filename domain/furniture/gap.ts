@@ -5,7 +5,7 @@ import type { Segment } from '../geometry/segment';
 import { EPSILON, getNormal, offsetPoint } from '../geometry/vector';
 import type { Point } from '../geometry/vector';
 
-export type Gap = Segment & { distance: number };
+type Gap = Segment & { distance: number };
 
 /** The nearest part of an edge: its distance from the box's centre, and its range across the strip. */
 type NearestSpan = { distance: number; min: number; max: number };

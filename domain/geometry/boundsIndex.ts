@@ -2,7 +2,7 @@ import Flatbush from 'flatbush';
 import type { Bounds } from './bounds';
 
 /** Returns the records whose bounds intersect or touch `bounds`, in their original order. */
-export type BoundsSearch<Record> = (bounds: Bounds) => Record[];
+type BoundsSearch<Record> = (bounds: Bounds) => Record[];
 
 export function createBoundsSearch<Record>(
   records: Record[],

@@ -36,17 +36,7 @@ export {
   reorderFloor,
   replaceFloor,
 } from './floors';
-export type {
-  ConstraintSpan,
-  DoorSwing,
-  OpeningMeasurement,
-  OpeningShape,
-  RoomMeasurement,
-  WallFace,
-  WallShape,
-  WallSideShape,
-} from './measurementTypes';
-export type { DragOptions } from './movement/drag';
+export type { OpeningShape, RoomMeasurement, WallFace, WallShape } from './measurementTypes';
 export { moveCorner } from './movement/moveCorner';
 export { isRoomFreeStanding, moveRoom } from './movement/moveRoom';
 export { moveWallFace } from './movement/moveWallFace';

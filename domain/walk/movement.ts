@@ -8,7 +8,7 @@ import type { Obstacles } from './obstacles';
 import { doesCrossPassage, steerIntoPassage } from './passages';
 import type { JoystickInput, Walker } from './types';
 
-export type WalkStep = { walker: Walker; hasCrossedPassage: boolean };
+type WalkStep = { walker: Walker; hasCrossedPassage: boolean };
 
 /** Keeps each move far shorter than the walker's radius, so that it cannot cross an edge. */
 const MAX_SUBSTEP_SECONDS = 1 / 40;

@@ -21,7 +21,7 @@ import type { Floor } from '../plan/types';
 /** Something worth seeing: a furniture item or a window. */
 type Subject = { position: Point; front: Point; size: number; height: number };
 
-export type RoomContents = { edges: Segment[]; doorLeaves: Segment[]; subjects: Subject[] };
+type RoomContents = { edges: Segment[]; doorLeaves: Segment[]; subjects: Subject[] };
 
 /** Cosine of the half angle beyond which a subject is off a portrait screen. */
 const VIEW_EDGE_COSINE = 0.87;

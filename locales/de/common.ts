@@ -9,7 +9,6 @@ export const common: typeof en = {
   delete: 'Löschen',
   duplicate: 'Duplizieren',
   rename: 'Umbenennen',
-  save: 'Speichern',
   retry: 'Wiederholen',
   undo: 'Rückgängig',
   redo: 'Wiederherstellen',

@@ -7,7 +7,6 @@ export const common = {
   delete: 'Delete',
   duplicate: 'Duplicate',
   rename: 'Rename',
-  save: 'Save',
   retry: 'Retry',
   undo: 'Undo',
   redo: 'Redo',

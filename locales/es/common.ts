@@ -9,7 +9,6 @@ export const common: typeof en = {
   delete: 'Eliminar',
   duplicate: 'Duplicar',
   rename: 'Renombrar',
-  save: 'Guardar',
   retry: 'Reintentar',
   undo: 'Deshacer',
   redo: 'Rehacer',

@@ -9,7 +9,6 @@ export const common: typeof en = {
   delete: 'Supprimer',
   duplicate: 'Dupliquer',
   rename: 'Renommer',
-  save: 'Enregistrer',
   retry: 'Réessayer',
   undo: 'Annuler',
   redo: 'Rétablir',

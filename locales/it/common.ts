@@ -9,7 +9,6 @@ export const common: typeof en = {
   delete: 'Elimina',
   duplicate: 'Duplica',
   rename: 'Rinomina',
-  save: 'Salva',
   retry: 'Riprova',
   undo: 'Annulla',
   redo: 'Ripeti',

@@ -9,7 +9,6 @@ export const common: typeof en = {
   delete: 'Eliminar',
   duplicate: 'Duplicar',
   rename: 'Renomear',
-  save: 'Guardar',
   retry: 'Repetir',
   undo: 'Anular',
   redo: 'Refazer',

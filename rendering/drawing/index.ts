@@ -1,4 +1,4 @@
-export type { Drawing, DrawingLabel, DrawingPath, DrawingText } from './drawingTypes';
+export type { Drawing, DrawingLabel, DrawingText } from './drawingTypes';
 export { buildFloorDrawing, buildFurnitureDrawing, buildOpeningDrawing } from './floorDrawing';
 export type { FloorDrawingOptions } from './floorDrawing';
 export { getDrawnBounds } from './floorGeometry';

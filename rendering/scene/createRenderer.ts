@@ -1,7 +1,7 @@
 import { WebGLRenderer } from 'three';
 import { configureRenderer } from './rendererSettings';
 
-export class SceneUnsupportedError extends Error {
+class SceneUnsupportedError extends Error {
   override name = 'SceneUnsupportedError';
 }
 

@@ -15,7 +15,7 @@ export type PlanFileError = {
   detail?: string;
 };
 
-export type PlanFileResult = { ok: true; plan: Plan } | { ok: false; error: PlanFileError };
+type PlanFileResult = { ok: true; plan: Plan } | { ok: false; error: PlanFileError };
 
 type Envelope = { format?: unknown; version?: unknown; plan?: unknown };
 

@@ -12,7 +12,7 @@ import {
 import { floorEdited, planOpened } from './planSlice';
 
 /** The free-shape room or wall chain being drawn. It joins the floor, as one undo step, when it is finished. */
-export type DraftState = {
+type DraftState = {
   outline: Outline;
   /** Why the last attempt to finish was refused. Cleared by the next change. */
   error: EditError | null;

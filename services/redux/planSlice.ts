@@ -22,7 +22,7 @@ export type EditKind =
   | 'changeMaterial'
   | 'editFloor';
 
-export type PlanState = {
+type PlanState = {
   plans: Plan[];
   openPlanId: string | null;
   /** Snapshots of the open plan, oldest first. They share every unchanged record. */

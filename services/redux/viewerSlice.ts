@@ -8,7 +8,7 @@ import { planOpened } from './planSlice';
 import type { RootState } from './rootReducer';
 import { selectActiveFloor, selectPlan, selectSelection } from './selectors';
 
-export type ViewerState = {
+type ViewerState = {
   mode: SceneMode;
   /** The two options apply to the dollhouse only. */
   areWallsHidden: boolean;

@@ -53,7 +53,7 @@ const MIGRATIONS = [
   `,
 ];
 
-export const DATABASE_VERSION = MIGRATIONS.length;
+const DATABASE_VERSION = MIGRATIONS.length;
 
 export class DatabaseTooNewError extends Error {
   constructor(version: number) {

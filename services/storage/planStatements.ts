@@ -3,7 +3,7 @@ import type { SqlValue } from './database';
 import { FLOORS_TABLE, FLOOR_RECORD_TABLES, PLANS_TABLE } from './tables';
 import type { Table } from './tables';
 
-export type Statement = { source: string; parameters: SqlValue[] };
+type Statement = { source: string; parameters: SqlValue[] };
 
 type StoredRecord = { id: string; [column: string]: unknown };
 

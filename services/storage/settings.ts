@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { LANGUAGES } from '@/constants/languages';
 import { createStoredValue } from './storedValue';
 
-export const TUTORIAL_TASK_COUNT = 6;
+const TUTORIAL_TASK_COUNT = 6;
 
 const tutorialTicksSchema = z
   .array(z.boolean())

@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { ZodType } from 'zod';
 
-export type StoredValue<Value> = {
+type StoredValue<Value> = {
   /** Resolves to the default value when the record is missing, unreadable or invalid. */
   read(): Promise<Value>;
   write(value: Value): Promise<void>;

@@ -4,7 +4,7 @@ import { addFloor, createPlan } from '@/domain/plan';
 import type { Floor, Plan } from '@/domain/plan';
 import { WINDOW_STYLE, addOpeningAt, buildTwoRoomFloor, unwrapFloor } from './floors';
 
-export const PLAN_TIMESTAMP = '2026-03-04T09:32:00.000Z';
+const PLAN_TIMESTAMP = '2026-03-04T09:32:00.000Z';
 
 export function createNamedPlan(floors: Floor[], name = 'Maple Street'): Plan {
   return createPlan({ name, now: PLAN_TIMESTAMP, floors });

@@ -2,7 +2,7 @@ import { existsSync, renameSync } from 'node:fs';
 import Sqlite from 'better-sqlite3';
 import type { Database, SqlConnection } from '@/services/storage/database';
 
-export type FakeDatabase = Database & {
+type FakeDatabase = Database & {
   /** The source of every statement that wrote or opened a transaction. */
   statements: string[];
   /** Awaited before each write, to make a save slow or to make it fail. */

@@ -1,6 +1,6 @@
 import type { FileSharing, OutgoingFile, PickedTextFile } from '@/services/export/types';
 
-export type FakeFileSharing = Omit<FileSharing, 'canSaveToFiles'> & {
+type FakeFileSharing = Omit<FileSharing, 'canSaveToFiles'> & {
   canSaveToFiles: boolean;
   sharedFiles: OutgoingFile[];
   savedPhotos: OutgoingFile[];

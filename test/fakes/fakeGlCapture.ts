@@ -1,6 +1,6 @@
 import type { GlCapture } from '@/services/export/glCapture';
 
-export type FakeGlCapture = GlCapture & { liveContextCount: number };
+type FakeGlCapture = GlCapture & { liveContextCount: number };
 
 /** Jest has no GL, so this fake is a device without WebGL 2. The end-to-end tests cover real captures. */
 export function createFakeGlCapture(): FakeGlCapture {

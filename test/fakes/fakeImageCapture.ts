@@ -1,6 +1,6 @@
 import type { ImageCapture, ImageFile, PixelSize } from '@/services/export/types';
 
-export type FakeImageCapture = ImageCapture & {
+type FakeImageCapture = ImageCapture & {
   /** The images that were written and not yet deleted. */
   storedImages: ImageFile[];
   /** While set, every capture and resize rejects with it. */

@@ -4,7 +4,7 @@ import { test } from '../e2e/support/fixtures';
 
 const SETTLE_TIME_MS = 700;
 
-export type Device = LaunchOptions & { name: string; width: number; height: number };
+type Device = LaunchOptions & { name: string; width: number; height: number };
 
 const DEVICES: Device[] = [
   { name: 'phone-en', width: 390, height: 844, language: 'en' },

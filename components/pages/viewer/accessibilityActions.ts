@@ -1,6 +1,6 @@
 import type { ViewProps } from 'react-native';
 
-export type AccessibilityAction = { label: string; run: () => void };
+type AccessibilityAction = { label: string; run: () => void };
 
 /** Returns the props that offer `actions` to a screen reader in place of a view's gestures. */
 export function getAccessibilityActionProps(actions: AccessibilityAction[]): ViewProps {

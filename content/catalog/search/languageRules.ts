@@ -3,7 +3,7 @@ import type { Language } from '@/constants/languages';
 export type Replacement = [pattern: RegExp, replacement: string];
 
 /** All words and patterns are in lower case, without accents. */
-export type LanguageRules = {
+type LanguageRules = {
   /** Applied to the whole text before it is split into words. */
   phraseReplacements: Replacement[];
   /** Applied in order to reduce the plural and gender forms of a word to one stem. */

@@ -17,7 +17,7 @@ import { findSnapMatch, getGuide, getOffsetAcross } from './snapLines';
 import type { SnapMatch, SnapOptions } from './snapLines';
 import type { SnapResolution } from './snapResolution';
 
-export type SnappedDistance = { distance: number; guides: Segment[] };
+type SnappedDistance = { distance: number; guides: Segment[] };
 export type SnappedDisplacement = { displacement: Point; guides: Segment[] };
 
 /** Two faces constrain independent directions when they are at least 30° apart. */

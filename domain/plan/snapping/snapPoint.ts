@@ -16,7 +16,7 @@ import type { Point } from '../../geometry/vector';
 import { createAxisLines, findSnapMatch, getGuide } from './snapLines';
 import type { SnapLine, SnapMatch, SnapOptions } from './snapLines';
 
-export type SnappedPoint = { point: Point; guides: Segment[] };
+type SnappedPoint = { point: Point; guides: Segment[] };
 
 export type ChainSnapOptions = SnapOptions & {
   /** True when the chain and `lines` are centrelines. Otherwise an edge stops only at a wall side that faces it. */

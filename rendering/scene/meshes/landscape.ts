@@ -5,7 +5,7 @@ import { createSceneMesh } from './sceneMesh';
 import type { SceneMesh } from './sceneMesh';
 import type { SceneUniforms } from './sceneUniforms';
 
-export type Landscape = { mesh: SceneMesh; surroundBuilding(bounds: Box3): void };
+type Landscape = { mesh: SceneMesh; surroundBuilding(bounds: Box3): void };
 
 /** In clip coordinates. */
 const SCREEN_TRIANGLE = [-1, -1, 0, 3, -1, 0, -1, 3, 0];

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-export type GlActivity = {
+type GlActivity = {
   frameCount: number;
   /** `performance.now()` at the end of the script task that first drew geometry. */
   firstFrameTime: number | null;

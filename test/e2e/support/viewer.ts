@@ -33,7 +33,7 @@ export function getStage(page: Page): Locator {
   return page.getByTestId('viewer-stage');
 }
 
-export function getMinimap(page: Page): Locator {
+function getMinimap(page: Page): Locator {
   return page.getByRole('img', { name: /^Map\. Your position/ });
 }
 

@@ -12,7 +12,7 @@ type TouchState =
   | { kind: 'pointing'; hasLongPressed: boolean }
   | { kind: 'dragging'; handler: DragHandler };
 
-export type TouchSessionOptions = {
+type TouchSessionOptions = {
   startPoint: ScreenPoint;
   transform: ViewTransform;
   /**

@@ -26,7 +26,7 @@ import type { Pill } from '../canvas/pillLayout';
 
 export type ResizeHandle = { center: ScreenPoint; widthSide: FurnitureSide; depthSide: FurnitureSide };
 
-export type ClearanceLayout = {
+type ClearanceLayout = {
   side: FurnitureSide;
   start: ScreenPoint;
   direction: Point;

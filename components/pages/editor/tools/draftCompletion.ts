@@ -16,7 +16,7 @@ import {
 import type { DraftKind } from './draftEdits';
 import type { PlanToolContext } from './planToolContext';
 
-export type DraftContext = Pick<PlanToolContext, 'floor' | 'commitEdit' | 'select' | 'dispatch'>;
+type DraftContext = Pick<PlanToolContext, 'floor' | 'commitEdit' | 'select' | 'dispatch'>;
 
 function findDrawnSelection(
   previousFloor: Floor,

@@ -22,7 +22,7 @@ import { annotateDistance, createReadout, createStroke } from './measurements';
 import { mergeAnnotations } from './types';
 import type { Annotations, AnnotationView, Handle, Stroke } from './types';
 
-export type DraftAppearance = {
+type DraftAppearance = {
   kind: DraftKind;
   outline: Outline;
   /** The finger is on the first point, so the closing edge is drawn as the last one. */

@@ -6,8 +6,8 @@ import type { Insets, ScreenPoint, Size, ViewTransform } from '@/rendering/drawi
 import { clamp } from '@/utils/numbers';
 
 /** Points per metre. */
-export const MIN_SCALE = 2;
-export const MAX_SCALE = 500;
+const MIN_SCALE = 2;
+const MAX_SCALE = 500;
 
 /** The scale at which the camera view is not magnified. Android ignores a transform whose scale is near 0. */
 export const REFERENCE_SCALE = 40;
