@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { setUpTests } from 'react-native-reanimated';
+import { memoizeByIdentity } from '@/utils/memoize';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
@@ -12,6 +13,13 @@ jest.mock('react-native-safe-area-context', () => {
 jest.mock('@/components/pages/viewer/useHomeViewerPreload', () => ({
   useHomeViewerPreload: () => undefined,
 }));
+
+// The test renderer creates no native views, so nothing has the tag that a sheet's scrollable asks for.
+let nodeCount = 0;
+const getNodeTag = memoizeByIdentity(() => ++nodeCount);
+Object.defineProperty(jest.requireActual('react-native'), 'findNodeHandle', {
+  value: (node: object | null) => node && getNodeTag(node),
+});
 
 setUpTests();
 beforeEach(() => AsyncStorage.clear());
