@@ -1,7 +1,7 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { SheetHost } from '@/components/sheets/SheetHost';
 import { APP_NAME } from '@/constants/logo';
@@ -22,13 +22,18 @@ const Stack = createNativeStackNavigator<RootStackParamList>();
 /** Swipe-back covers the whole screen on iOS 26, and would take a canvas's drags. */
 const CANVAS_SCREEN_OPTIONS: NativeStackNavigationOptions = { gestureEnabled: false };
 
+/** A field on a covered screen keeps its focus, and would not commit its text. */
+const SCREEN_LISTENERS = { blur: () => Keyboard.dismiss() };
+
 export function Navigator() {
   const isSheetOpen = useAppSelector((state) => state.sheet !== null);
   const isMotionReduced = useReducedMotion();
   return (
     <NavigationContainer documentTitle={{ formatter: () => APP_NAME }}>
-      <View aria-hidden={isSheetOpen} style={styles.screens}>
+      {/* In a collapsable view, toggling `aria-hidden` would move the native stack to another parent. */}
+      <View collapsable={false} aria-hidden={isSheetOpen} style={styles.screens}>
         <Stack.Navigator
+          screenListeners={SCREEN_LISTENERS}
           screenOptions={{
             headerShown: false,
             contentStyle: styles.screens,

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '@/components/hooks/useAnnouncement';
 import { COLORS, RADII, SIZES, SPACING } from '@/constants/theme';
 import { Icon } from './Icon';
 import type { IconName } from './Icon';
@@ -22,6 +23,8 @@ type Props = {
 
 export function InlineNotice({ message, tone = 'info', icon, children }: Props) {
   const { background, foreground, icon: toneIcon } = TONES[tone];
+  // An `info` notice can appear while the microphone is open, which would transcribe the announcement.
+  useAnnouncement(tone === 'info' ? null : message);
   return (
     <View style={[styles.notice, { backgroundColor: COLORS[background] }]}>
       <Icon name={icon ?? toneIcon} color={foreground} size={SIZES.iconSmall} />

@@ -122,6 +122,8 @@ export function MeasurementField({
       inputAccessoryViewButtonLabel={t(onSubmit ? 'common.next' : 'common.done')}
       submitBehavior="submit"
       blurOnSubmit={false}
+      // A controlled selection would undo the tap that places the caret.
+      onPressIn={() => setIsSelectingAll(false)}
       onChangeText={(typedText) => {
         uncommittedText.current = typedText;
         setIsSelectingAll(false);

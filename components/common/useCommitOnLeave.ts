@@ -1,8 +1,9 @@
 import { useEffect, useRef } from 'react';
+import { AppState } from 'react-native';
 
 /**
- * Runs the latest `commit` on unmount and when `subjectId` changes. A phone sends no blur event in either
- * case, so typed text would be lost.
+ * Runs the latest `commit` on unmount, when `subjectId` changes and when the app enters the background. A
+ * phone sends no blur event in these cases, so typed text would be lost.
  */
 export function useCommitOnLeave(commit: () => void, subjectId?: string): void {
   const latestCommit = useRef(commit);
@@ -11,4 +12,10 @@ export function useCommitOnLeave(commit: () => void, subjectId?: string): void {
   });
   // Cleanups run before effects, so this one still sees the previous subject's `commit`.
   useEffect(() => () => latestCommit.current(), [subjectId]);
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', (appState) => {
+      if (appState === 'background') latestCommit.current();
+    });
+    return () => subscription.remove();
+  }, []);
 }

@@ -1,9 +1,10 @@
 import { BottomSheetScrollView, useBottomSheetInternal } from '@gorhom/bottom-sheet';
 import { useEffect, useImperativeHandle, useRef, useState } from 'react';
 import type { ReactNode, Ref } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { NarrowPanelContext } from '@/components/common/NarrowPanelContext';
 import { SPACING } from '@/constants/theme';
+import { useFocusedFieldReveal } from './useFocusedFieldReveal';
 
 export type PanelScrollHandle = { scrollToOffset(offset: number): void };
 
@@ -29,6 +30,7 @@ export function PanelScrollView({
   const Container = (useBottomSheetInternal(true) ? BottomSheetScrollView : ScrollView) as typeof ScrollView;
   const scrollRef = useRef<ScrollView>(null);
   const [isNarrow, setIsNarrow] = useState(false);
+  const { contentRef, handleLayout } = useFocusedFieldReveal(scrollRef);
 
   useImperativeHandle(ref, () => ({
     scrollToOffset: (y) => scrollRef.current?.scrollTo({ y, animated: false }),
@@ -41,13 +43,16 @@ export function PanelScrollView({
     <Container
       ref={scrollRef}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[styles.content, { paddingBottom: bottomInset + SPACING.md }]}
+      contentContainerStyle={{ paddingBottom: bottomInset + SPACING.md }}
+      onLayout={handleLayout}
       onContentSizeChange={(width, height) => {
         setIsNarrow(width < MIN_REGULAR_WIDTH);
         onContentHeightChange?.(height);
       }}
     >
-      <NarrowPanelContext value={isNarrow}>{children}</NarrowPanelContext>
+      <View ref={contentRef} collapsable={false} style={styles.content}>
+        <NarrowPanelContext value={isNarrow}>{children}</NarrowPanelContext>
+      </View>
     </Container>
   );
 }

@@ -3,6 +3,7 @@ import type { BottomSheetProps } from '@gorhom/bottom-sheet';
 import { useMemo } from 'react';
 import type { Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useScreenHeight } from '@/components/hooks/useScreenHeight';
 import { COLORS, DURATIONS, RADII, SHADOWS, SIZES, SPACING } from '@/constants/theme';
 
 type Props = Omit<BottomSheetProps, 'snapPoints'> & { height: number; ref?: Ref<BottomSheet> };
@@ -23,10 +24,13 @@ function SheetBackground() {
 
 /** A bottom sheet of a given `height`, which includes its handle, that stays above the keyboard. */
 export function BaseSheet({ height, ...props }: Props) {
+  const screenHeight = useScreenHeight();
   const snapPoints = useMemo(() => [height], [height]);
   const animationConfigs = useBottomSheetTimingConfigs({ duration: DURATIONS.medium });
   return (
     <BottomSheet
+      // The sheet reads the screen's height once, on mount, and measures every keyboard against it.
+      key={screenHeight}
       snapPoints={snapPoints}
       animationConfigs={animationConfigs}
       // An accessible container would hide its controls from VoiceOver.
@@ -38,6 +42,7 @@ export function BaseSheet({ height, ...props }: Props) {
       enableOverDrag={false}
       keyboardBehavior="interactive"
       keyboardBlurBehavior="restore"
+      // Makes the sheet move itself: an edge-to-edge window in `adjustResize` mode neither resizes nor pans.
       android_keyboardInputMode="adjustPan"
       handleComponent={SheetHandle}
       backgroundComponent={SheetBackground}

@@ -40,15 +40,19 @@ function OpenSheet({ sheet }: { sheet: Sheet }) {
 
   const closeSheet = () => dispatch(sheetClosed());
   useBackHandler(true, closeSheet);
-  useEffect(() => () => Keyboard.dismiss(), []);
+  useEffect(() => {
+    // A keyboard that is already open would cover the sheet.
+    Keyboard.dismiss();
+    return () => Keyboard.dismiss();
+  }, []);
 
   const pane = layout.kind === 'spanned' ? layout.secondary : { left: 0, top: 0, ...windowFrame };
-  const width = Math.min(pane.width, SIZES.maxSheetWidth);
+  const width = Math.min(pane.width - 2 * Math.max(insets.left, insets.right), SIZES.maxSheetWidth);
   const topInset = insets.top + (layout.kind === 'compact' ? SIZES.header : SPACING.sm);
   const frame = { left: pane.left + (pane.width - width) / 2, top: pane.top, width, height: pane.height };
 
   return (
-    <View aria-modal style={StyleSheet.absoluteFill}>
+    <View aria-modal onAccessibilityEscape={closeSheet} style={StyleSheet.absoluteFill}>
       <Animated.View style={[styles.scrim, scrimStyle]} />
       <Pressable aria-hidden style={StyleSheet.absoluteFill} onPress={closeSheet} />
       <View style={[styles.pane, frame]}>

@@ -21,7 +21,6 @@ export function BottomPanel({
   const panelKey = useAppSelector(selectPanelKey);
   return (
     <>
-      {' '}
       <PanelSheet
         contentKey={panelKey}
         maxHeight={Math.round(windowHeight * MAX_WINDOW_FRACTION)}

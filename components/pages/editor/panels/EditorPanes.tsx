@@ -18,6 +18,14 @@ const MAX_WINDOW_FRACTION = 0.52;
 /** With less than this above the keyboard, the header gives its space to the fields. */
 const MIN_HEIGHT_WITH_HEADER = 320;
 
+/** The keyboard's height already includes the bottom inset. */
+const SECOND_PANE_EDGES = {
+  top: 'additive',
+  left: 'additive',
+  right: 'additive',
+  bottom: 'maximum',
+} as const;
+
 function PaneBody({ bottomInset }: { bottomInset: number }) {
   const scrollRef = useRef<PanelScrollHandle>(null);
   const panelKey = useAppSelector(selectPanelKey);
@@ -62,7 +70,10 @@ export function SecondPane({ frame }: { frame: PaneFrame }) {
   const keyboardHeight = useKeyboardHeight();
   const hasBars = keyboardHeight === 0 || frame.height - keyboardHeight >= MIN_HEIGHT_WITH_HEADER;
   return (
-    <SafeAreaView style={[styles.secondPane, frame, { paddingBottom: keyboardHeight }]}>
+    <SafeAreaView
+      edges={SECOND_PANE_EDGES}
+      style={[styles.secondPane, frame, { paddingBottom: keyboardHeight }]}
+    >
       {hasBars && (
         <PlanHeader view="2d">
           <FloorBar />
