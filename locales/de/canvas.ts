@@ -16,7 +16,7 @@ export const canvas: typeof en = {
     adjacentRectangle: 'Ziehe von einer Wand aus einen Nachbarraum',
     firstCorner: 'Tippe auf die erste Ecke des Raums',
     nextCorner: 'Tippe auf die nächste Ecke',
-    closeRoom: 'Nächste Ecke antippen, zum Schließen die erste',
+    closeRoom: 'Nächste Ecke, oder die erste zum Schließen',
     wallStart: 'Ziehe eine Wand oder tippe auf ihren Anfang',
     wallEnd: 'Tippe auf das Ende der Wand',
     opening: 'Tippe zum Einsetzen auf eine Wand',

@@ -16,7 +16,7 @@ export const canvas: typeof en = {
     adjacentRectangle: 'Glissez depuis un mur pour accoler une pièce',
     firstCorner: 'Touchez le premier angle de la pièce',
     nextCorner: 'Touchez l’angle suivant',
-    closeRoom: 'Touchez l’angle suivant, ou le premier pour fermer',
+    closeRoom: 'Angle suivant, ou le premier pour fermer',
     wallStart: 'Tracez un mur, ou touchez son point de départ',
     wallEnd: 'Touchez l’extrémité du mur',
     opening: 'Touchez un mur pour la placer',

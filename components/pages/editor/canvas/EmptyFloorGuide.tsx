@@ -12,12 +12,12 @@ const MAX_CARD_WIDTH = 300;
 const DOT_SIZE = 12;
 const FINGER_SIZE = 40;
 
-/** Where the fingertip is in the `cursor-pointer` glyph, as a share of its size. */
+/** Where the fingertip is in the `cursor-pointer` glyph, as a fraction of its size. */
 const FINGERTIP = { x: 0.42, y: 0.12 };
 
 const SKETCH_SIZES = { small: { width: 112, height: 68 }, large: { width: 168, height: 126 } };
 
-/** Invites the first room. With the room tool it shows the drag itself, and lets touches through. */
+/** Prompts for the first room. With the room tool it shows the drag itself, and lets touches through. */
 export function EmptyFloorGuide({ tool }: { tool: EditorTool }) {
   return (
     <View style={styles.container}>

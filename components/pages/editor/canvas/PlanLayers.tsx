@@ -39,7 +39,7 @@ export function PlanLayers({ baseDrawing, size, channels, ...overlayProps }: Pro
           size={size}
         />
       )}
-      {!isPreviewing && !isMovingFurniture && <RestingAnnotations {...overlayProps} size={size} />}
+      {!isPreviewing && !isMovingFurniture && <IdleAnnotations {...overlayProps} size={size} />}
     </>
   );
 }
@@ -72,7 +72,7 @@ function PreviewLayer({ channel, options, transform, size }: PreviewLayerProps) 
   );
 }
 
-function RestingAnnotations({
+function IdleAnnotations({
   floor,
   selection,
   transform,

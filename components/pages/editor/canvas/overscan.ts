@@ -12,11 +12,12 @@ const STROKE_MARGIN = 10;
 /** Returns the frame of a small Svg around `screenBounds`, within the overscan: an oversized Svg crashes Android. */
 export function getPatchBounds(screenBounds: Bounds, { width, height }: Size): Bounds {
   const { minX, minY, maxX, maxY } = expandBounds(screenBounds, STROKE_MARGIN);
-  const clampTo = (value: number, length: number) => Math.round(clamp(value, -OVERSCAN, length + OVERSCAN));
+  const clampToOverscan = (value: number, length: number) =>
+    Math.round(clamp(value, -OVERSCAN, length + OVERSCAN));
   return {
-    minX: clampTo(minX, width),
-    minY: clampTo(minY, height),
-    maxX: clampTo(maxX, width),
-    maxY: clampTo(maxY, height),
+    minX: clampToOverscan(minX, width),
+    minY: clampToOverscan(minY, height),
+    maxX: clampToOverscan(maxX, width),
+    maxY: clampToOverscan(maxY, height),
   };
 }

@@ -18,11 +18,12 @@ export function AnnotationLayer({ annotations, size }: { annotations: Annotation
   return (
     <>
       {strokes.length > 0 && <DrawingSvg drawing={buildStrokeDrawing(strokes, size)} {...size} />}
-      {handles.map((handle, index) => (
-        <HandleMarker key={index} handle={handle} />
-      ))}
+
       {pills.map((pill, index) => (
         <MeasurementPill key={index} {...pill} />
+      ))}
+      {handles.map((handle, index) => (
+        <HandleMarker key={index} handle={handle} />
       ))}
     </>
   );

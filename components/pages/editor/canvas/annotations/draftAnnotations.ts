@@ -9,7 +9,7 @@ import type { Floor } from '@/domain/plan/types';
 import { toScreenPoint } from '@/rendering/drawing/viewTransform';
 import type { ScreenPoint } from '@/rendering/drawing/viewTransform';
 import {
-  findDepartureFace,
+  findStartFace,
   findDraftCrossing,
   getDraftEdges,
   getMeasuredEdge,
@@ -82,7 +82,7 @@ function createPills(floor: Floor, draft: DraftAppearance, chain: Point[], view:
 /** The clear distance from each side of the first wall of a chain to the corners of the face that it leaves. */
 function annotateWallPosition(floor: Floor, { outline, finger }: DraftAppearance, view: AnnotationView) {
   const [firstEdge] = getDraftEdges(outline.points);
-  const face = firstEdge && findDepartureFace(floor, firstEdge);
+  const face = firstEdge && findStartFace(floor, firstEdge);
   if (!face) return [];
   const direction = getDirection(face.start, face.end);
   const offset = getDistanceAlong(face.start, direction, firstEdge.start);

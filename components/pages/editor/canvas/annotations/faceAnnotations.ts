@@ -1,4 +1,4 @@
-import { getAngleDeg } from '@/domain/geometry/angle';
+import { getAngleDeg, normalizeDegrees } from '@/domain/geometry/angle';
 import {
   arePointsEqual,
   getCrossProduct,
@@ -51,7 +51,7 @@ function getDimensionOffset(floor: Floor, face: WallFace, { transform }: Annotat
 
 /** Returns the angle of a line in [-90, 90), at which text along it is never upside down. */
 function getUprightAngleDeg({ start, end }: WallFace): number {
-  return ((Math.round(getAngleDeg(getDirection(start, end))) + 450) % 180) - 90;
+  return (normalizeDegrees(Math.round(getAngleDeg(getDirection(start, end))) + 90) % 180) - 90;
 }
 
 export function getFacePill(floor: Floor, face: WallFace, view: AnnotationView): Pill {

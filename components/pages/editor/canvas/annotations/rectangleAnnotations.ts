@@ -1,3 +1,4 @@
+import { getSignedArea } from '@/domain/geometry/polygon';
 import { getMidpoint } from '@/domain/geometry/vector';
 import type { SnappedRectangle } from '@/domain/plan/snapping/snapRectangle';
 import { toScreenPoint } from '@/rendering/drawing/viewTransform';
@@ -16,9 +17,9 @@ const AREA_PILL_MARGIN = 40;
 function createAreaPills({ corners, width, depth }: SnappedRectangle, view: RectangleView): Pill[] {
   const { scale } = view.transform;
   const center = toScreenPoint(getMidpoint(corners[0], corners[2]), view.transform);
-  const pill: Pill = { center, text: view.formatArea(width * depth), variant: 'outlined' };
-  const spareSize = Math.min(width * scale - getPillWidth(pill), depth * scale - PILL_HEIGHT);
-  return spareSize >= AREA_PILL_MARGIN ? [pill] : [];
+  const pill: Pill = { center, text: view.formatArea(getSignedArea(corners)), variant: 'outlined' };
+  const freeSize = Math.min(width * scale - getPillWidth(pill), depth * scale - PILL_HEIGHT);
+  return freeSize >= AREA_PILL_MARGIN ? [pill] : [];
 }
 
 /** The width and depth show on the two edges that meet at the start corner, away from the finger. */

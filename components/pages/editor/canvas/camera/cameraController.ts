@@ -1,6 +1,6 @@
 import { getBoundsCenter } from '@/domain/geometry/bounds';
 import type { ViewTransform } from '@/rendering/drawing/viewTransform';
-import { areTransformsEqual, zoomTransform } from './cameraMath';
+import { areTransformsClose, zoomTransform } from './cameraMath';
 import { createFrameAnchor, createViewAnchor, getCameraTarget, getInitialTransform } from './cameraTarget';
 import type { CameraAnchor, CameraIntent, CameraScene } from './cameraTarget';
 
@@ -23,7 +23,7 @@ export function createCameraController(
   let hasDeferredUpdate = false;
 
   function moveTo(target: ViewTransform, isAnimated = true): void {
-    if (areTransformsEqual(target, transform)) return;
+    if (areTransformsClose(target, transform)) return;
     const from = transform;
     transform = target;
     onMove({ from, to: target, isAnimated });
@@ -65,7 +65,7 @@ export function createCameraController(
     /** A touch stops an animation at `liveTransform`. */
     beginTouch(liveTransform: ViewTransform): void {
       isTouching = true;
-      hasDeferredUpdate = !areTransformsEqual(liveTransform, transform);
+      hasDeferredUpdate = !areTransformsClose(liveTransform, transform);
       transform = liveTransform;
       // The user now works in this view, so it stays when the selection ends.
       if (intent.anchor && scene.focus) intent = { isFitted: false, anchor: null };
@@ -74,7 +74,7 @@ export function createCameraController(
     endTouch(liveTransform: ViewTransform): void {
       isTouching = false;
       userView = createViewAnchor(liveTransform, scene);
-      if (!areTransformsEqual(liveTransform, transform)) {
+      if (!areTransformsClose(liveTransform, transform)) {
         intent = { isFitted: false, anchor: null };
         transform = liveTransform;
       } else if (hasDeferredUpdate) {

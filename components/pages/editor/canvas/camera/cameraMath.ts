@@ -15,6 +15,9 @@ export const REFERENCE_SCALE = 40;
 /** The least width and height, in points, that insets leave to the plan. */
 const MIN_VISIBLE_SIZE = 48;
 
+/** Points. A smaller difference between two transforms is invisible. */
+const TRANSFORM_TOLERANCE = 0.01;
+
 /** Returns the transform that shows `planPoint` at `screenPoint`. */
 export function createTransform(planPoint: Point, screenPoint: ScreenPoint, scale: number): ViewTransform {
   'worklet';
@@ -30,10 +33,9 @@ export function zoomTransform(transform: ViewTransform, pivot: ScreenPoint, fact
   return createTransform(toPlanPoint(pivot, transform), pivot, transform.scale * factor);
 }
 
-/** Differences under a hundredth of a point are invisible. */
-export function areTransformsEqual(a: ViewTransform, b: ViewTransform): boolean {
+export function areTransformsClose(a: ViewTransform, b: ViewTransform): boolean {
   const differences = [a.scale - b.scale, a.offsetX - b.offsetX, a.offsetY - b.offsetY];
-  return differences.every((difference) => Math.abs(difference) < 0.01);
+  return differences.every((difference) => Math.abs(difference) < TRANSFORM_TOLERANCE);
 }
 
 function insetRange(min: number, max: number, minInset: number, maxInset: number): [number, number] {

@@ -8,7 +8,7 @@ import { visibleBoundsChanged } from '@/services/redux/editorSlice';
 import { useAppDispatch, useAppSelector } from '@/services/redux/hooks';
 import { createCameraController } from './cameraController';
 import type { CameraController, CameraMove } from './cameraController';
-import { areTransformsEqual, toPlanBounds } from './cameraMath';
+import { areTransformsClose, toPlanBounds } from './cameraMath';
 import { getInitialTransform } from './cameraTarget';
 import type { CameraScene } from './cameraTarget';
 
@@ -29,7 +29,7 @@ export function useCamera(scene: CameraScene): { camera: Camera; drawnTransform:
 
   const [camera] = useState((): Camera => {
     const redrawAt = (transform: ViewTransform) =>
-      setDrawnTransform((drawn) => (areTransformsEqual(drawn, transform) ? drawn : transform));
+      setDrawnTransform((drawn) => (areTransformsClose(drawn, transform) ? drawn : transform));
 
     function moveCamera({ from, to, isAnimated }: CameraMove): void {
       // The wider of the two views is the one drawn during the move, so that no blank edge shows.

@@ -56,7 +56,7 @@ function getFocus(
 }
 
 /** The floor below shows faintly, so the fit includes it. */
-function getFloorBounds(floor: Floor, floorBelow: Floor | null): Bounds | null {
+function getFittedBounds(floor: Floor, floorBelow: Floor | null): Bounds | null {
   const bounds = getDrawnBounds(floor);
   const boundsBelow = floorBelow && getDrawnBounds(floorBelow);
   return bounds && boundsBelow ? mergeBounds(bounds, boundsBelow) : (bounds ?? boundsBelow);
@@ -92,7 +92,7 @@ export function useCameraScene(size: Size, { top, right, bottom, left }: Insets)
       size,
       visibleBounds,
       fitArea: insetBounds(visibleBounds, getFitInsets(tool)),
-      floorBounds: getFloorBounds(floor, floorBelow),
+      floorBounds: getFittedBounds(floor, floorBelow),
       needsDrawingSpace: isRoomTool(tool),
       focus: getFocus(floor, selection, draftPoints, hasSpaceForControls(visibleBounds)),
     };
