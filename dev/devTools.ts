@@ -16,13 +16,15 @@ declare global {
   }
 }
 
+const POLL_INTERVAL_MS = 20;
+
 function setPageVisibility(visibilityState: DocumentVisibilityState): void {
   Object.defineProperty(document, 'visibilityState', { value: visibilityState, configurable: true });
   document.dispatchEvent(new Event('visibilitychange'));
 }
 
 async function waitForIdleConnection(connection: SqlConnection): Promise<void> {
-  do await new Promise((resolve) => setTimeout(resolve, 20));
+  do await new Promise((resolve) => setTimeout(resolve, POLL_INTERVAL_MS));
   while (await connection.isInTransactionAsync());
 }
 

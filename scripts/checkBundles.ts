@@ -5,25 +5,25 @@ const TOOLING_PATTERN = /^\/?(dev|test|bench|scripts)\/|node_modules\/react-nati
 /** Each of these files holds the whole core of three. */
 const THREE_CORE_PATTERN = /node_modules\/three\/(build\/three\.(cjs|core\.js)|src\/Three\.Core\.js)$/;
 
-function findProblems({ sourcePaths }: PhoneBundle): string[] {
-  const problems = sourcePaths
+function findBundleErrors({ sourcePaths }: PhoneBundle): string[] {
+  const errors = sourcePaths
     .filter((sourcePath) => TOOLING_PATTERN.test(sourcePath))
     .map((sourcePath) => `contains development code: ${sourcePath}`);
   const threePaths = sourcePaths.filter((sourcePath) => THREE_CORE_PATTERN.test(sourcePath));
   if (threePaths.length !== 1)
-    problems.push(`contains ${threePaths.length} copies of three: ${threePaths.join(', ')}`);
+    errors.push(`contains ${threePaths.length} copies of three: ${threePaths.join(', ')}`);
   if (!sourcePaths.some((sourcePath) => /^\/?app\/App\.tsx$/.test(sourcePath))) {
-    problems.push('has source paths that do not start at the project root, so they cannot be checked');
+    errors.push('has source paths that do not start at the project root, so they cannot be checked');
   }
-  return problems;
+  return errors;
 }
 
 for (const bundle of exportPhoneBundles()) {
   console.log(
     `${bundle.platform}: ${bundle.sourcePaths.length} modules, ${(bundle.byteCount / 1e6).toFixed(2)} MB`,
   );
-  for (const problem of findProblems(bundle)) {
-    console.error(`The ${bundle.platform} bundle ${problem}`);
+  for (const error of findBundleErrors(bundle)) {
+    console.error(`The ${bundle.platform} bundle ${error}`);
     process.exitCode = 1;
   }
 }

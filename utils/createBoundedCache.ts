@@ -1,4 +1,4 @@
-/** Returns a cache by key that forgets its oldest value once it holds `maxSize`. */
+/** Returns a cache by key that evicts its oldest value once it holds `maxSize`. */
 export function createBoundedCache<Value>(maxSize: number): (key: string, compute: () => Value) => Value {
   const values = new Map<string, Value>();
   return (key, compute) => {

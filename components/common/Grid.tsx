@@ -9,10 +9,12 @@ type Props = { minCellWidth: number; minColumnCount?: number; children: ReactNod
 export function Grid({ minCellWidth, minColumnCount = 2, children }: Props) {
   const [width, setWidth] = useState(0);
   const columnCount = Math.max(minColumnCount, Math.floor(width / minCellWidth));
+  // Rounded down to two decimals, so that rounding error never wraps a row.
+  const cellPercentage = Math.floor(10_000 / columnCount) / 100;
   return (
     <View style={styles.grid} onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
       {Children.map(children, (child) => (
-        <View style={[styles.cell, { width: `${Math.floor(10_000 / columnCount) / 100}%` }]}>{child}</View>
+        <View style={[styles.cell, { width: `${cellPercentage}%` }]}>{child}</View>
       ))}
     </View>
   );

@@ -18,11 +18,11 @@ type Props = {
 /** The first row of a properties panel. */
 export function PanelHeader({ leading, onDone, action, ...props }: Props) {
   const { t } = useTranslation();
-  const isCrowded = use(NarrowPanelContext) && Boolean(action);
+  const isLeadingHidden = use(NarrowPanelContext) && Boolean(action);
   return (
     <RowContent
       {...props}
-      leading={!isCrowded && leading}
+      leading={!isLeadingHidden && leading}
       titleVariant="title"
       trailing={
         <View style={styles.actions}>

@@ -6,7 +6,7 @@ test('there are 19 floor materials and 20 wall materials', () => {
   expect([floorMaterials.length, wallMaterials.length]).toEqual([19, 20]);
 });
 
-test('ids are distinct across both lists, which share one set of pictures', () => {
+test('ids are distinct across both lists, which share one set of thumbnails', () => {
   expect(new Set([...floorMaterials, ...wallMaterials].map(({ id }) => id)).size).toBe(39);
 });
 

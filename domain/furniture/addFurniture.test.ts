@@ -189,7 +189,7 @@ describe('moveFurnitureToRoom', () => {
     expect(getFitWarnings(movedFloor)).toEqual([{ kind: 'doesNotFit', itemId, shortfall: 0.2 }]);
   });
 
-  it('tells beforehand which room is too small', () => {
+  it('reports a room that is too small before the move', () => {
     expect([4, 7].map((x) => measureRoomShortfall(floor, getItem(floor), getRoom(x)))).toEqual([null, 0.2]);
   });
 });

@@ -16,12 +16,7 @@ import type { Region } from './region';
 import { getLargestFit } from './shortfall';
 import { findCollidableItems, findItemsInBounds, getBaseElevation } from './stacking';
 import type { FurnitureItem } from './types';
-import {
-  getBackToWallRotation,
-  getBoxAlongEdge,
-  isSupportedByWall,
-  putItemAgainstEdge,
-} from './wallAlignment';
+import { getBackToWallRotation, getBoxAlongEdge, isSupportedByWall, moveItemToEdge } from './wallAlignment';
 
 /** A deeper counter is an island, which stands free. */
 const MAX_WALL_COUNTER_DEPTH = 0.75;
@@ -115,7 +110,7 @@ function placeAgainstWall(
     .slice(0, MAX_TRIED_EDGE_COUNT);
   for (const edge of edges) {
     const turnedItem = { ...item, rotationDeg: getBackToWallRotation(edge) };
-    const flushItem = putItemAgainstEdge(
+    const flushItem = moveItemToEdge(
       turnedItem,
       edge,
       getClosestPointOnSegment(anchor, getEdgeSegment(edge)),

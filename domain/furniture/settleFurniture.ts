@@ -77,8 +77,8 @@ function selectRoomId(
   const currentRoomId = findRoomIdNear(editedFloor, item);
   if (currentRoomId === previousRoomId) return currentRoomId;
   const isCurrentRoomNew = currentRoomId !== null && !findRoomMeasurement(previousFloor, currentRoomId);
-  const isPreviousRoomGone = previousRoomId !== null && !findRoomMeasurement(editedFloor, previousRoomId);
-  return isCurrentRoomNew || isPreviousRoomGone ? currentRoomId : previousRoomId;
+  const isPreviousRoomRemoved = previousRoomId !== null && !findRoomMeasurement(editedFloor, previousRoomId);
+  return isCurrentRoomNew || isPreviousRoomRemoved ? currentRoomId : previousRoomId;
 }
 
 /** Returns the items that a changed wall passed over, and those that did not fit in a changed room. */

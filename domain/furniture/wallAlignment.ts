@@ -36,7 +36,7 @@ export function alignItemToWall(
     .sort((a, b) => a.turnDeg - b.turnDeg);
 
   for (const { edge, rotationDeg, turnDeg } of alignments) {
-    const flushItem = putItemAgainstEdge({ ...item, rotationDeg }, edge, item);
+    const flushItem = moveItemToEdge({ ...item, rotationDeg }, edge, item);
     const flushDistance = getDistanceFromEdge(edge, flushItem);
     // A large turn needs a deliberate push, so that an item can still stand sideways against a wall.
     const pushDistance = getHalfExtent(getFootprintBox(item), getNormal(edge.axis)) - snapDistance;
@@ -62,7 +62,7 @@ export function getBackToWallRotation(edge: OrientedBox): number {
 }
 
 /** Returns `item` touching the edge's line, level with `point`. */
-export function putItemAgainstEdge(item: FurnitureItem, edge: OrientedBox, point: Point): FurnitureItem {
+export function moveItemToEdge(item: FurnitureItem, edge: OrientedBox, point: Point): FurnitureItem {
   const halfExtent = getHalfExtent(getFootprintBox(item), getNormal(edge.axis));
   return setItemPosition(item, fromBoxPoint(edge, { x: toBoxPoint(edge, point).x, y: -halfExtent }));
 }

@@ -31,7 +31,7 @@ export function createFloor(): Floor {
 export function createPlan({ name, now, floors = [createFloor()] }: NewPlan & { floors?: Floor[] }): Plan {
   const plan: Plan = {
     id: createId(),
-    name: limitName(name),
+    name: truncateName(name),
     createdAt: now,
     updatedAt: now,
     floorOrder: [],
@@ -79,7 +79,7 @@ export function deleteFloor(plan: Plan, floorId: string): Plan {
 }
 
 export function renameFloor(plan: Plan, floorId: string, name: string): Plan {
-  return setFloors(plan, updateRecordById(plan.floors, floorId, { name: limitName(name) }));
+  return setFloors(plan, updateRecordById(plan.floors, floorId, { name: truncateName(name) }));
 }
 
 /** Floors keep their names. `targetIndex` counts from the lowest floor. */
@@ -91,7 +91,7 @@ export function reorderFloor(plan: Plan, floorId: string, targetIndex: number): 
   return setFloors(plan, floors);
 }
 
-function limitName(name: string): string {
+function truncateName(name: string): string {
   return name.trim().slice(0, MAX_NAME_LENGTH);
 }
 

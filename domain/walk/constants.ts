@@ -1,4 +1,4 @@
-/** Metres. The radius leaves 0.16 m of play in a 0.60 m door. */
+/** Metres. The radius leaves 0.16 m of clearance in a 0.60 m door. */
 export const WALKER_RADIUS = 0.22;
 export const EYE_HEIGHT = 1.6;
 

@@ -18,7 +18,7 @@ import { getOpeningShapes } from '../plan';
 import type { RoomMeasurement } from '../plan/measurementTypes';
 import type { Floor } from '../plan/types';
 
-/** Something worth seeing: a furniture item or a window. */
+/** A furniture item or a window, which raises a view's score. */
 type Subject = { position: Point; front: Point; size: number; height: number };
 
 type RoomContents = { edges: Segment[]; doorLeaves: Segment[]; subjects: Subject[] };
@@ -30,7 +30,7 @@ const SUBJECT_DISTANCE_RANGE = { min: 1.2, max: 2.8 };
 /** Metres. A cropped subject above this height hides the room. */
 const OBSTRUCTION_HEIGHT = 1.1;
 const OBSTRUCTION_PENALTY = 3;
-/** The share of its score that a subject keeps when seen from behind. */
+/** The fraction of its score that a subject keeps when seen from behind. */
 const REAR_VIEW_RATIO = 0.3;
 const MAX_VIEW_DEPTH = 9;
 const SCORE_PER_METRE_OF_DEPTH = 0.6;

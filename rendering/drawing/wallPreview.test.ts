@@ -31,7 +31,7 @@ test('the patch covers the old position of a wall that moved inwards', () => {
   expect(previewRightWallDrag(1).clipBounds?.maxX).toBeGreaterThanOrEqual(730);
 });
 
-test('the patch leaves an untouched room alone', () => {
+test('the patch excludes an unchanged room', () => {
   expect(previewRightWallDrag(1).clipBounds?.minX).toBeGreaterThan(390);
 });
 

@@ -22,8 +22,11 @@ export function renderMark(renderer: WebGLRenderer, aspect: number): void {
 }
 
 function createKeylineShape(): LogoShape {
-  const enlarge = (coordinate: number) => (coordinate * MARK_SIZE) / LOGO_SIZE - KEYLINE_WIDTH;
-  return { points: LOGO_SHAPES[0].points.map(([x, y]) => [enlarge(x), enlarge(y)]), fill: COLORS.card };
+  const scaleCoordinate = (coordinate: number) => (coordinate * MARK_SIZE) / LOGO_SIZE - KEYLINE_WIDTH;
+  return {
+    points: LOGO_SHAPES[0].points.map(([x, y]) => [scaleCoordinate(x), scaleCoordinate(y)]),
+    fill: COLORS.card,
+  };
 }
 
 function createShapeMesh({ points, fill }: LogoShape, paintOrder: number) {

@@ -9,9 +9,9 @@ import { createHomeScene } from '@/rendering/scene/homeScene';
 import type { HomeScene } from '@/rendering/scene/homeScene';
 import { configureRenderer } from '@/rendering/scene/rendererSettings';
 
-type PictureSize = { width: number; height: number };
+type ImageSize = { width: number; height: number };
 
-type DollhousePicture = PictureSize & {
+type DollhouseImageOptions = ImageSize & {
   /** The floor to show alone, from 0; by default the lowest. */
   floorIndex?: number;
   showsAllFloors?: boolean;
@@ -19,7 +19,7 @@ type DollhousePicture = PictureSize & {
 };
 
 const SUPERSAMPLING = 3;
-/** Share of the picture's height left free on each side, for the ground shadow. */
+/** Fraction of the image's height left free on each side, for the ground shadow. */
 const MARGIN_RATIO = 0.03;
 
 const renderer = new WebGLRenderer({ preserveDrawingBuffer: true });
@@ -29,7 +29,7 @@ configureRenderer(renderer);
 export function renderHome(
   home: Pick<HomeScene, 'scene' | 'dispose'>,
   camera: Camera,
-  size: PictureSize,
+  size: ImageSize,
 ): HTMLCanvasElement {
   renderer.setSize(size.width * SUPERSAMPLING, size.height * SUPERSAMPLING);
   renderer.render(home.scene, camera);
@@ -40,7 +40,7 @@ export function renderHome(
 /** Renders `plan` as the 3D view opens on it. */
 export function renderDollhouse(
   { floors }: Pick<Plan, 'floors'>,
-  picture: DollhousePicture,
+  picture: DollhouseImageOptions,
 ): HTMLCanvasElement {
   const { width, height, floorIndex = 0, showsAllFloors = false } = picture;
   const floor = floors[floorIndex];

@@ -25,13 +25,14 @@ export const THUMBNAIL_SIZE = { width: 300, height: 240 };
 
 const SUPERSAMPLING = 3;
 const ASPECT = THUMBNAIL_SIZE.width / THUMBNAIL_SIZE.height;
+const FIELD_OF_VIEW_DEG = 30;
 const VIEW_DIRECTION = new Vector3().setFromSphericalCoords(
   1,
   MathUtils.degToRad(64),
   MathUtils.degToRad(32),
 );
 const DISTANCE_IN_RADII = 5;
-/** Share of the picture that the model spans on its tighter axis. */
+/** Fraction of the image that the model spans on its tighter axis. */
 const FRAME_FILL = 0.82;
 const MATERIALS = {
   solid: new MeshLambertMaterial({ vertexColors: true }),
@@ -56,7 +57,7 @@ function createMesh(meshData: MeshData, material: Material): Mesh {
 function frameModel(model: ModelMesh, bounds: Box3): PerspectiveCamera {
   const { center, radius } = bounds.getBoundingSphere(new Sphere());
   const distance = radius * DISTANCE_IN_RADII;
-  const camera = new PerspectiveCamera(30, ASPECT, distance / 4, distance * 2);
+  const camera = new PerspectiveCamera(FIELD_OF_VIEW_DEG, ASPECT, distance / 4, distance * 2);
   camera.position.copy(center).addScaledVector(VIEW_DIRECTION, distance);
   camera.lookAt(center);
   camera.updateMatrixWorld();

@@ -6,6 +6,6 @@ export type ThumbnailSet = {
   /** Size of the written image in pixels. */
   width: number;
   height: number;
-  /** Returns a picture of the same aspect ratio, larger for supersampling. */
+  /** Returns an image of the same aspect ratio, larger for supersampling. */
   renderThumbnail(id: string): HTMLCanvasElement;
 };

@@ -29,7 +29,7 @@ async function postEvents(endpoint: string, events: DiagnosticsEvent[]): Promise
 export function createQueuedDiagnostics(endpoint: string | undefined): Diagnostics {
   const enqueue = pLimit(1);
 
-  /** Diagnostics must never disturb the user, so a failed write or request drops its events. */
+  /** Diagnostics must never surface an error, so a failed write or request drops its events. */
   async function runIgnoringFailure(task: () => Promise<void>): Promise<void> {
     await Promise.allSettled([enqueue(task)]);
   }

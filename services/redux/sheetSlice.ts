@@ -4,7 +4,7 @@ import type { Plan } from '@/domain/plan/types';
 
 export type Sheet =
   | { key: 'catalog' }
-  /** With an `openingId` the chosen style replaces that opening's; without, it arms the opening tool. */
+  /** With an `openingId` the chosen style replaces that opening's; without, it activates the opening tool. */
   | { key: 'joinery'; openingId?: string }
   | { key: 'moveToRoom'; itemId: string }
   | { key: 'renameRoom'; roomId: string }

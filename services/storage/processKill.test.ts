@@ -25,7 +25,7 @@ async function runWithRepository(task) {
 
 /** Returns the last revision that the process reported as committed. */
 async function killWhileSaving(delayMs) {
-  const child = spawn(process.execPath, [resolvePath('saveForever.js'), resolvePath('plans.db')], {
+  const child = spawn(process.execPath, [resolvePath('saveUntilKilled.js'), resolvePath('plans.db')], {
     env: { NODE_PATH: path.resolve('node_modules') },
     stdio: ['ignore', 'pipe', 'inherit'],
   });
@@ -48,8 +48,8 @@ it(
   'opens as the last committed save or the one in progress, after each of 200 kills',
   async () => {
     buildSync({
-      entryPoints: ['test/processes/saveForever.ts'],
-      outfile: resolvePath('saveForever.js'),
+      entryPoints: ['test/processes/saveUntilKilled.ts'],
+      outfile: resolvePath('saveUntilKilled.js'),
       bundle: true,
       platform: 'node',
       external: ['better-sqlite3'],

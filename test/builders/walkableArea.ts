@@ -10,7 +10,7 @@ import { WALKER_RADIUS } from '@/domain/walk/constants';
 
 /** Metres. Smaller than `WALKER_RADIUS`, so that no step crosses a wall. */
 const GRID_STEP = 0.15;
-const NEIGHBOUR_OFFSETS = [
+const NEIGHBOR_OFFSETS = [
   [1, 0],
   [-1, 0],
   [0, 1],
@@ -36,7 +36,7 @@ export function findReachablePoints(floor: Floor, start: Point, obstacles: Furni
     const point = { x: start.x + column * GRID_STEP, y: start.y + row * GRID_STEP };
     if (!isFree(point)) continue;
     points.push(point);
-    for (const [columnOffset, rowOffset] of NEIGHBOUR_OFFSETS) {
+    for (const [columnOffset, rowOffset] of NEIGHBOR_OFFSETS) {
       const cell = [column + columnOffset, row + rowOffset];
       if (!visitedKeys.has(cell.join())) queue.push(cell);
       visitedKeys.add(cell.join());

@@ -14,7 +14,7 @@ function getListeningLanguage(page: Page) {
   return page.evaluate(() => window.tapewalk.services.speechRecognizer.activeLanguage);
 }
 
-test('a tapped piece lands at the centre of the room, selected', async ({ page }) => {
+test('a tapped item lands at the centre of the room, selected', async ({ page }) => {
   await openFloor(page, buildRectangleFloor(4, 3));
   await openCatalog(page);
   await getEntryTile(page, 'sofa-three-seat').tap();
@@ -24,7 +24,7 @@ test('a tapped piece lands at the centre of the room, selected', async ({ page }
   expect(item).toMatchObject({ catalogId: 'sofa-three-seat', x: expect.closeTo(2), y: expect.closeTo(1.5) });
 });
 
-test('a placed piece is offered again among the recent ones', async ({ page }) => {
+test('a placed item is offered again among the recent ones', async ({ page }) => {
   await openFloor(page, buildRectangleFloor(4, 3));
   await addCatalogEntry(page, 'bar-stool');
   await getButton(page, 'Done').tap();
@@ -35,7 +35,7 @@ test('a placed piece is offered again among the recent ones', async ({ page }) =
   expect((await readFloor(page)).furniture).toHaveLength(2);
 });
 
-test('the grid renders only the pieces near the viewport, and scrolls to the last one', async ({ page }) => {
+test('the grid renders only the items near the viewport, and scrolls to the last one', async ({ page }) => {
   await openFloor(page, buildRectangleFloor(4, 3));
   await openCatalog(page);
   const lastTile = getEntryTile(page, 'stairs-spiral');

@@ -86,7 +86,7 @@ test('a drag is one undo step', async ({ page }) => {
   await expectSofa(page, CENTER);
 });
 
-test('a tapped clearance is typed, and the piece moves there', async ({ page }) => {
+test('a tapped clearance is typed, and the item moves there', async ({ page }) => {
   await openSelectedSofa(page, addItems(buildRectangleFloor(5, 4), { x: 2.3, y: 2 }));
   await tapScreen(page, await getElementCenter(page, getPill(page, '1.20 m')));
   await expect(getField(page, 'Distance left')).toBeFocused();
@@ -121,7 +121,7 @@ test('a typed angle that does not fit is refused beside the field', async ({ pag
   ).toBeVisible();
 });
 
-test('repeated taps go down a stack', async ({ page }) => {
+test('repeated taps select the next item of a stack', async ({ page }) => {
   const floor = addItems(
     buildRectangleFloor(5, 4),
     { ...CENTER, id: 'rug', catalogId: 'bath-mat', width: 3, depth: 2, height: 0.1, overlapGroup: 'rug' },
@@ -135,7 +135,7 @@ test('repeated taps go down a stack', async ({ page }) => {
   }
 });
 
-test('"Move to room" takes the piece through the wall', async ({ page }) => {
+test('"Move to room" takes the item through the wall', async ({ page }) => {
   await openSelectedSofa(page, addItems(buildTwoRoomFloor(), { x: 1.5, y: 1.5 }));
   await getButton(page, 'Move to room').tap();
   await page
@@ -153,7 +153,7 @@ test('a blocked door is named on the plan', async ({ page }) => {
   await expect(page.getByTestId('fit-warning-badge')).toContainText('Door blocked');
 });
 
-test('a warning in the room panel goes to its piece', async ({ page }) => {
+test('a warning in the room panel goes to its item', async ({ page }) => {
   await openFloor(page, addItems(buildRectangleFloor(2, 4), { x: 1, y: 1 }));
   await tapPlan(page, { x: 1, y: 3 });
   await page.getByRole('button', { name: new RegExp(`^${SOFA_NAME}.*it needs 0.20 m more`) }).tap();

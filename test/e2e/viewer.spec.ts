@@ -215,7 +215,7 @@ test.describe('materials', () => {
 });
 
 test.describe('continuity', () => {
-  test('the camera survives a trip to the plan', async ({ page }) => {
+  test('the camera survives a switch to the plan and back', async ({ page }) => {
     await openFloorIn3d(page, FURNISHED_FLOOR);
     await dragStage(page, { x: 120, y: 30 });
     const orbited = await captureStage(page);
@@ -258,7 +258,7 @@ test.describe('continuity', () => {
     await expect.poll(async () => (await readGlActivity(page)).liveContextCount).toBe(0);
   });
 
-  test('a device without WebGL 2 gets a message and a way back', async ({ page }) => {
+  test('a device without WebGL 2 gets a message and a button to the plan', async ({ page }) => {
     await openFloor(page, FURNISHED_FLOOR);
     await page.evaluate(() => Reflect.deleteProperty(WebGL2RenderingContext.prototype, 'texStorage2D'));
 

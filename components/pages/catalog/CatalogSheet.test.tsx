@@ -40,7 +40,7 @@ beforeEach(() => {
   jest.mocked(AppState.addEventListener).mockClear();
 });
 
-test('a category tab lists its pieces with their sizes', async () => {
+test('a category tab lists its items with their sizes', async () => {
   await openCatalog();
   fireEvent.press(screen.getByRole('tab', { name: 'Laundry' }));
   expect(getTileLabels()[0]).toBe('Washing machine, 0.60 × 0.60 m');
@@ -53,7 +53,7 @@ test('a search covers every category, whichever tab is selected', async () => {
   expect(getTileLabels()).toEqual(['Bidet, 0.37 × 0.54 m']);
 });
 
-test('a search without results leads back to all pieces', async () => {
+test('a search without results leads back to all items', async () => {
   await openCatalog();
   typeQuery('xylophone');
   expect(screen.getByText('Nothing found for “xylophone”')).toBeOnTheScreen();

@@ -7,16 +7,16 @@ import { Touchable } from '@/components/common/Touchable';
 import { COLORS, SPACING } from '@/constants/theme';
 import { BlankPlanIllustration } from './BlankPlanIllustration';
 import { usePlanActions } from './usePlanActions';
-import { usePlanPictureHeight } from './usePlanPictureHeight';
+import { usePlanPreviewHeight } from './usePlanPreviewHeight';
 
 export function NewPlanTile() {
   const { t } = useTranslation();
   const { addBlankPlan } = usePlanActions();
-  const pictureHeight = usePlanPictureHeight();
+  const previewHeight = usePlanPreviewHeight();
   return (
     <Card>
       <Touchable label={t('home.newBlankPlan')} onPress={addBlankPlan}>
-        <View style={[styles.picture, { height: pictureHeight }]}>
+        <View style={[styles.picture, { height: previewHeight }]}>
           <BlankPlanIllustration />
         </View>
         <View style={styles.caption}>

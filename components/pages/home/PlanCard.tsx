@@ -17,9 +17,9 @@ import { useAppDispatch } from '@/services/redux/hooks';
 import { getEntranceFloor } from '@/services/redux/selectors';
 import { sheetOpened } from '@/services/redux/sheetSlice';
 import { usePlanActions } from './usePlanActions';
-import { usePlanPictureHeight } from './usePlanPictureHeight';
+import { usePlanPreviewHeight } from './usePlanPreviewHeight';
 
-/** Home stays mounted under the editor, where redrawing the picture on each edit would be wasted. */
+/** Home stays mounted under the editor, where redrawing the preview on each edit would be wasted. */
 function usePlanWhileFocused(plan: Plan): Plan {
   const [displayedPlan, setDisplayedPlan] = useState(plan);
   if (useIsFocused() && displayedPlan !== plan) setDisplayedPlan(plan);
@@ -31,9 +31,9 @@ export function PlanCard({ plan: currentPlan }: { plan: Plan }) {
   const language = useLanguage();
   const dispatch = useAppDispatch();
   const { openPlan } = usePlanActions();
-  const pictureHeight = usePlanPictureHeight();
+  const previewHeight = usePlanPreviewHeight();
   const plan = usePlanWhileFocused(currentPlan);
-  const picturedFloor = [getEntranceFloor(plan), ...plan.floors].find(({ walls }) => walls.length > 0);
+  const previewFloor = [getEntranceFloor(plan), ...plan.floors].find(({ walls }) => walls.length > 0);
   const floorCount = t('common.floorCount', { count: plan.floors.length });
   const editedLabel = getEditedLabel(new Date(plan.updatedAt), new Date(), t, language);
 
@@ -42,10 +42,10 @@ export function PlanCard({ plan: currentPlan }: { plan: Plan }) {
       <Touchable
         label={t('home.openPlan', { name: plan.name })}
         onPress={() => openPlan(plan.id)}
-        style={[styles.picture, { minHeight: pictureHeight }]}
+        style={[styles.picture, { minHeight: previewHeight }]}
       >
-        {picturedFloor ? (
-          <FloorPreview floor={picturedFloor} showsFurniture style={styles.preview} />
+        {previewFloor ? (
+          <FloorPreview floor={previewFloor} showsFurniture style={styles.preview} />
         ) : (
           <EmptyState icon="floor-plan" title={t('home.emptyPlan')} />
         )}

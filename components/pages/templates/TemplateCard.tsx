@@ -5,7 +5,7 @@ import { Touchable } from '@/components/common/Touchable';
 import { useLanguage } from '@/components/hooks/useFormatters';
 import { SPACING } from '@/constants/theme';
 import type { Template } from '@/content/templates';
-import { TemplatePicture } from './TemplatePicture';
+import { TemplateThumbnail } from './TemplateThumbnail';
 import { useTemplateSummary } from './useTemplateSummary';
 
 type Props = { template: Template; isSmall?: boolean; onPress: () => void };
@@ -16,7 +16,7 @@ export function TemplateCard({ template, isSmall = false, onPress }: Props) {
   return (
     <Card style={styles.fill}>
       <Touchable label={`${name}, ${summary}`} onPress={onPress} style={styles.target}>
-        <TemplatePicture templateId={template.id} />
+        <TemplateThumbnail templateId={template.id} />
         <View style={[styles.caption, isSmall && styles.smallCaption]}>
           <Text variant={isSmall ? 'label' : 'bodyStrong'}>{name}</Text>
           <Text variant="caption" color="textSecondary">

@@ -14,10 +14,10 @@ import { SPACING } from '@/constants/theme';
 import type { Template } from '@/content/templates';
 import { getFloorArea } from '@/domain/plan';
 import type { Floor } from '@/domain/plan/types';
-import { TemplatePicture } from './TemplatePicture';
+import { TemplateThumbnail } from './TemplateThumbnail';
 import { useTemplateSummary } from './useTemplateSummary';
 
-const FLOOR_PICTURE_HEIGHT = 340;
+const FLOOR_PREVIEW_HEIGHT = 340;
 
 function FloorCard({ floor, floorBelow }: { floor: Floor; floorBelow?: Floor }) {
   const { t } = useTranslation();
@@ -39,7 +39,7 @@ function FloorCard({ floor, floorBelow }: { floor: Floor; floorBelow?: Floor }) 
         floorBelow={floorBelow}
         showsFurniture
         showsLabels
-        style={styles.floorPicture}
+        style={styles.floorPreview}
       />
     </Card>
   );
@@ -59,7 +59,7 @@ export function TemplatePreviewPage({ template }: { template: Template }) {
       ))}
     >
       <Card>
-        <TemplatePicture templateId={template.id} />
+        <TemplateThumbnail templateId={template.id} />
         <Text variant="title" style={styles.summary}>
           {summary}
         </Text>
@@ -75,5 +75,5 @@ const styles = StyleSheet.create({
   summary: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.lg },
   description: { padding: SPACING.lg, paddingTop: SPACING.xs },
   floorCard: { gap: SPACING.sm, padding: SPACING.lg },
-  floorPicture: { height: FLOOR_PICTURE_HEIGHT, marginHorizontal: -SPACING.sm },
+  floorPreview: { height: FLOOR_PREVIEW_HEIGHT, marginHorizontal: -SPACING.sm },
 });

@@ -30,7 +30,7 @@ const MAX_FRAME_SECONDS = 0.25;
 /** The joystick deflection that counts as having walked. */
 const WALK_ACTIVITY_DEFLECTION = 0.3;
 /** How long a screen reader's action holds the joystick. */
-const JOYSTICK_NUDGE_SECONDS = 0.6;
+const JOYSTICK_STEP_SECONDS = 0.6;
 
 /** Connects input, camera and scene outside React, so that no frame renders a component. */
 export class ViewerController {
@@ -180,9 +180,9 @@ export class ViewerController {
   }
 
   /** Makes one step or turn at once, for a screen reader. */
-  nudgeJoystick(input: JoystickInput): void {
+  applyJoystickStep(input: JoystickInput): void {
     this.setJoystick(input);
-    if (this.rig.walk.advance(JOYSTICK_NUDGE_SECONDS)) this.onActivity('passDoor');
+    if (this.rig.walk.advance(JOYSTICK_STEP_SECONDS)) this.onActivity('passDoor');
     this.setJoystick(null);
   }
 

@@ -114,7 +114,7 @@ test('"lit" lists every bed before any other entry', () => {
   expect(new Set(firstCategories)).toEqual(new Set(['beds']));
 });
 
-test('an entry that is the thing ranks above one that only mentions it', () => {
+test('a match on the head noun ranks above a match on a modifier', () => {
   const ids = searchIds('table', 'en');
   expect(ids.indexOf('garden-table')).toBeLessThan(ids.indexOf('table-lamp'));
 });

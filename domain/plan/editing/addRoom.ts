@@ -37,16 +37,17 @@ export function addRoom(floor: Floor, insideCorners: Point[], options: DrawnRoom
   const displacement = getAlignmentDisplacement(
     orient(simplifiedEdges).map((edge) => createRoomEdge(draft.walls, edge)),
   );
-  const place = (edges: Segment[]) => orient(edges).map((edge) => translateSegment(edge, displacement));
+  const transformEdges = (edges: Segment[]) =>
+    orient(edges).map((edge) => translateSegment(edge, displacement));
 
-  insertRoomWalls(draft, place(simplifiedEdges));
+  insertRoomWalls(draft, transformEdges(simplifiedEdges));
   const result = commitDraft(draft);
   if (result.ok && result.floor.rooms === floor.rooms && result.floor.walls !== floor.walls) {
     return refuseEdit({ code: 'roomTooSmall' });
   }
   return lockDrawnEdges(
     result,
-    place(drawnEdges.filter((_, index) => options.lockedEdgeIndices?.includes(index))),
+    transformEdges(drawnEdges.filter((_, index) => options.lockedEdgeIndices?.includes(index))),
   );
 }
 

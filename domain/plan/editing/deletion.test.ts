@@ -27,7 +27,7 @@ describe('deleteWallFace', () => {
     expect(getFaceLengths(merged)[0].sort()).toEqual([3, 3, 6.15, 6.15]);
   });
 
-  test('the notices say what went', () => {
+  test('the notices list what was deleted', () => {
     expect(getNotices(deleteFaceAt(addOpeningAt(buildTwoRoomFloor(), { x: 3, y: 1 }), 3, 1))).toEqual([
       { code: 'wallDeleted' },
       { code: 'roomsMerged', count: 2 },
@@ -63,7 +63,7 @@ describe('deleteRoom', () => {
     expect(getNotices(result)).toEqual([{ code: 'roomDeleted' }, { code: 'furnitureDeleted', count: 1 }]);
   });
 
-  test('a closet merges into the room around it without a question', () => {
+  test('a closet merges into the room around it without mergeIntoRoomId', () => {
     const floor = addRectangle(buildRectangleFloor(6, 5), 1, 1, 2, 2);
     expect(getMergeCandidates(floor, floor.rooms[1].id)).toEqual([]);
     expect(getRoomAreas(unwrapFloor(deleteRoom(floor, { roomId: floor.rooms[1].id })))).toEqual([30]);

@@ -13,7 +13,7 @@ import { removeRecords } from './records';
 import { createWallDraft } from './wallDraft';
 
 /** A wall of a room, directed with the room on its right, and the id of the room behind it. */
-type RoomWall = { edge: HalfEdge; neighbourId: string | null };
+type RoomWall = { edge: HalfEdge; neighborId: string | null };
 
 /** Deletes the walls behind the face, with their openings. Rooms that those walls separated merge. */
 export function deleteWallFace(floor: Floor, { faceId }: { faceId: string }): EditResult {
@@ -34,8 +34,8 @@ export function deleteWallFace(floor: Floor, { faceId }: { faceId: string }): Ed
 /** Returns the rooms that the user must choose from, or nothing when `deleteRoom` needs no choice. */
 export function getMergeCandidates(floor: Floor, roomId: string): string[] {
   const roomWalls = getRoomWalls(floor, roomId);
-  const neighbourIds = getEnclosingNeighbourIds(roomWalls, roomId);
-  return neighbourIds.length > 1 ? neighbourIds : [];
+  const neighborIds = getEnclosingNeighborIds(roomWalls, roomId);
+  return neighborIds.length > 1 ? neighborIds : [];
 }
 
 /**
@@ -49,13 +49,13 @@ export function deleteRoom(
   const measurement = getRoomLayout(floor).measurements.find(({ id }) => id === roomId);
   if (!measurement) return refuseEdit(SELECTION_NOT_FOUND);
   const roomWalls = getRoomWalls(floor, roomId);
-  const neighbourIds = getEnclosingNeighbourIds(roomWalls, roomId);
+  const neighborIds = getEnclosingNeighborIds(roomWalls, roomId);
   const targetId =
-    neighbourIds.length === 1 ? neighbourIds[0] : neighbourIds.find((id) => id === mergeIntoRoomId);
-  if (neighbourIds.length > 1 && !targetId) return refuseEdit({ code: 'mergeRoomRequired' });
+    neighborIds.length === 1 ? neighborIds[0] : neighborIds.find((id) => id === mergeIntoRoomId);
+  if (neighborIds.length > 1 && !targetId) return refuseEdit({ code: 'mergeRoomRequired' });
 
   const edges = roomWalls
-    .filter(({ neighbourId }) => neighbourId === null || neighbourId === roomId || neighbourId === targetId)
+    .filter(({ neighborId }) => neighborId === null || neighborId === roomId || neighborId === targetId)
     .map(({ edge }) => edge);
   const furniture = removeRecords(floor.furniture, (item) => isPointInPolygon(item, measurement));
   // Without its record, the deleted room cannot take over the merged room, even when it is the larger one.
@@ -71,15 +71,15 @@ function getRoomWalls(floor: Floor, roomId: string): RoomWall[] {
   return roomLayout.layout.edges
     .flatMap((edge) => [edge, edge.twin])
     .filter((edge) => findRoomOfEdge(roomLayout, edge)?.id === roomId)
-    .map((edge) => ({ edge, neighbourId: findRoomOfEdge(roomLayout, edge.twin)?.id ?? null }));
+    .map((edge) => ({ edge, neighborId: findRoomOfEdge(roomLayout, edge.twin)?.id ?? null }));
 }
 
 /** Returns the room's neighbours when it has no exterior wall, and nothing otherwise. */
-function getEnclosingNeighbourIds(roomWalls: RoomWall[], roomId: string): string[] {
-  if (roomWalls.some(({ neighbourId }) => neighbourId === null)) return [];
+function getEnclosingNeighborIds(roomWalls: RoomWall[], roomId: string): string[] {
+  if (roomWalls.some(({ neighborId }) => neighborId === null)) return [];
   return [
     ...new Set(
-      roomWalls.flatMap(({ neighbourId }) => (neighbourId && neighbourId !== roomId ? neighbourId : [])),
+      roomWalls.flatMap(({ neighborId }) => (neighborId && neighborId !== roomId ? neighborId : [])),
     ),
   ];
 }

@@ -51,13 +51,13 @@ export function connectToWall(draft: WallDraft, point: Point, host: DraftWall, t
 
 function joinFreeEnd(draft: WallDraft, draftWall: DraftWall, tip: Vertex): void {
   const base = getOtherVertex(draftWall, tip);
-  const neighbours = getWallsAt(draft, base).filter((other) => other !== draftWall);
-  if (neighbours.length > 1 && findWallAround(neighbours, tip)) {
+  const neighbors = getWallsAt(draft, base).filter((other) => other !== draftWall);
+  if (neighbors.length > 1 && findWallAround(neighbors, tip)) {
     // The wall crosses a centreline and ends before it leaves that wall's body.
     removeDraftWall(draft, draftWall);
     return;
   }
-  const unconnectedWalls = draft.walls.filter((other) => other !== draftWall && !neighbours.includes(other));
+  const unconnectedWalls = draft.walls.filter((other) => other !== draftWall && !neighbors.includes(other));
   const host = findWallAround(unconnectedWalls, tip);
   if (!host || isPastFreeEnd(draft, host, tip)) return;
 

@@ -50,7 +50,7 @@ export function addOpening(
     getDistanceAlong(edge.start, edge.direction, position) - width / 2,
     width,
   );
-  if (offset === null) return refuseForSpace(freeSpans, width);
+  if (offset === null) return refuseOpeningWidth(freeSpans, width);
 
   const nearerEnd = offset + width / 2 <= edge.length / 2 + EPSILON ? 'start' : 'end';
   const opening: Opening = {
@@ -188,7 +188,7 @@ function getStyleFields(style: OpeningStyle, wallHeight: number) {
   return { styleId: style.id, kind: style.kind, swingLeafCount: style.swingLeafCount, height, sillHeight };
 }
 
-function refuseForSpace(freeSpans: Span[], width: number): EditResult {
+function refuseOpeningWidth(freeSpans: Span[], width: number): EditResult {
   const maximum = roundDownToCentimetre(Math.max(0, ...freeSpans.map(({ start, end }) => end - start)));
   return refuseEdit({ code: 'noSpaceForOpening', lengths: { width, maximum } });
 }

@@ -14,10 +14,10 @@ export type ClearRegion = {
   /** The face's own boundary, then those of the free-standing walls in it. */
   boundaries: Boundary[];
   area: number;
-  /** Where overlapping wall bodies cut the region into pieces, they are bridged into one ring. */
+  /** Where overlapping wall bodies cut the region into components, they are bridged into one ring. */
   outline: Point[];
   holes: Point[][];
-  /** The outlines and holes of every piece. */
+  /** The outlines and holes of every component. */
   rings: Point[][];
   isClipped: boolean;
 };
@@ -52,8 +52,8 @@ function buildClearRegion(boundaries: Boundary[]): ClearRegion {
 
 function buildClippedRegion(boundaries: Boundary[], rings: Point[][]): ClearRegion {
   const areas = rings.map(getSignedArea);
-  const pieces = rings.filter((_, index) => areas[index] > 0);
-  const outline = pieces.length > 0 ? pieces.reduce(bridgeRings) : [];
+  const components = rings.filter((_, index) => areas[index] > 0);
+  const outline = components.length > 0 ? components.reduce(bridgeRings) : [];
   const holes = rings.filter((_, index) => areas[index] < 0);
   return { boundaries, area: sumValues(areas), outline, holes, rings, isClipped: true };
 }

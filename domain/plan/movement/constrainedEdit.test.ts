@@ -24,7 +24,7 @@ describe('conflicts', () => {
   const typeBottom = (floor: Floor, resolution?: 'changeBoth' | 'moveCornerOnly') =>
     setWallLength(floor, { faceId: getFaceAt(floor, 2, 3).id, length: 4.1, resolution });
 
-  test('4.10 opposite a locked 4.00 names the measurement in the way', () => {
+  test('4.10 opposite a locked 4.00 names the blocking constraint', () => {
     const floor = buildLockedRectangle();
     expect(unwrapError(typeBottom(floor))).toEqual({
       code: 'lengthConflict',

@@ -1,7 +1,7 @@
 import { WALL_LENGTH_RANGE } from '@/constants/limits';
 import { refuseEdit } from '../editResult';
 import type { EditError, EditNotice, EditResult, LengthConflict } from '../editResult';
-import { isConstraintSatisfied, resolveConstraints } from '../queries/constraintSpans';
+import { isConstraintSatisfied, isSingleFace, resolveConstraints } from '../queries/constraintSpans';
 import type { ResolvedConstraint } from '../queries/constraintSpans';
 import type { Floor } from '../types';
 import { applyModel, getViolationError } from './applyModel';
@@ -13,9 +13,9 @@ import type { ShrinkRules } from './requirements';
 /** A strategy with `maxChange` applies only when the typed value changes by less than that. */
 export type Strategy = ShrinkRules & { divisions: Division[]; maxChange?: number };
 
-/** `blockingId` is the length constraint whose release is most likely to let the edit through. */
+/** `blockingId` is the length constraint whose release is most likely to allow the edit. */
 export type Attempt =
-  | { ok: true; floor: Floor; notices: EditNotice[] }
+  | { ok: true; floor: Floor; notices: EditNotice[]; dividesLockedFace?: boolean }
   | { ok: false; error: EditError; blockingId?: string; involvesShrinking?: boolean };
 
 /** Tries an edit that holds `constraints`. */
@@ -33,26 +33,34 @@ const STRATEGIES: Strategy[] = [
   // A step of a few centimetres is better on an outer wall than in the middle of another room's face.
   { ...KEEP_SIZE, divisions: ['ownLine', 'parallelLines'], maxChange: WALL_LENGTH_RANGE.min },
   { ...KEEP_SIZE, divisions: ['ownLine', 'ownFace'] },
+  { ...KEEP_SIZE, divisions: ['ownLine', 'parallelLines'] },
   { ...KEEP_SIZE, divisions: ['ownLine', 'ownFace', 'parallelLines'] },
   { ...SHRINK, divisions: ['ownLine', 'ownFace', 'parallelLines'] },
 ];
 
 const MAX_RELEASED_COUNT = 4;
 
-/** Returns the first success, or else the last conflict, which names the lock nearest to the edit. */
+/**
+ * Returns the first success that keeps every locked face straight, or else the first success, or else the
+ * last conflict, which names the lock nearest to the edit.
+ */
 export function tryStrategies(change: number, tryStrategy: (strategy: Strategy) => Attempt): Attempt {
   let attempt = tryStrategy(STRATEGIES[0]);
   let involvesShrinking = !attempt.ok && attempt.involvesShrinking;
   for (const strategy of STRATEGIES.slice(1)) {
-    if (attempt.ok) break;
+    if (isFinal(attempt)) break;
     if (Math.abs(change) >= (strategy.maxChange ?? Infinity)) continue;
     // The shrink rules make no difference unless a face became too short.
     if (strategy.heldLength === 'minimum' && !involvesShrinking) continue;
     const next = tryStrategy(strategy);
     involvesShrinking ||= !next.ok && next.involvesShrinking;
-    if (next.ok || next.blockingId) attempt = next;
+    if (attempt.ok ? isFinal(next) : next.ok || next.blockingId) attempt = next;
   }
   return attempt;
+}
+
+function isFinal(attempt: Attempt): boolean {
+  return attempt.ok && !attempt.dividesLockedFace;
 }
 
 /** Propagates the movement that the model has so far, and checks the constraints on the resulting floor. */
@@ -74,13 +82,22 @@ export function completeAttempt(propagation: Propagation): Attempt {
   }
   const result = applyModel(propagation.model);
   if (!result.ok) return { ...result, involvesShrinking: propagation.enforced.some(isShrinkLimit) };
-  const heldIds = new Set(
-    resolveConstraints(result.floor)
+  return checkConstraints(result, propagation.rules.constraints);
+}
+
+function checkConstraints(attempt: Attempt & { ok: true }, constraints: ResolvedConstraint[]): Attempt {
+  const heldById = new Map(
+    resolveConstraints(attempt.floor)
       .filter(isConstraintSatisfied)
-      .map(({ constraint }) => constraint.id),
+      .map((resolved) => [resolved.constraint.id, resolved]),
   );
-  const broken = propagation.rules.constraints.find(({ constraint }) => !heldIds.has(constraint.id));
-  return broken ? { ok: false, error: { code: 'lengthConflict' }, blockingId: broken.constraint.id } : result;
+  let dividesLockedFace = false;
+  for (const previous of constraints) {
+    const held = heldById.get(previous.constraint.id);
+    if (!held) return { ok: false, error: { code: 'lengthConflict' }, blockingId: previous.constraint.id };
+    dividesLockedFace ||= isSingleFace(previous) && !isSingleFace(held);
+  }
+  return { ...attempt, dividesLockedFace };
 }
 
 /** Retries without one blocking constraint after another. The floor keeps them, broken, for the caller. */

@@ -13,15 +13,15 @@ import type { GetContinuity } from './lineModel';
  */
 export type Division = 'ownLine' | 'parallelLines' | 'ownFace';
 
-export const keepStraight: GetContinuity = () => 'straight';
+export const getStraightContinuity: GetContinuity = () => 'straight';
 
 export function createDivision(
   layout: FloorLayout,
   movingEdge: HalfEdge,
   divisions: Division[],
 ): GetContinuity {
-  if (divisions.length === 0) return keepStraight;
-  const ownWalls = new Set(traceLine(layout, movingEdge, keepStraight).map(({ wall }) => wall));
+  if (divisions.length === 0) return getStraightContinuity;
+  const ownWalls = new Set(traceLine(layout, movingEdge, getStraightContinuity).map(({ wall }) => wall));
   const faceEnds = divisions.includes('ownFace') ? getEndVertices(getRunEdges(movingEdge)) : [];
   const dividesParallelLines = divisions.includes('parallelLines');
   const isParallel = ({ direction }: HalfEdge) => areNearlyCollinear(direction, movingEdge.direction);

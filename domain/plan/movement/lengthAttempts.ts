@@ -5,14 +5,14 @@ import { getFloorLayout } from '../graph/floorLayout';
 import { getEdgeBeyond, getRunEdges } from '../graph/wallGraph';
 import type { HalfEdge } from '../graph/wallGraph';
 import { getOppositeEnd } from '../opposites';
-import { resolveConstraints } from '../queries/constraintSpans';
+import { isSingleFace, resolveConstraints } from '../queries/constraintSpans';
 import type { ResolvedConstraint } from '../queries/constraintSpans';
 import { findRoomFaceOfEdge } from '../queries/roomLayout';
 import type { ResolvedFace } from '../queries/wallFaces';
 import type { Floor, SegmentEnd } from '../types';
 import { completeAttempt, tryStrategies } from './constrainedEdit';
 import type { Attempt } from './constrainedEdit';
-import { createDivision, createKinks, keepStraight } from './continuity';
+import { createDivision, createKinks, getStraightContinuity } from './continuity';
 import type { FaceEnd } from './faceEnd';
 import { areNearlyCollinear, buildLineModel, getLine, isSlanted } from './lineModel';
 import type { GetContinuity, LineModel } from './lineModel';
@@ -51,7 +51,7 @@ export function isCornerOnlyDefault(edit: LengthEdit): boolean {
     !areNearlyCollinear(edge.direction, adjoiningEdge.direction)
   )
     return false;
-  const model = buildLineModel(edit.floor, keepStraight);
+  const model = buildLineModel(edit.floor, getStraightContinuity);
   return !isSlanted(getLine(model, edge)) && !isSlanted(getLine(model, adjoiningEdge));
 }
 
@@ -124,14 +124,14 @@ function tryLength(
   const attempt = completeAttempt(propagation);
   // The typed length itself fails only where another wall comes to cover or divide its face.
   const isFaceBroken = attempt.ok
-    ? !isSingleFace(attempt.floor, constraintId)
+    ? !isOnSingleFace(attempt.floor, constraintId)
     : attempt.blockingId === constraintId;
   return isFaceBroken ? { ok: false, error: { code: 'wallsCross' } } : attempt;
 }
 
-function isSingleFace(floor: Floor, constraintId: string): boolean {
+function isOnSingleFace(floor: Floor, constraintId: string): boolean {
   return resolveConstraints(floor).some(
-    ({ constraint, first, last }) => constraint.id === constraintId && first.face.id === last.face.id,
+    (resolved) => resolved.constraint.id === constraintId && isSingleFace(resolved),
   );
 }
 

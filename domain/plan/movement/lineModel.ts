@@ -194,10 +194,11 @@ function addNodes(model: LineModel, vertex: Vertex, getContinuity: GetContinuity
   }
 
   const parts = steppedEdges.map((edge) => getLine(model, edge));
-  const carrier = lines.find((line) => !parts.includes(line)) ?? addStepLine(model, vertex, parts[0].normal);
+  const crossingLine =
+    lines.find((line) => !parts.includes(line)) ?? addStepLine(model, vertex, parts[0].normal);
   model.nodesByVertex.set(
     vertex,
-    parts.map((part) => addNode(model, vertex, [part, carrier])),
+    parts.map((part) => addNode(model, vertex, [part, crossingLine])),
   );
 }
 

@@ -8,7 +8,7 @@ import { SELECTION_NOT_FOUND } from '../limits';
 import { resolveFace } from '../queries/wallFaces';
 import type { ResolvedFace } from '../queries/wallFaces';
 import type { Floor } from '../types';
-import { keepStraight } from './continuity';
+import { getStraightContinuity } from './continuity';
 import { applyDrag, createDragPropagation, findDragLimit, finishDrag } from './drag';
 import type { DragLimit, DragOptions } from './drag';
 import { resetVariables } from './lineGeometry';
@@ -43,7 +43,7 @@ export function moveWallFace(
 
 function createWallDrag(floor: Floor, { face, edges: [edge] }: ResolvedFace): WallDrag {
   const layout = getFloorLayout(floor);
-  const lineWalls = new Set(traceLine(layout, edge, keepStraight).map(({ wall }) => wall));
+  const lineWalls = new Set(traceLine(layout, edge, getStraightContinuity).map(({ wall }) => wall));
   const model = buildLineModel(floor, ({ wall, end }) =>
     lineWalls.has(wall) && isStraightJoint(layout.outgoingByVertexId.get(end.id)!) ? 'stepped' : 'straight',
   );

@@ -39,7 +39,7 @@ export function setWallLength(
   const tryWalls: TryEdit = (held) => tryMovingWalls(edit, held);
   const tryDefault =
     resolution === 'moveCornerOnly' || isCornerOnlyDefault(edit)
-      ? withFallback(tryCorner, tryWalls)
+      ? createFallbackEdit(tryCorner, tryWalls)
       : tryWalls;
 
   const attempt = tryDefault(constraints);
@@ -74,7 +74,7 @@ function createLengthEdit(
   return { floor: updateRecord(floor, { lengthConstraints }), target, length, movingEnd, constraintId: id };
 }
 
-function withFallback(tryFirst: TryEdit, trySecond: TryEdit): TryEdit {
+function createFallbackEdit(tryFirst: TryEdit, trySecond: TryEdit): TryEdit {
   return (constraints) => {
     const first = tryFirst(constraints);
     if (first.ok) return first;

@@ -74,7 +74,7 @@ test('a wall that bounds no room grows around its centreline', () => {
   });
 });
 
-test('a partition between locked lengths names the one in the way', () => {
+test('a partition between locked lengths names the blocking one', () => {
   const divided = addWallPath(typeLength(buildRectangleFloor(6.15, 3), 1, 0, 6.15), [
     [3.075, -0.075],
     [3.075, 3.075],

@@ -8,7 +8,7 @@ import {
   sliceRange,
   spanAround,
   splitRange,
-  spreadOver,
+  getEvenPositions,
   takeEnd,
   takeEnds,
   takeStart,
@@ -90,7 +90,7 @@ function drawPictures({ x, z }: Footprint, count = 1): SymbolShape[] {
 
 function drawZigzag(x: Range, z: Range, foldCount: number): SymbolShape {
   return drawLine(
-    spreadOver(x, foldCount + 1).map((fold, index) => [fold, z[index % 2]]),
+    getEvenPositions(x, foldCount + 1).map((fold, index) => [fold, z[index % 2]]),
     BODY_LINE,
   );
 }

@@ -110,8 +110,8 @@ function drawQuadrantShower({ x, z }: Footprint): SymbolShape[] {
   ];
 }
 
-function drawScreen({ x, z }: Footprint, share: number): SymbolShape {
-  return drawRectangle(sliceRange(x, 0, share), takeEnd(z, 0.03), { ...DARK_PART, layer: 2 });
+function drawScreen({ x, z }: Footprint, fraction: number): SymbolShape {
+  return drawRectangle(sliceRange(x, 0, fraction), takeEnd(z, 0.03), { ...DARK_PART, layer: 2 });
 }
 
 function drawPan(x: Range, z: Range): SymbolShape[] {
@@ -124,10 +124,10 @@ function drawPan(x: Range, z: Range): SymbolShape[] {
   ];
 }
 
-function drawToilet({ x, z }: Footprint, panShare = 0.96): SymbolShape[] {
+function drawToilet({ x, z }: Footprint, panFraction = 0.96): SymbolShape[] {
   const cistern = sliceRange(z, 0, 0.27);
   return [
-    ...drawPan(shrinkRange(x, panShare), sliceRange(z, 0.14, 1)),
+    ...drawPan(shrinkRange(x, panFraction), sliceRange(z, 0.14, 1)),
     drawRectangle(x, cistern, TOP_PART, 0.03),
     drawCircle([0, getCenter(cistern)], 0.025, DETAIL),
   ];

@@ -7,7 +7,7 @@ import {
   sliceRange,
   spanAround,
   splitRange,
-  spreadOver,
+  getEvenPositions,
   takeEnds,
   takeStart,
   type Point2,
@@ -46,15 +46,15 @@ const POTTED_FOLIAGE: ShapeStyle = { ...FOLIAGE, layer: 1 };
 function drawLeaves(
   { x, z }: Footprint,
   count: number,
-  widthShare: number,
+  widthFraction: number,
   style: ShapeStyle,
 ): SymbolShape[] {
   const [centerX, centerZ] = [getCenter(x), getCenter(z)];
   return getRingPoints(x, z, count).map(([tipX, tipZ]) => {
     const [u, v] = [tipX - centerX, tipZ - centerZ];
     const getPoint = (along: number, across: number): Point2 => [
-      centerX + u * along - v * across * widthShare,
-      centerZ + v * along + u * across * widthShare,
+      centerX + u * along - v * across * widthFraction,
+      centerZ + v * along + u * across * widthFraction,
     ];
     return drawPolygon(
       [
@@ -70,19 +70,19 @@ function drawLeaves(
   });
 }
 
-function drawPlant({ x, z }: Footprint, leafCount = 7, widthShare = 0.2): SymbolShape[] {
+function drawPlant({ x, z }: Footprint, leafCount = 7, widthFraction = 0.2): SymbolShape[] {
   const heart = { x: shrinkRange(x, 0.58), z: shrinkRange(z, 0.58) };
   return [
-    ...drawLeaves({ x, z }, leafCount, widthShare, FOLIAGE),
-    ...drawLeaves(heart, 4, widthShare * 1.2, POTTED_FOLIAGE),
+    ...drawLeaves({ x, z }, leafCount, widthFraction, FOLIAGE),
+    ...drawLeaves(heart, 4, widthFraction * 1.2, POTTED_FOLIAGE),
   ];
 }
 
 /** Draws a scalloped crown with its branches. */
 function drawTree({ x, z }: Footprint): SymbolShape[] {
   const crown = traceEllipse(x, z, 44).map(([u, v], index): Point2 => {
-    const share = [0.86, 0.97, 1, 0.97][index % 4];
-    return [u * share, v * share];
+    const fraction = [0.86, 0.97, 1, 0.97][index % 4];
+    return [u * fraction, v * fraction];
   });
   return [
     drawPolygon(crown, FOLIAGE),
@@ -99,7 +99,7 @@ function drawPlanter({ x, z }: Footprint): SymbolShape[] {
 }
 
 function drawHedge({ x, z }: Footprint): SymbolShape[] {
-  const steps = spreadOver(insetRange(x, 0.06), countParts(x, 0.3, 20) * 3 + 1);
+  const steps = getEvenPositions(insetRange(x, 0.06), countParts(x, 0.3, 20) * 3 + 1);
   const traceEdge = (edge: number, inwards: number) =>
     steps.map((step, index): Point2 => [step, edge + (index % 3 ? 0 : inwards)]);
   const outline: Point2[] = [

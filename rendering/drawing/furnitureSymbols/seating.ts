@@ -147,9 +147,9 @@ function drawRecliner({ x, z }: Footprint): SymbolShape[] {
   ];
 }
 
-/** Draws a back that curves around the rear of a seat, over `share` of the depth. */
-function drawCurvedBack({ x, z }: Footprint, share: number, thickness: number): SymbolShape {
-  const radiusV = getLength(z) * share;
+/** Draws a back that curves around the rear of a seat, over `fraction` of the depth. */
+function drawCurvedBack({ x, z }: Footprint, fraction: number, thickness: number): SymbolShape {
+  const radiusV = getLength(z) * fraction;
   const center: Point2 = [0, z[0] + radiusV + thickness / 2];
   const path = traceArc({
     center,

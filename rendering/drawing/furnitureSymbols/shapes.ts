@@ -134,14 +134,14 @@ export function drawSpokes(x: Range, z: Range, count: number, style = DETAIL): S
   return getRingPoints(x, z, count).map((end) => drawLine([[getCenter(x), getCenter(z)], end], style));
 }
 
-/** Returns the middle `share` of `range`. */
-export function shrinkRange(range: Range, share: number): Range {
-  return spanAround(getCenter(range), getLength(range) * share);
+/** Returns the middle `fraction` of `range`. */
+export function shrinkRange(range: Range, fraction: number): Range {
+  return spanAround(getCenter(range), getLength(range) * fraction);
 }
 
-/** Returns the largest centred square of a footprint, scaled by `share`. */
-export function getCenterSquare({ x, z }: Footprint, share: number): [Range, Range] {
-  const side = Math.min(getLength(x), getLength(z)) * share;
+/** Returns the largest centred square of a footprint, scaled by `fraction`. */
+export function getCenterSquare({ x, z }: Footprint, fraction: number): [Range, Range] {
+  const side = Math.min(getLength(x), getLength(z)) * fraction;
   return [spanAround(getCenter(x), side), spanAround(getCenter(z), side)];
 }
 

@@ -6,7 +6,7 @@ import {
   sliceRange,
   spanAround,
   splitRange,
-  spreadOver,
+  getEvenPositions,
   takeEnd,
 } from '@/rendering/scene/parts/range';
 
@@ -52,7 +52,7 @@ function drawChest({ x, z }: Footprint, pitch = 0.75): SymbolShape[] {
 
 function drawHangers({ x, z }: Footprint): SymbolShape[] {
   const [back, front] = shrinkRange(z, 0.72);
-  const hangers = spreadOver(insetRange(x, 0.1), countParts(x, 0.13, 30)).map((center, index) => {
+  const hangers = getEvenPositions(insetRange(x, 0.1), countParts(x, 0.13, 30)).map((center, index) => {
     const skew = index % 3 === 1 ? -0.025 : 0.025;
     return drawLine([
       [center + skew, back],
@@ -112,7 +112,7 @@ function drawBins({ x, z }: Footprint): SymbolShape[] {
 }
 
 function drawHooks({ x, z }: Footprint): SymbolShape[] {
-  const hooks = spreadOver(insetRange(x, 0.1), countParts(x, 0.16, 11)).map((center) =>
+  const hooks = getEvenPositions(insetRange(x, 0.1), countParts(x, 0.16, 11)).map((center) =>
     drawLineAlongZ(center, sliceRange(z, 0.2, 0.9), MARK),
   );
   return [drawRectangle(x, sliceRange(z, 0, 0.2), BODY), ...hooks];

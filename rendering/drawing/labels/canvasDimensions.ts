@@ -78,7 +78,7 @@ export function placeOutsideChains(
     return isPlaced;
   }
 
-  const rejectChained = (groups: FaceGroup[], isTopOrLeft: boolean) =>
+  const filterUnchainedGroups = (groups: FaceGroup[], isTopOrLeft: boolean) =>
     groups.filter(
       (group) => !group.some((face) => isTopOrLeftFace(face) === isTopOrLeft && placeInChain(group, face)),
     );
@@ -86,8 +86,8 @@ export function placeOutsideChains(
     .map(({ measurement }) =>
       groupFacesBySpan(measurement.faces).filter(([{ length }]) => length * scale >= MIN_DIMENSION_LENGTH),
     )
-    .map((groups) => rejectChained(groups, true))
-    .map((groups) => rejectChained(groups, false))
+    .map((groups) => filterUnchainedGroups(groups, true))
+    .map((groups) => filterUnchainedGroups(groups, false))
     .map((groups) =>
       groups.filter(
         (group) => isEmphasized(layout, group) || (scale >= MIN_INSIDE_DIMENSION_SCALE && !isRepeated(group)),

@@ -164,7 +164,7 @@ describe('room names', () => {
 });
 
 describe('zooming', () => {
-  test('labels thin out when zoomed away', () => {
+  test('fewer labels show when zoomed out', () => {
     expect(getLabelTexts(drawFloor(buildFurnishedFlat(), 4))).toEqual(['7.50', '10.10']);
   });
 

@@ -18,7 +18,7 @@ export function subtractObstacles(rectangles: Bounds[], obstacles: Bounds[], min
 
 function subtractObstacle(rectangles: Bounds[], obstacle: Bounds, { width, height }: Size): Bounds[] {
   const kept: Bounds[] = [];
-  const pieces: Bounds[] = [];
+  const remainders: Bounds[] = [];
   for (let index = 0; index < rectangles.length; index++) {
     const { minX, minY, maxX, maxY } = rectangles[index];
     const isClear =
@@ -30,13 +30,13 @@ function subtractObstacle(rectangles: Bounds[], obstacle: Bounds, { width, heigh
       kept.push(rectangles[index]);
       continue;
     }
-    if (obstacle.minX - minX >= width) pieces.push({ minX, minY, maxX: obstacle.minX, maxY });
-    if (maxX - obstacle.maxX >= width) pieces.push({ minX: obstacle.maxX, minY, maxX, maxY });
-    if (obstacle.minY - minY >= height) pieces.push({ minX, minY, maxX, maxY: obstacle.minY });
-    if (maxY - obstacle.maxY >= height) pieces.push({ minX, minY: obstacle.maxY, maxX, maxY });
+    if (obstacle.minX - minX >= width) remainders.push({ minX, minY, maxX: obstacle.minX, maxY });
+    if (maxX - obstacle.maxX >= width) remainders.push({ minX: obstacle.maxX, minY, maxX, maxY });
+    if (obstacle.minY - minY >= height) remainders.push({ minX, minY, maxX, maxY: obstacle.minY });
+    if (maxY - obstacle.maxY >= height) remainders.push({ minX, minY: obstacle.maxY, maxX, maxY });
   }
-  for (let piece = pieces.pop(); piece; piece = pieces.pop()) {
-    if (!isContainedInAny(piece, pieces) && !isContainedInAny(piece, kept)) kept.push(piece);
+  for (let remainder = remainders.pop(); remainder; remainder = remainders.pop()) {
+    if (!isContainedInAny(remainder, remainders) && !isContainedInAny(remainder, kept)) kept.push(remainder);
   }
   return kept;
 }

@@ -39,7 +39,7 @@ export function placeOverallDimensions(
   const silhouette = getWallSilhouette(building);
   const end = { x: maxX, y: maxY };
 
-  function placeOverall(along: Axis, start: Point, normal: Point, overhang: number): void {
+  function placeOverallDimension(along: Axis, start: Point, normal: Point, overhang: number): void {
     const length = end[along] - start[along];
     const line = createLine({ start, end }, normal, Math.max(DIMENSION_OFFSET, overhang + rowGap), transform);
     const getGap = (corner: Point) =>
@@ -49,8 +49,8 @@ export function placeOverallDimensions(
     placeDimension(annotations, outside, { key: `overall-${along}`, line, texts, style, allowsOverhang });
   }
 
-  placeOverall('x', { x: minX, y: maxY }, { x: 0, y: 1 }, occupied.maxY - wallBounds.maxY);
-  placeOverall('y', { x: maxX, y: minY }, { x: 1, y: 0 }, occupied.maxX - wallBounds.maxX);
+  placeOverallDimension('x', { x: minX, y: maxY }, { x: 0, y: 1 }, occupied.maxY - wallBounds.maxY);
+  placeOverallDimension('y', { x: maxX, y: minY }, { x: 1, y: 0 }, occupied.maxX - wallBounds.maxX);
 }
 
 /** Returns the metres from `corner` of the bounds to the nearest point of the walls with the same `along` coordinate. */

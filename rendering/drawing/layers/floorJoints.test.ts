@@ -43,6 +43,6 @@ test.each(['grid', 'runningBond', 'planks', 'herringbone'] as const)(
   },
 );
 
-test('joints are left out when zoomed too far away to tell apart', () => {
+test('joints are left out below the minimum spacing on screen', () => {
   expect(traceFloorJoints([getRectangleCorners(0, 0, 9, 9)], TILES, { ...TRANSFORM, scale: 4 })).toBe('');
 });

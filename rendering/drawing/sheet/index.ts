@@ -98,8 +98,8 @@ function getHeight({ minY, maxY }: Bounds): number {
 function chooseScale(floor: Floor, bounds: Bounds): number {
   const longEdge = Math.max(getWidth(bounds), getHeight(bounds));
   const figureCount = getWallFaces(floor).length + 2 * floor.openings.length;
-  const spaciousScale = FIGURE_SPACING * Math.sqrt(figureCount / (getWidth(bounds) * getHeight(bounds)));
-  const scale = clamp(spaciousScale, PLAN_LONG_EDGE.min / longEdge, PLAN_LONG_EDGE.preferredMax / longEdge);
+  const preferredScale = FIGURE_SPACING * Math.sqrt(figureCount / (getWidth(bounds) * getHeight(bounds)));
+  const scale = clamp(preferredScale, PLAN_LONG_EDGE.min / longEdge, PLAN_LONG_EDGE.preferredMax / longEdge);
   return Math.min(clamp(scale, SCALE_RANGE.min, SCALE_RANGE.max), PLAN_LONG_EDGE.max / longEdge);
 }
 

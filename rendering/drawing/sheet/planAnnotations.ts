@@ -107,8 +107,8 @@ function compareInReadingOrder(a: OpeningShape, b: OpeningShape): number {
 }
 
 function markWalls({ geometry }: FloorScene, text: SheetText, addMarkers: AddMarkers): Table {
-  const { usual, exceptions } = summarizeWallThicknesses(geometry);
-  const rows = usual.map(({ role, thickness }): TableRow => ({
+  const { defaults, exceptions } = summarizeWallThicknesses(geometry);
+  const rows = defaults.map(({ role, thickness }): TableRow => ({
     cells: [text.getTerm(`${role}Walls`), text.formatDecimal(thickness)],
   }));
   exceptions.forEach(({ thickness, walls }) => {

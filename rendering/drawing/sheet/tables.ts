@@ -11,7 +11,7 @@ import type { Table, TableRow } from './sheetTypes';
 /** A row or a heading, with the cell widths of its table. */
 type TableLine = TableRow & { cellWidths: number[]; isHeading: boolean };
 
-/** The tables flow from one column into the next, as text does in a newspaper. */
+/** A table that fills one column continues in the next. */
 export type TableLayout = { columns: TableLine[][]; columnWidth: number; height: number };
 
 const LINE_HEIGHT = 15;
@@ -30,8 +30,8 @@ export function layoutTables(tables: Table[], width: number): TableLayout {
   const columnWidth = (width + COLUMN_GAP) / columnCount - COLUMN_GAP;
   const rowCount = sumValues(tables.map(({ rows }) => rows.length));
   let lineCount = Math.ceil(rowCount / columnCount) + 1;
-  while (flowIntoColumns(tables, lineCount).length > columnCount) lineCount++;
-  const columns = flowIntoColumns(tables, lineCount);
+  while (splitIntoColumns(tables, lineCount).length > columnCount) lineCount++;
+  const columns = splitIntoColumns(tables, lineCount);
   return { columns, columnWidth, height: Math.max(...columns.map(({ length }) => length)) * LINE_HEIGHT };
 }
 
@@ -60,7 +60,7 @@ function measureCellWidths({ headings, rows }: Table): number[] {
 }
 
 /** A table that continues in the next column repeats its heading there. */
-function flowIntoColumns(tables: Table[], maxLineCount: number): TableLine[][] {
+function splitIntoColumns(tables: Table[], maxLineCount: number): TableLine[][] {
   const columns: TableLine[][] = [[]];
   tables.forEach((table) => {
     const cellWidths = measureCellWidths(table);

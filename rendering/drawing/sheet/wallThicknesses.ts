@@ -11,23 +11,23 @@ type ThicknessGroup = { thickness: number; walls: WallShape[] };
 
 type WallThicknesses = {
   /** For each role on the floor, the thickness of most of its length. */
-  usual: { role: WallRole; thickness: number }[];
+  defaults: { role: WallRole; thickness: number }[];
   /** The other walls, in ascending order of thickness. */
   exceptions: ThicknessGroup[];
 };
 
 export function summarizeWallThicknesses(geometry: FloorGeometry): WallThicknesses {
   const wallsByRole = groupBy(geometry.wallShapes, (shape) => getWallRole(geometry, shape));
-  const usual: WallThicknesses['usual'] = [];
+  const defaults: WallThicknesses['defaults'] = [];
   const otherWalls: WallShape[] = [];
   WALL_ROLES.forEach((role) => {
     const groups = groupByThickness(wallsByRole.get(role) ?? []).sort(
       (a, b) => getTotalLength(b) - getTotalLength(a),
     );
-    if (groups.length > 0) usual.push({ role, thickness: groups[0].thickness });
+    if (groups.length > 0) defaults.push({ role, thickness: groups[0].thickness });
     groups.slice(1).forEach(({ walls }) => otherWalls.push(...walls));
   });
-  return { usual, exceptions: groupByThickness(otherWalls).sort((a, b) => a.thickness - b.thickness) };
+  return { defaults, exceptions: groupByThickness(otherWalls).sort((a, b) => a.thickness - b.thickness) };
 }
 
 /** False when a longer one of `walls` continues `shape` in a straight line, so that one marker serves both. */

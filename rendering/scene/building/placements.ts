@@ -42,10 +42,14 @@ export function findWallBehind(item: FurnitureItem, floor: Floor, layout: WallLa
 /** An item that rests on a wall shelf shares the shelf's rule. */
 function getCutRule(item: FurnitureItem, floor: Floor, layout: WallLayout): CutRule {
   if (item.mount === 'ceiling') return { kind: 'ceilingHung' };
-  const carrier = item.mount === 'surface' ? findSupport(floor, item) : item;
-  const wall = carrier?.mount === 'wall' ? findWallBehind(carrier, floor, layout) : undefined;
-  if (!carrier || !wall) return { kind: 'standing', top: item.height };
-  return { kind: 'wallHung', wall, base: getDecorationBase(getTopElevation(floor, carrier), wall, layout) };
+  const mountedItem = item.mount === 'surface' ? findSupport(floor, item) : item;
+  const wall = mountedItem?.mount === 'wall' ? findWallBehind(mountedItem, floor, layout) : undefined;
+  if (!mountedItem || !wall) return { kind: 'standing', top: item.height };
+  return {
+    kind: 'wallHung',
+    wall,
+    base: getDecorationBase(getTopElevation(floor, mountedItem), wall, layout),
+  };
 }
 
 export function placeItem(item: FurnitureItem, elevation: number, cutRule: CutRule): Placement {

@@ -10,7 +10,7 @@ import type { Point } from '@/domain/geometry/vector';
 
 /** Keeps the well's rim off the plane of a wall that the stairs touch. */
 const WELL_INSET = 0.015;
-const DECIMAL_PLACES = 6;
+const DECIMAL_PLACE_COUNT = 6;
 
 export function findStairs(furniture: FurnitureItem[]): FurnitureItem[] {
   return furniture.filter(isStairs);
@@ -36,7 +36,7 @@ export function subtractStairwells(polygon: PolygonWithHoles, wells: Point[][]):
     [polygon.outline],
     nearWells.concat(clockwiseHoles),
     FillRule.NonZero,
-    DECIMAL_PLACES,
+    DECIMAL_PLACE_COUNT,
   );
   const holes = rings.filter((ring) => getSignedArea(ring) < 0);
   return rings

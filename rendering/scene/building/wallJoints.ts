@@ -19,11 +19,11 @@ import type { Junction } from './wallLayout';
 
 /** Metres in front of a face at which a wall body is looked for. */
 const PROBE_DISTANCE = 0.0005;
-/** Shares of a face's length. A thinner neighbour covers only the middle, or one half, of a wall's end. */
+/** Fractions of a face's length. A thinner neighbour covers only the middle, or one half, of a wall's end. */
 const PROBE_RATIOS = [0.02, 0.98];
 
 /** A face inside the junction must be left out: its edge would show through in a 16-bit depth buffer. */
-function isFaceBuried(face: Segment, normal: Point, { shapes }: Junction): boolean {
+function isFaceInsideJunction(face: Segment, normal: Point, { shapes }: Junction): boolean {
   return PROBE_RATIOS.every((ratio) => {
     const probe = offsetPoint(interpolatePoints(face.start, face.end, ratio), normal, PROBE_DISTANCE);
     return shapes.some((shape) => isPointInRing(probe, shape.outline));
@@ -33,7 +33,7 @@ function isFaceBuried(face: Segment, normal: Point, { shapes }: Junction): boole
 function addJointFace(context: WallContext, face: Segment, junction: Junction): void {
   const { builder, height, styles, wall } = context;
   const normal = getNormal(getDirection(face.start, face.end));
-  if (getDistance(face.start, face.end) < EPSILON || isFaceBuried(face, normal, junction)) return;
+  if (getDistance(face.start, face.end) < EPSILON || isFaceInsideJunction(face, normal, junction)) return;
   const alignment = getDotProduct(normal, wall.shape.normal);
   const side = alignment > 0 ? 'inside' : 'outside';
   const styleIndex = Math.abs(alignment) > 1 - EPSILON ? styles[side] : styles.edge;

@@ -25,11 +25,11 @@ export class WalkCamera {
 
   constructor(setup: CameraSetup, view: WalkView | null) {
     this.setup = setup;
-    this.view = keepValidView(view, setup.activeFloor);
+    this.view = getValidView(view, setup.activeFloor);
   }
 
   configure(setup: CameraSetup): void {
-    if (setup.activeFloor !== this.setup.activeFloor) this.view = keepValidView(this.view, setup.activeFloor);
+    if (setup.activeFloor !== this.setup.activeFloor) this.view = getValidView(this.view, setup.activeFloor);
     this.setup = setup;
   }
 
@@ -94,6 +94,6 @@ export class WalkCamera {
   }
 }
 
-function keepValidView(view: WalkView | null, floor: Floor): WalkView | null {
+function getValidView(view: WalkView | null, floor: Floor): WalkView | null {
   return view?.floorId === floor.id && isWalkablePosition(floor, view.walker.position) ? view : null;
 }

@@ -6,8 +6,8 @@ import type { ModelMesh } from '../meshData';
 
 /** Square metres. Smaller triangles belong to taps, handles and legs, which cast no shadow of note. */
 const MIN_TRIANGLE_AREA = 0.012;
-/** Above π / 4, the share that a disc covers. */
-const MIN_COVERED_SHARE = 0.86;
+/** Above π / 4, the fraction that a disc covers. */
+const MIN_COVERED_FRACTION = 0.86;
 
 /** Returns the x and y bounds of the model's bulk as seen from the front, or null unless it is rectangular. */
 export const findFrontSilhouette = memoizeByIdentity((mesh: ModelMesh): Bounds | null => {
@@ -31,5 +31,5 @@ export const findFrontSilhouette = memoizeByIdentity((mesh: ModelMesh): Bounds |
   if (corners.length === 0) return null;
   const bounds = getBounds(corners);
   const boundsArea = (bounds.maxX - bounds.minX) * (bounds.maxY - bounds.minY);
-  return coveredArea >= MIN_COVERED_SHARE * boundsArea ? bounds : null;
+  return coveredArea >= MIN_COVERED_FRACTION * boundsArea ? bounds : null;
 });

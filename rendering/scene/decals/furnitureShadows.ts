@@ -16,12 +16,12 @@ import { findFrontSilhouette } from './frontSilhouette';
 import { findSolidRanges, getDistanceAlongFace } from './solidRanges';
 
 const CONTACT_SHADOW = { blur: 0.3, spread: 0.05, strength: 3.8 };
-/** The blur grows with the item's depth, and the shadow falls by a share of the blur. */
+/** The blur grows with the item's depth, and the shadow falls by a fraction of the blur. */
 const WALL_SHADOW = { blurPerDepth: 0.6, minBlur: 0.04, maxBlur: 0.28, dropPerBlur: 0.3, strength: 1.1 };
 /** Cosine of the angle within which an item's back is parallel to a wall. */
 const MIN_ALIGNMENT = 0.98;
 /** Excludes an item that is mostly legs, such as a table. */
-const MIN_BULK_HEIGHT_SHARE = 0.35;
+const MIN_BULK_HEIGHT_FRACTION = 0.35;
 
 export function getContactShadow(
   item: FurnitureItem,
@@ -61,7 +61,7 @@ export function findShadowOnWall(
       wallIds.includes(wall.shape.wall.id) && getDotProduct(normal, front) > MIN_ALIGNMENT,
   );
   const silhouette = face && findFrontSilhouette(getFurnitureMesh(item));
-  if (!face || !silhouette || silhouette.maxY - silhouette.minY < item.height * MIN_BULK_HEIGHT_SHARE)
+  if (!face || !silhouette || silhouette.maxY - silhouette.minY < item.height * MIN_BULK_HEIGHT_FRACTION)
     return null;
   const distance = getDistanceAlongFace(face, item);
   const solidRange = findSolidRanges(face, [0, face.length], layout).find(

@@ -33,7 +33,7 @@ function getShadowRange(face: WallFace, room: RoomMeasurement): Range {
 }
 
 /** The two faces of a wall that stands free in a room cast one shadow between them. */
-function getShadowShare(face: WallFace, layout: WallLayout): number {
+function getShadowFraction(face: WallFace, layout: WallLayout): number {
   const rooms = layout.wallsById.get(face.wallIds[0])?.rooms;
   return rooms?.inside === rooms?.outside ? 0.5 : 1;
 }
@@ -52,7 +52,7 @@ export function getFloorEdgeShadows(room: RoomMeasurement, layout: WallLayout): 
       box: getEdgeBox(face, range),
       blur: EDGE_SHADOW.blur,
       exposure: WARM_SHADE,
-      strength: EDGE_SHADOW.floorStrength * getShadowShare(face, layout),
+      strength: EDGE_SHADOW.floorStrength * getShadowFraction(face, layout),
       outline: room.outline,
     })),
   );
@@ -65,7 +65,7 @@ export function getCeilingEdgeShadows(room: RoomMeasurement, layout: WallLayout)
     box: getEdgeBox(face, getShadowRange(face, room)),
     blur: EDGE_SHADOW.blur,
     exposure: WARM_SHADE,
-    strength: EDGE_SHADOW.ceilingStrength * getShadowShare(face, layout),
+    strength: EDGE_SHADOW.ceilingStrength * getShadowFraction(face, layout),
     outline: room.outline,
   }));
 }

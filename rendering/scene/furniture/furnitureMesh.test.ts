@@ -32,7 +32,7 @@ function findInvalidIds(isValid: (entry: CatalogEntry) => boolean, entries = cat
   return entries.filter((entry) => !isValid(entry)).map((entry) => entry.id);
 }
 
-function fitsWithin(mesh: ModelMesh, { width, depth, height }: Size): boolean {
+function doesMeshFit(mesh: ModelMesh, { width, depth, height }: Size): boolean {
   const { min, max } = measureBounds(mesh);
   const overhangs = [
     -min.x - width / 2,
@@ -55,7 +55,7 @@ describe.each<[name: string, changes: Partial<Size>, maxTriangleCount: number]>(
   it('stays within its stated box', () => {
     expect(
       findInvalidIds((entry) =>
-        fitsWithin(getMesh(entry.id, changes), { ...getDefaultSize(entry), ...changes }),
+        doesMeshFit(getMesh(entry.id, changes), { ...getDefaultSize(entry), ...changes }),
       ),
     ).toEqual([]);
   });
@@ -79,7 +79,7 @@ describe('getFurnitureMesh', () => {
     expect(findInvalidIds(isFilled)).toEqual([]);
   });
 
-  it('keeps the five pieces of the benchmark room within 3,000 triangles', () => {
+  it('keeps the five items of the benchmark room within 3,000 triangles', () => {
     const ids = ['sofa-three-seat', 'coffee-table', 'armchair', 'bookcase', 'bedside-table'];
 
     expect(ids.reduce((count, id) => count + countTriangles(getMesh(id)), 0)).toBeLessThanOrEqual(3000);

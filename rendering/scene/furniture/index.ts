@@ -31,7 +31,7 @@ function buildFurnitureMesh(item: FurnitureAppearance): ModelMesh {
   const mesh = new MeshBuilder();
   model.build(mesh, { ...box, width, depth, height, color: item.tint ?? entry.defaultColor });
 
-  // One mapping shrinks a piece below its layout size, and pulls in any part that overhangs the box.
+  // One mapping shrinks an item below its layout size, and pulls in any part that overhangs the box.
   const bounds = measureMesh(mesh);
   const source = {
     x: uniteRanges(box.x, bounds.x),

@@ -1,4 +1,4 @@
-/** Proportions that a piece's 3D model and its plan symbol share. */
+/** Proportions that an item's 3D model and its plan symbol share. */
 import { traceArc } from '../parts/outline';
 import {
   countParts,
@@ -12,11 +12,11 @@ import {
   type Range,
 } from '../parts/range';
 
-/** Below this share of its catalogue size a piece is scaled down, since its fixed parts no longer fit. */
-const MIN_LAYOUT_SHARE = 0.62;
+/** Below this fraction of its catalogue size an item is scaled down, since its fixed parts no longer fit. */
+const MIN_LAYOUT_FRACTION = 0.62;
 
 export function getLayoutLength(length: number, defaultLength: number): number {
-  return Math.max(length, defaultLength * MIN_LAYOUT_SHARE);
+  return Math.max(length, defaultLength * MIN_LAYOUT_FRACTION);
 }
 
 export const SOFA_BACK_DEPTH = 0.16;
@@ -96,10 +96,10 @@ export function traceCornerRun(x: Range, z: Range, runDepth: number): Point2[] {
   ];
 }
 
-/** Returns a rectangle whose front right corner is rounded over `share` of each side. */
-export function traceQuadrant(x: Range, z: Range, share: number): Point2[] {
-  const radius = getLength(x) * share;
-  const radiusV = getLength(z) * share;
+/** Returns a rectangle whose front right corner is rounded over `fraction` of each side. */
+export function traceQuadrant(x: Range, z: Range, fraction: number): Point2[] {
+  const radius = getLength(x) * fraction;
+  const radiusV = getLength(z) * fraction;
   const arc = traceArc({
     center: [x[1] - radius, z[1] - radiusV],
     radius,

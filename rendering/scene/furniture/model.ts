@@ -16,7 +16,7 @@ export type ModelFamily = {
   noShadow?: Record<string, ModelBuilder>;
 };
 
-/** For a piece without repeating parts: `addParts` draws it at its usual size, and it is scaled as a whole. */
+/** For an item without repeating parts: `addParts` draws it at its usual size, and it is scaled as a whole. */
 export function scaleToBox(addParts: (mesh: MeshBuilder, color: string) => void): ModelBuilder {
   return (mesh, spec) => {
     addParts(mesh, spec.color);

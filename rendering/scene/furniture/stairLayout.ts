@@ -18,7 +18,7 @@ const MAX_FLIGHT_TREAD_COUNT = 18;
 const RAILING_INSET = 0.035;
 const SPIRAL_TREAD_COUNT = 13;
 const SPIRAL_SWEEP_DEGREES = 325;
-const SPIRAL_CORE_SHARE = 0.06;
+const SPIRAL_CORE_FRACTION = 0.06;
 
 function splitFlight(run: Range): Range[] {
   return splitRange(run, countParts(run, TREAD_DEPTH, MAX_FLIGHT_TREAD_COUNT));
@@ -95,13 +95,13 @@ export function layOutHalfTurnStairs(x: Range, z: Range): StairLayout {
 }
 
 export function layOutSpiralStairs(x: Range, z: Range): StairLayout {
-  const traceRing = (share: number, angles: Range, segmentCount: number) =>
-    traceArc({ center: [0, 0], radius: x[1] * share, radiusV: z[1] * share, angles, segmentCount });
+  const traceRing = (fraction: number, angles: Range, segmentCount: number) =>
+    traceArc({ center: [0, 0], radius: x[1] * fraction, radiusV: z[1] * fraction, angles, segmentCount });
   const sectors = splitRange([90 - SPIRAL_SWEEP_DEGREES, 90], SPIRAL_TREAD_COUNT).reverse();
   return {
     treads: sectors.map((sector) => [
       ...traceRing(1, sector, 2),
-      ...traceRing(SPIRAL_CORE_SHARE, sector, 1).reverse(),
+      ...traceRing(SPIRAL_CORE_FRACTION, sector, 1).reverse(),
     ]),
     railings: [sectors.map((sector) => traceRing(0.96, sector, 2)[1])],
   };

@@ -72,8 +72,13 @@ function addFanlight(builder: JoineryBuilder, spec: JoinerySpec, finish: Joinery
   }
   const hub: Point2 = [0, getSpringHeight(spec)];
   FAN_BAR_POINT_INDICES.forEach((index) => {
-    const widen = ([x, y]: Point2, sign: number): Point2 => [x + sign * FAN_BAR_HALF_WIDTH, y];
-    const outline = [widen(hub, -1), widen(hub, 1), widen(outer[index], 1), widen(outer[index], -1)];
+    const offsetAlongX = ([x, y]: Point2, sign: number): Point2 => [x + sign * FAN_BAR_HALF_WIDTH, y];
+    const outline = [
+      offsetAlongX(hub, -1),
+      offsetAlongX(hub, 1),
+      offsetAlongX(outer[index], 1),
+      offsetAlongX(outer[index], -1),
+    ];
     builder.addPrism(outline, spanAround(0, PANEL_THICKNESS), finish);
   });
   builder.addPrism(inner, GLASS_DEPTH, FINISHES.glass);

@@ -33,14 +33,14 @@ const RECESS_DEPTH = spanAround(0, 0.014);
 const RAISED_DEPTH = spanAround(0, 0.03);
 const GLAZING_BAR_WIDTH = 0.02;
 const MOULDING_WIDTH = 0.022;
-const MAX_BORDER_SHARE = 0.2;
-const HALF_GLAZED_SOLID_SHARE = 0.42;
+const MAX_BORDER_FRACTION = 0.2;
+const HALF_GLAZED_SOLID_FRACTION = 0.42;
 const PLANK_WIDTH = 0.15;
 const LOUVRE_PITCH = 0.09;
 const MAX_STRIP_COUNT = 24;
 
 function limitBorder({ x, y }: Region, width: number): number {
-  return Math.min(width, getLength(x) * MAX_BORDER_SHARE, getLength(y) * MAX_BORDER_SHARE);
+  return Math.min(width, getLength(x) * MAX_BORDER_FRACTION, getLength(y) * MAX_BORDER_FRACTION);
 }
 
 /** Adds the stiles and rails around `region` and returns the region that they enclose. */
@@ -114,7 +114,7 @@ function addLouvredPanel(builder: JoineryBuilder, region: Region, panel: Panel):
 function addHalfGlazedPanel(builder: JoineryBuilder, region: Region, panel: Panel): void {
   const inner = addBorder(builder, region, panel);
   const railWidth = limitBorder(inner, panel.stileWidth);
-  const lower = takeStart(inner.y, getLength(inner.y) * HALF_GLAZED_SOLID_SHARE);
+  const lower = takeStart(inner.y, getLength(inner.y) * HALF_GLAZED_SOLID_FRACTION);
   const rail = takeEnd(lower, railWidth);
   addRaisedField(builder, { x: inner.x, y: [lower[0], rail[0]] }, panel.panelColor);
   addFlushPanel(builder, { x: inner.x, y: rail }, panel);

@@ -13,8 +13,8 @@ type PanelPose = { panel: Panel; x: number; y: number; z: number; angleDeg: numb
 const STILE_WIDTHS = { solid: 0.11, glazedDoor: 0.075, slim: 0.045 };
 const DOOR_OPEN_ANGLE_DEG = 82;
 const FOLD_ANGLE_DEG = 66;
-const BAY_OPEN_SHARE = 0.86;
-const POCKET_LEAF_VISIBLE_SHARE = 0.3;
+const BAY_OPEN_FRACTION = 0.86;
+const POCKET_LEAF_VISIBLE_FRACTION = 0.3;
 const FLOOR_GAP = 0.012;
 const TRACK_OFFSET = 0.027;
 /** Distance from a wall's face to the middle plane of a panel that hangs on it. */
@@ -53,7 +53,7 @@ function layOutHingedLeaves(spec: JoinerySpec): PanelPose[] {
 /** Only the part of the leaf that is out of its pocket is modelled. */
 function layOutPocketLeaf(spec: JoinerySpec): PanelPose[] {
   const clear = getClearRegion(spec);
-  const panel = createPanel(spec, getLength(clear.x) * POCKET_LEAF_VISIBLE_SHARE, clear.y[1], 'pull');
+  const panel = createPanel(spec, getLength(clear.x) * POCKET_LEAF_VISIBLE_FRACTION, clear.y[1], 'pull');
   return [
     { panel, x: spec.hingeSign * clear.x[1], y: 0, z: 0, angleDeg: getOpenAngle(spec.hingeSign, 1, 0) },
   ];
@@ -94,7 +94,7 @@ function layOutSlidingPanels(spec: JoinerySpec): PanelPose[] {
   const { style, hingeSign } = spec;
   const clear = getClearRegion(spec);
   const width = getLength(clear.x) / style.panelCount;
-  const travel = style.kind === 'slidingBay' ? width * BAY_OPEN_SHARE : 0;
+  const travel = style.kind === 'slidingBay' ? width * BAY_OPEN_FRACTION : 0;
   const opensInMiddle = style.panelCount === 4;
   return Array.from({ length: style.panelCount }, (_, index) => {
     const isMirrored = opensInMiddle && index >= 2;

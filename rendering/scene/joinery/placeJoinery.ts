@@ -11,7 +11,7 @@ import type { JoinerySpec } from './frame';
 import { buildPanelMesh } from './panel';
 import { layOutPanels } from './panelLayout';
 
-const BARN_OPEN_SHARE = 0.8;
+const BARN_OPEN_FRACTION = 0.8;
 const MAX_CACHED_MESH_COUNT = 200;
 
 const getCachedMesh = createBoundedCache<CuttableMesh>(MAX_CACHED_MESH_COUNT);
@@ -21,7 +21,7 @@ function getSlideDistance(shape: OpeningShape): number {
   const { opening, wallShape } = shape;
   const toCorner = subtractVectors(wallShape[opening.swingSide][opening.hingeSide], shape[opening.hingeSide]);
   const freeLength = Math.abs(getDotProduct(toCorner, wallShape.direction));
-  return clamp(freeLength, 0, opening.width * BARN_OPEN_SHARE);
+  return clamp(freeLength, 0, opening.width * BARN_OPEN_FRACTION);
 }
 
 function createSpec(shape: OpeningShape, wall: WallNode): JoinerySpec {

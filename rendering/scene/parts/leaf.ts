@@ -16,7 +16,7 @@ type Leaf = {
   color: string;
 };
 
-/** Half widths, as shares of the width, of the two cross-sections between the base and the tip. */
+/** Half widths, as fractions of the width, of the two cross-sections between the base and the tip. */
 const SECTION_WIDTHS = [0.5, 0.42];
 const FOLD_HEIGHT = 0.3;
 const UPPER_INDICES = [0, 1, 2, 0, 2, 3, 1, 4, 5, 1, 5, 2, 2, 5, 6, 2, 6, 3, 4, 7, 5, 5, 7, 6];

@@ -7,7 +7,7 @@ export type Finish = {
   /** `#RRGGBB`. */
   color: string;
   material?: 'solid' | 'unlit' | 'glass';
-  /** Share of its brightness that the part loses from its top to its bottom, in place of cast shadows. */
+  /** Fraction of its brightness that the part loses from its top to its bottom, in place of cast shadows. */
   darkening?: number;
 };
 

@@ -44,10 +44,10 @@ export function traceCircle(center: Point2, radius: number, segmentCount = 12): 
 }
 
 /** Keeps the ends of neighbouring corner arcs apart, so that no edge has zero length. */
-const MAX_RADIUS_SHARE = 0.499;
+const MAX_RADIUS_FRACTION = 0.499;
 
 export function limitCornerRadius(u: Range, v: Range, radius: number): number {
-  return Math.min(radius, getLength(u) * MAX_RADIUS_SHARE, getLength(v) * MAX_RADIUS_SHARE);
+  return Math.min(radius, getLength(u) * MAX_RADIUS_FRACTION, getLength(v) * MAX_RADIUS_FRACTION);
 }
 
 export function traceRoundedRectangle(u: Range, v: Range, cornerRadius: number, segmentCount = 3): Point2[] {

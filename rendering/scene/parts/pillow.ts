@@ -20,7 +20,7 @@ type TemplateVertex = {
 };
 
 const GRID_STEPS = [-1, -0.8, -0.32, 0.32, 0.8, 1];
-/** How far the middle of each seam is pulled in, as a share of the half size. */
+/** How far the middle of each seam is pulled in, as a fraction of the half size. */
 const SEAM_PINCH = 0.03;
 const CORNER_ROUNDING = 0.09;
 

@@ -56,7 +56,7 @@ export function splitRange(range: Range, count: number, gap = 0): Range[] {
 }
 
 /** Returns `count` evenly spaced coordinates, the first and last at the ends of `range`. */
-export function spreadOver(range: Range, count: number): number[] {
+export function getEvenPositions(range: Range, count: number): number[] {
   if (count === 1) return [getCenter(range)];
   const coordinates: number[] = [];
   for (let index = 0; index < count; index++) coordinates.push(interpolateRange(range, index / (count - 1)));

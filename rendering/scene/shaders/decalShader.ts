@@ -30,7 +30,7 @@ void main() {
 
 /**
  * The blend multiplies the frame by `rgb + a`. A product looks the same on screen, where blending is in sRGB,
- * and in an exported picture, where it is linear.
+ * and in an exported image, where it is linear.
  */
 export const DECAL_FRAGMENT_SHADER = /* glsl */ `
 ${VARYINGS}

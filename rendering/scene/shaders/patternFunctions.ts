@@ -98,7 +98,7 @@ vec2 orientPattern(vec2 point, int layoutId) {
   return point;
 }
 
-// The share of the pixel that joints cover. A joint stays about half a pixel wide for legibility,
+// The fraction of the pixel that joints cover. A joint stays about half a pixel wide for legibility,
 // and fades to its average where the units are too small to resolve.
 float getJointCoverage(Unit unit, vec2 size, float jointWidth) {
   vec2 pixel = unit.pixelSize * 1.2;

@@ -16,7 +16,7 @@ const UNITS_PER_SWATCH = 6;
 /** Metres. */
 const SPAN_RANGE = { min: 0.6, max: 1.2 };
 const PANEL_SIZE = 3;
-/** Puts the joints of large tiles inside the picture, not on its edges. */
+/** Puts the joints of large tiles inside the image, not on its edges. */
 const SAMPLE_CENTER = 1.2;
 
 /** Flat white light, so that a swatch shows the material's own colour. */

@@ -19,7 +19,7 @@ async function setUpAutosave() {
   };
 }
 
-async function rejectAsFull() {
+async function rejectWithDiskFull() {
   throw new Error('database or disk is full');
 }
 
@@ -53,7 +53,7 @@ it('saves an edit made during a slow save', async () => {
 describe('a failed save', () => {
   async function failSave() {
     const autosave = await setUpAutosave();
-    autosave.database.beforeWrite = rejectAsFull;
+    autosave.database.beforeWrite = rejectWithDiskFull;
     autosave.moveSofa(1.2);
     await jest.advanceTimersByTimeAsync(500);
     autosave.database.beforeWrite = async () => undefined;
@@ -92,7 +92,7 @@ describe('replacing the plan', () => {
 
   it('keeps the old plan in memory when the write fails', async () => {
     const { store, database } = await setUpAutosave();
-    database.beforeWrite = rejectAsFull;
+    database.beforeWrite = rejectWithDiskFull;
     await replacePlan(store, 'New');
     expect(store.getState().plan.plans.map(({ name }) => name)).toEqual(['Maple Street']);
   });

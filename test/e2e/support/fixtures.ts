@@ -16,8 +16,8 @@ const CALLS_MISSING_FROM_EXPO_GL = [
 /** Every test fails on an uncaught error, a GL call that a phone lacks, or a request beyond the app's files. */
 export const test = base.extend({
   page: async ({ page, baseURL }, runTest) => {
-    const problems: string[] = [];
-    page.on('pageerror', (error) => problems.push(`Uncaught: ${error.stack}`));
+    const errors: string[] = [];
+    page.on('pageerror', (error) => errors.push(`Uncaught: ${error.stack}`));
     page.on('console', (message) => {
       if (message.type() === 'error' && !message.text().startsWith('Failed to load resource')) {
         console.error(`Browser console: ${message.text().slice(0, 600)}`);
@@ -25,7 +25,7 @@ export const test = base.extend({
     });
     page.on('request', (request) => {
       const url = request.url();
-      if (url.startsWith('http') && !url.startsWith(`${baseURL}/`)) problems.push(`Request: ${url}`);
+      if (url.startsWith('http') && !url.startsWith(`${baseURL}/`)) errors.push(`Request: ${url}`);
     });
     // A development server's socket would reload the page in the middle of a test.
     await page.routeWebSocket(/./, () => undefined);
@@ -38,7 +38,7 @@ export const test = base.extend({
     }, CALLS_MISSING_FROM_EXPO_GL);
 
     await runTest(page);
-    expect(problems).toEqual([]);
+    expect(errors).toEqual([]);
   },
 });
 

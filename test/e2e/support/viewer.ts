@@ -26,7 +26,7 @@ export const FORWARD: JoystickInput = { x: 0, y: -1 };
 const JOYSTICK_PUSH_DISTANCE = 50;
 const MAX_LOOK_DRAG_DISTANCE = 150;
 /** A drag must pass the gesture's threshold before it turns the view. */
-const LOOK_DRAG_LEAD = 12;
+const LOOK_ACTIVATION_DISTANCE = 12;
 const HEADING_TOLERANCE_DEG = 2;
 
 export function getStage(page: Page): Locator {
@@ -130,8 +130,8 @@ export async function lookAtPoint(page: Page, floor: Floor, target: Point): Prom
     normalizeDegrees(targetHeadingDeg - (await readHeadingDeg(page)) + 180) - 180;
 
   while (Math.abs(await readTurnDeg()) > HEADING_TOLERANCE_DEG) {
-    await sendTouch(page, 'touchStart', [{ x: center.x - 2 * LOOK_DRAG_LEAD, y: center.y }]);
-    await sendTouch(page, 'touchMove', [{ x: center.x - LOOK_DRAG_LEAD, y: center.y }]);
+    await sendTouch(page, 'touchStart', [{ x: center.x - 2 * LOOK_ACTIVATION_DISTANCE, y: center.y }]);
+    await sendTouch(page, 'touchMove', [{ x: center.x - LOOK_ACTIVATION_DISTANCE, y: center.y }]);
     await sendTouch(page, 'touchMove', [center]);
     await waitForSceneRest(page);
     const distance = (await readTurnDeg()) / LOOK_DEG_PER_POINT;

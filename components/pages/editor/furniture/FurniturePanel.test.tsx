@@ -56,7 +56,7 @@ describe('FurniturePanel', () => {
     expect(screen.getByText('Does not fit: it needs 0.25 m more.')).toBeOnTheScreen();
   });
 
-  it('says what it deleted', async () => {
+  it('names the deleted item in a toast', async () => {
     await openSofaPanel();
     await pressButton('Delete');
     expect(await screen.findByText('Deleted: Three-seat sofa.')).toBeOnTheScreen();

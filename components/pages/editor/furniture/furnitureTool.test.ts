@@ -18,7 +18,7 @@ function selectAtCenter(floor = SOFA_FLOOR) {
 }
 
 describe('moving', () => {
-  it('leaves the store alone until the release', () => {
+  it('leaves the store unchanged until the release', () => {
     const driver = selectAtCenter();
     const state = driver.store.getState();
     driver.press([3, 2.5], [3.5, 2], [3.5, 1.5]).cancel();
@@ -75,13 +75,13 @@ describe('handles', () => {
 });
 
 describe('picking in a stack', () => {
-  it('goes down the stack on repeated taps', () => {
+  it('selects the next item of the stack on repeated taps', () => {
     const driver = selectAtCenter(STACK_FLOOR);
     driver.tap([3, 2.5], [3, 2.5]);
     expect(driver.getState().selection).toMatchObject({ itemId: 'rug' });
   });
 
-  it('picks the top item on a tap somewhere new', () => {
+  it('picks the top item on a tap at another position', () => {
     const driver = createToolDriver('select', STACK_FLOOR);
     driver.tap([2.3, 2.5], [3, 2.5]);
     expect(driver.getState().selection).toMatchObject({ itemId: 'lamp' });

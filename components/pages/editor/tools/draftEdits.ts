@@ -141,7 +141,7 @@ export function findFaceAlong(floor: Floor, { start, end }: Segment): WallFace |
 }
 
 /** Returns the room face that a wall's `edge` starts on, if it heads into that room. */
-export function findDepartureFace(floor: Floor, edge: Segment): WallFace | null {
+export function findStartFace(floor: Floor, edge: Segment): WallFace | null {
   const { start } = getMeasuredEdge(floor, 'wall', edge);
   const pick = pickWall(floor, start, WALL_CONTACT_TOLERANCE);
   const face = pick && pickFace(floor, pick, start);

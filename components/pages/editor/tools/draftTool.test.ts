@@ -55,7 +55,7 @@ describe('the free-shape room tool', () => {
     expect([getLockedLengths(driver), driver.getState().floor.walls.length]).toEqual([[1.62], 8]);
   });
 
-  it('forgets the typed length of an undone point', () => {
+  it('discards the typed length of an undone point', () => {
     const driver = createToolDriver('freeRoom');
     driver.tap([0, 0], [3, 0]);
     typeLength(driver, 'freeRoom', 3.47);

@@ -9,7 +9,7 @@ import { createSnapFeedback } from './planToolContext';
 import type { PlanToolContext } from './planToolContext';
 import type { CanvasPointer, DragHandler, PressHandler } from './types';
 
-/** Points. Walls are the only targets of this tool, so they attract from afar. */
+/** Points. Walls are the only targets of this tool, so the pick tolerance is large. */
 const WALL_HIT_DISTANCE = 28;
 
 /** A door swings towards the tapped side, unless only the other side is a room. */

@@ -10,7 +10,7 @@ import type { PlanToolContext } from './planToolContext';
 import { pressSelectTool } from './selectTool';
 import type { CanvasPointer, DragHandler, PressHandler } from './types';
 
-/** Points. A thinner drag is a slip of the finger and adds nothing. */
+/** Points. A thinner drag counts as accidental and adds nothing. */
 const MIN_SIDE_POINTS = 12;
 
 function isLargeEnough({ width, depth }: SnappedRectangle, scale: number): boolean {

@@ -27,8 +27,8 @@ const OPENING_END_MARGIN = 4;
 const LABEL_HIT_MARGIN = 14;
 const LOCK_HIT_MARGIN = 4;
 
-/** A wall takes at most this share of a room's width, so that a narrow room can still be selected. */
-const MAX_ROOM_SHARE = 0.25;
+/** A wall takes at most this fraction of a room's width, so that a narrow room can still be selected. */
+const MAX_ROOM_FRACTION = 0.25;
 
 function pressOpening(context: PlanToolContext, shape: OpeningShape, pointer: CanvasPointer): PressHandler {
   return {
@@ -61,7 +61,7 @@ function getWallTolerance(
   const room = findRoomAt(floor, pointer.plan);
   if (!room) return points / transform.scale;
   const { width, depth } = getRoomSize(room);
-  return Math.min(points / transform.scale, Math.min(width, depth) * MAX_ROOM_SHARE);
+  return Math.min(points / transform.scale, Math.min(width, depth) * MAX_ROOM_FRACTION);
 }
 
 function pressWall(

@@ -58,7 +58,7 @@ export function Joystick({ controller, style }: Props) {
 
   const actions = DIRECTIONS.map(({ action, input }) => ({
     label: t(`viewer.actions.${action}`),
-    run: () => controller.nudgeJoystick(input),
+    run: () => controller.applyJoystickStep(input),
   }));
 
   return (

@@ -64,7 +64,7 @@ describe('resolveMaterialTarget', () => {
     expect(resolveTarget(SPLIT_WALL_SURFACE, 'allWalls', floor).material).toBeNull();
   });
 
-  it('is null once the room is gone', () => {
+  it('is null once the room is deleted', () => {
     expect(resolveTarget(FLOOR_SURFACE, 'floor', { ...FLOOR, rooms: [] })).toBeNull();
   });
 });
@@ -77,11 +77,11 @@ describe('applyMaterial', () => {
   });
 
   it('leaves the far side of a shared wall unchanged', () => {
-    const neighbour: Surface = { ...FLOOR_SURFACE, roomId: findRoomAt(FLOOR, { x: 1, y: 4 })!.id };
+    const neighbor: Surface = { ...FLOOR_SURFACE, roomId: findRoomAt(FLOOR, { x: 1, y: 4 })!.id };
 
     const floor = unwrapFloor(applyMaterial(FLOOR, resolveTarget(FLOOR_SURFACE, 'allWalls'), 'paint-sage'));
 
     expect(resolveTarget(FLOOR_SURFACE, 'allWalls', floor).material?.id).toBe('paint-sage');
-    expect(resolveTarget(neighbour, 'allWalls', floor).material?.id).toBe('paint-white');
+    expect(resolveTarget(neighbor, 'allWalls', floor).material?.id).toBe('paint-white');
   });
 });

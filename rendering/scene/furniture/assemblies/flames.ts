@@ -1,7 +1,7 @@
 import { addLathe, type MeshBuilder, type Point2, type Point3 } from '../../parts';
 import { COLORS } from '../colors';
 
-/** Offset along x and height of each tongue, as shares of the fire's height. */
+/** Offset along x and height of each tongue, as fractions of the fire's height. */
 const TONGUES = [
   { offset: 0, scale: 1, color: COLORS.flame },
   { offset: -0.3, scale: 0.68, color: '#F8C45A' },

@@ -4,7 +4,7 @@ import {
   addCylinder,
   addLathe,
   addLeaf,
-  spreadOver,
+  getEvenPositions,
   type MeshBuilder,
   type Point2,
   type Point3,
@@ -60,7 +60,7 @@ export function addRosette(
   mesh: MeshBuilder,
   { base, leafCount, length, width, elevations, droop }: Rosette,
 ): void {
-  spreadOver(elevations, leafCount).forEach((elevation, index) =>
+  getEvenPositions(elevations, leafCount).forEach((elevation, index) =>
     addLeaf(mesh, {
       base,
       azimuth: index * LEAF_TURN_DEGREES,

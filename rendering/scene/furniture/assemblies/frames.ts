@@ -31,7 +31,7 @@ type Legs = {
   height: number;
   color: string;
   radius?: number;
-  /** Radius at the floor, as a share of `radius`. */
+  /** Radius at the floor, as a fraction of `radius`. */
   taper?: number;
   /** How far each leg leans inwards from its foot to its top. */
   splay?: number;

@@ -8,7 +8,7 @@ import {
   insetRange,
   interpolateRange,
   sliceRange,
-  spreadOver,
+  getEvenPositions,
   takeEnd,
   traceArc,
   type Box,
@@ -71,7 +71,7 @@ function addShellChair(mesh: MeshBuilder, color: string): void {
 /** Adds a fan of spindles under a curved crest rail. */
 function addSpindleBack(mesh: MeshBuilder, { x, y, z }: Box, color: string): void {
   addCurvedBack(mesh, { x, y: takeEnd(y, 0.07), back: z[0], color });
-  for (const top of spreadOver(insetRange(x, 0.03), countParts(x, 0.075, 12))) {
+  for (const top of getEvenPositions(insetRange(x, 0.03), countParts(x, 0.075, 12))) {
     const bend = 0.045 * (top / x[1]) ** 2;
     addCylinder(mesh, {
       from: [top * 0.8, y[0], z[0] + 0.09 + bend],

@@ -8,7 +8,7 @@ import {
   sliceRange,
   spanAround,
   splitRange,
-  spreadOver,
+  getEvenPositions,
   takeEnd,
   takeStart,
   traceRoundedRectangle,
@@ -115,21 +115,21 @@ function buildTowelRail(mesh: MeshBuilder, { x, z, height, color }: ModelSpec): 
 }
 
 function buildTowelLadder(mesh: MeshBuilder, { x, y, z, height, color }: ModelSpec): void {
-  const getLean = (level: number) => interpolateRange(insetRange(z, 0.025), 1 - level / height);
+  const getRailZ = (level: number) => interpolateRange(insetRange(z, 0.025), 1 - level / height);
   for (const side of insetRange(x, 0.018))
     addCylinder(mesh, {
-      from: [side, 0, getLean(0)],
-      to: [side, height, getLean(height)],
+      from: [side, 0, getRailZ(0)],
+      to: [side, height, getRailZ(height)],
       radius: 0.018,
       color,
     });
-  spreadOver(sliceRange(y, 0.2, 0.92), countParts(y, 0.32, 10)).forEach((level, index) => {
-    addRail(mesh, { x: insetRange(x, 0.018), y: level, z: getLean(level), radius: 0.012, color });
+  getEvenPositions(sliceRange(y, 0.2, 0.92), countParts(y, 0.32, 10)).forEach((level, index) => {
+    addRail(mesh, { x: insetRange(x, 0.018), y: level, z: getRailZ(level), radius: 0.012, color });
     if (index % 2)
       addTowel(mesh, {
         x: insetRange(x, 0.08),
         top: level,
-        z: getLean(level) + 0.01,
+        z: getRailZ(level) + 0.01,
         length: 0.27,
         color: getAccentColor(index + 1),
       });

@@ -16,7 +16,7 @@ import { addBand, addCurvedBack, addFootRest, addLegs } from '../assemblies';
 import { COLORS } from '../colors';
 import type { ModelFamily, ModelSpec } from '../model';
 
-const SEAT_HEIGHT_SHARE = 0.56;
+const SEAT_HEIGHT_FRACTION = 0.56;
 
 /** Adds four legs, of which the rear two continue up to `backHeight`. */
 function addChairFrame(
@@ -73,7 +73,7 @@ function addPaddedSeat(
 
 function buildDiningChair(mesh: MeshBuilder, spec: ModelSpec): void {
   const { x, y, z, height } = spec;
-  const seatHeight = height * SEAT_HEIGHT_SHARE;
+  const seatHeight = height * SEAT_HEIGHT_FRACTION;
   addChairFrame(mesh, spec, seatHeight - 0.04, height - 0.02, COLORS.oak);
   addPaddedSeat(mesh, spec, seatHeight, COLORS.oak);
   addCurvedBack(mesh, { x: insetRange(x, 0.008), y: sliceRange(y, 0.83, 1), back: z[0], color: COLORS.oak });

@@ -14,7 +14,7 @@ import {
   sliceRange,
   spanAround,
   splitRange,
-  spreadOver,
+  getEvenPositions,
   takeEnd,
   takeEnds,
   takeStart,
@@ -142,12 +142,12 @@ function addGuardRails(
   x: Range,
   y: Range,
   z: Range,
-  openShare: number,
+  openFraction: number,
   color: string,
 ): void {
   const [left, right] = takeEnds(insetRange(x, 0.012), 0.022);
   const span = insetRange(z, POST_THICKNESS);
-  const guard = sliceRange(span, 0, 1 - openShare);
+  const guard = sliceRange(span, 0, 1 - openFraction);
   addBox(mesh, { x: left, y, z: span, color });
   addBox(mesh, { x: right, y, z: guard, color });
   addBox(mesh, { x: right, y: [y[1] - 0.25, y[0]], z: takeEnd(guard, 0.05), color });
@@ -236,7 +236,7 @@ function addHighBed(
   addGuardRails(mesh, x, [deck + 0.2, deck + 0.28], z, 0.34, frameColor);
   for (const stile of takeEnds(ladder.z, 0.03))
     addBox(mesh, { x: insetRange(ladder.x, -0.012, 0), y: [0, deck + 0.28], z: stile, color: COLORS.oak });
-  for (const level of spreadOver([0.26, deck - 0.08], countParts(y, 0.4, 12))) {
+  for (const level of getEvenPositions([0.26, deck - 0.08], countParts(y, 0.4, 12))) {
     addBox(mesh, {
       x: ladder.x,
       y: spanAround(level, 0.03),

@@ -116,8 +116,8 @@ function buildAmericanFridge(mesh: MeshBuilder, spec: ModelSpec): void {
 /** Returns the three crossed bars of a snowflake badge. */
 function createSnowflakeInlay(center: Point2, radius: number): Inlay {
   const star = traceCircle(center, radius * 0.78, 18).map(([u, v], index): Point2 => {
-    const share = index % 3 === 0 ? 0.25 : 1;
-    return [center[0] + (u - center[0]) * share, center[1] + (v - center[1]) * share];
+    const fraction = index % 3 === 0 ? 0.25 : 1;
+    return [center[0] + (u - center[0]) * fraction, center[1] + (v - center[1]) * fraction];
   });
   return createDiscInlay(center, radius, COLORS.blue, [{ outline: star, color: COLORS.white }]);
 }

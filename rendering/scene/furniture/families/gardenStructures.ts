@@ -12,7 +12,7 @@ import {
   sliceRange,
   spanAround,
   splitRange,
-  spreadOver,
+  getEvenPositions,
   takeEnd,
   takeEnds,
   traceArc,
@@ -56,9 +56,9 @@ function buildPergola(mesh: MeshBuilder, { x, y, z, height, color }: ModelSpec):
       addPrism(mesh, { axis: 'z', range: insetRange(beam, 0.02), outline: traceRibbon(brace, 0.06), color }),
     );
   }
-  for (const rafter of spreadOver(insetRange(frame.x, 0.05), countParts(x, 0.36, 14) + 1))
+  for (const rafter of getEvenPositions(insetRange(frame.x, 0.05), countParts(x, 0.36, 14) + 1))
     addBox(mesh, { x: spanAround(rafter, 0.05), y: rafters, z, color: lightenColor(color, 0.1) });
-  spreadOver([0.3, 0.92], 7).forEach((level, index) =>
+  getEvenPositions([0.3, 0.92], 7).forEach((level, index) =>
     addFoliageClump(mesh, {
       center: [
         frame.x[0] + 0.05 + (index % 2) * 0.06 + (index === 6 ? 0.25 : 0),
@@ -75,7 +75,9 @@ function buildPergola(mesh: MeshBuilder, { x, y, z, height, color }: ModelSpec):
 function addBarbecue(mesh: MeshBuilder, color: string): void {
   const cabinet = { x: [-0.32, 0.32], y: [CASTOR_HEIGHT - 0.01, 0.76] } as const;
   const face = addCarcass(mesh, { ...cabinet, z: [-0.26, 0.27], color });
-  const knobs = spreadOver([-0.22, 0.22], 4).map((x) => createDiscInlay([x, 0.82], 0.026, COLORS.black));
+  const knobs = getEvenPositions([-0.22, 0.22], 4).map((x) =>
+    createDiscInlay([x, 0.82], 0.026, COLORS.black),
+  );
   addCastors(mesh, cabinet.x, [-0.26, face]);
   addDoors(mesh, { ...cabinet, face, color, count: 2, handleAt: 'top', handleColor: COLORS.steel });
   addPanel(mesh, { x: [-0.33, 0.33], y: [0.76, 0.88], z: [-0.28, 0.27], color: COLORS.steel, inlays: knobs });

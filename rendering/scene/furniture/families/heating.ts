@@ -9,7 +9,7 @@ import {
   lightenColor,
   sliceRange,
   spanAround,
-  spreadOver,
+  getEvenPositions,
   takeEnd,
   traceArc,
   type MeshBuilder,
@@ -113,7 +113,7 @@ function buildBoiler(mesh: MeshBuilder, { x, y, z, color }: ModelSpec): void {
     height: y[1] - body[1],
     color: COLORS.steel,
   });
-  spreadOver(sliceRange(x, 0.2, 0.8), 4).forEach((pipe, index) =>
+  getEvenPositions(sliceRange(x, 0.2, 0.8), 4).forEach((pipe, index) =>
     addPole(mesh, {
       x: pipe,
       y: [0, body[0]],

@@ -16,7 +16,7 @@ import {
   sliceRange,
   spanAround,
   splitRange,
-  spreadOver,
+  getEvenPositions,
   takeStart,
   type MeshBuilder,
   type Point2,
@@ -86,7 +86,7 @@ function buildDishwasher(mesh: MeshBuilder, { x, z, height, color }: ModelSpec):
   const y: Range = [KITCHEN_PLINTH_HEIGHT, height];
   const face = addCarcass(mesh, { x, y, z, color });
   const strip = sliceRange(y, 0.86, 0.98);
-  const buttons = spreadOver(sliceRange(x, 0.6, 0.88), 4).map((center) =>
+  const buttons = getEvenPositions(sliceRange(x, 0.6, 0.88), 4).map((center) =>
     createDiscInlay([center, getCenter(strip)], 0.011, COLORS.mist),
   );
   const display = createRectangleInlay(sliceRange(x, 0.1, 0.34), sliceRange(strip, 0.3, 0.7), COLORS.water);
@@ -113,7 +113,7 @@ function buildDishwasher(mesh: MeshBuilder, { x, z, height, color }: ModelSpec):
 function addHood(mesh: MeshBuilder, { x, z, height, color }: ModelSpec, flueZ: Range): void {
   const flueX = spanAround(0, Math.min(0.26, getLength(x) * 0.45));
   const canopyTop = Math.min(0.26, height * 0.4);
-  const buttons = spreadOver([-0.06, 0.06], 4).map((center) =>
+  const buttons = getEvenPositions([-0.06, 0.06], 4).map((center) =>
     createDiscInlay([center, 0.025], 0.009, COLORS.mist),
   );
   addPanel(mesh, { x, y: [0, 0.05], z, color: COLORS.graphite, inlays: buttons });

@@ -12,7 +12,7 @@ import {
   interpolateRange,
   sliceRange,
   splitRange,
-  spreadOver,
+  getEvenPositions,
   traceRoundedRectangle,
   type Box,
   type MeshBuilder,
@@ -170,7 +170,7 @@ function buildDryingRack(mesh: MeshBuilder, { x, z, height, color }: ModelSpec):
   const wire = { radius: 0.009, color, segmentCount: 4 };
   const [back, front] = insetRange(z, 0.009);
   const tip = x[1] - 0.009;
-  const lines = spreadOver([back, front], 5);
+  const lines = getEvenPositions([back, front], 5);
   for (const line of lines)
     addTube(mesh, {
       ...wire,

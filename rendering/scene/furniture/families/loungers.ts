@@ -13,7 +13,7 @@ import {
   interpolateRange,
   sliceRange,
   splitRange,
-  spreadOver,
+  getEvenPositions,
   traceArc,
   traceRibbon,
   type MeshBuilder,
@@ -130,7 +130,7 @@ function addHammock(mesh: MeshBuilder, color: string): void {
       radius: 0.018,
       color: COLORS.oak,
     });
-    for (const z of spreadOver([-0.4, 0.4], 4))
+    for (const z of getEvenPositions([-0.4, 0.4], 4))
       addCylinder(mesh, {
         from: [barX, barY, z],
         to: [1.47, 1.06, 0],

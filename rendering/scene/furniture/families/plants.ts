@@ -16,7 +16,7 @@ import {
   lightenColor,
   spanAround,
   splitRange,
-  spreadOver,
+  getEvenPositions,
   traceRectangle,
   type MeshBuilder,
   type Point2,
@@ -45,7 +45,7 @@ function addRubberPlant(mesh: MeshBuilder, color: string): void {
     segmentCount: 4,
     isOpen: true,
   });
-  spreadOver([0, 1], 26).forEach((level, index) =>
+  getEvenPositions([0, 1], 26).forEach((level, index) =>
     addLeaf(mesh, {
       base: [0, 0.44 + level * 0.62, 0],
       azimuth: index * LEAF_TURN_DEGREES,
@@ -59,13 +59,13 @@ function addRubberPlant(mesh: MeshBuilder, color: string): void {
 }
 
 function addPalmFrond(mesh: MeshBuilder, height: number, reach: number, colorIndex: number): void {
-  const getStemPoint = (share: number): Point3 => [
+  const getStemPoint = (fraction: number): Point3 => [
     0,
-    0.3 + (height - 0.3) * Math.sin(share * 1.75),
-    reach * share * share,
+    0.3 + (height - 0.3) * Math.sin(fraction * 1.75),
+    reach * fraction * fraction,
   ];
   addTube(mesh, {
-    path: spreadOver([0, 1], 4).map(getStemPoint),
+    path: getEvenPositions([0, 1], 4).map(getStemPoint),
     radius: 0.009,
     endRadius: 0.004,
     color: COLORS.lime,
@@ -73,13 +73,13 @@ function addPalmFrond(mesh: MeshBuilder, height: number, reach: number, colorInd
     isOpen: true,
   });
   const leaflet = { width: 0.085, droop: 50, color: getLeafColor(colorIndex) };
-  for (const share of spreadOver([0.5, 0.95], 3)) {
+  for (const fraction of getEvenPositions([0.5, 0.95], 3)) {
     for (const side of [-1, 1])
       addLeaf(mesh, {
         ...leaflet,
-        base: getStemPoint(share),
-        azimuth: side * (85 - share * 50),
-        elevation: 60 - share * 55,
+        base: getStemPoint(fraction),
+        azimuth: side * (85 - fraction * 50),
+        elevation: 60 - fraction * 55,
         length: 0.32,
       });
   }
@@ -88,7 +88,7 @@ function addPalmFrond(mesh: MeshBuilder, height: number, reach: number, colorInd
 
 function addPalm(mesh: MeshBuilder, color: string): void {
   addPot(mesh, { radius: 0.19, height: 0.34, color });
-  spreadOver([0.85, 1.72], 8).forEach((height, index) =>
+  getEvenPositions([0.85, 1.72], 8).forEach((height, index) =>
     mesh.addTransformed({ yaw: index * LEAF_TURN_DEGREES }, () =>
       addPalmFrond(mesh, height, 0.32 - index * 0.022, index),
     ),
@@ -135,7 +135,7 @@ function addOliveTree(mesh: MeshBuilder, color: string): void {
     endRadius: 0.012,
     segmentCount: 5,
   });
-  spreadOver([0, 1], 11).forEach((level, index) =>
+  getEvenPositions([0, 1], 11).forEach((level, index) =>
     mesh.addTransformed({ yaw: index * LEAF_TURN_DEGREES }, () => {
       const base: Point3 = [0, 1 + level * 0.5, 0.2 * Math.cos(level * 1.45)];
       addCylinder(mesh, {
@@ -145,7 +145,7 @@ function addOliveTree(mesh: MeshBuilder, color: string): void {
         radius: 0.008,
         segmentCount: 3,
       });
-      spreadOver([-10, 80], 6).forEach((elevation, leaf) =>
+      getEvenPositions([-10, 80], 6).forEach((elevation, leaf) =>
         addLeaf(mesh, {
           base,
           azimuth: leaf * LEAF_TURN_DEGREES,
@@ -237,7 +237,7 @@ function buildHedge(mesh: MeshBuilder, { x, z, depth, height, color }: ModelSpec
     const top = height * (0.92 + 0.08 * getVariation(index));
     const widths = [0.6, 0.92, 0.88, 1, 0.9, 0.94, 0.74, 0.42, 0];
     const levels = [0, 0.12, 0.28, 0.42, 0.58, 0.72, 0.88, 0.97, 1];
-    const profile = widths.map((share, level): Point2 => [radius * share, top * levels[level]]);
+    const profile = widths.map((fraction, level): Point2 => [radius * fraction, top * levels[level]]);
     const center = clamp(getCenter(bay), x[0] + radius, x[1] - radius);
     mesh.addTransformed({ scale: [1, 1, depth / 2 / radius], position: [center, 0, getCenter(z)] }, () =>
       addLathe(mesh, {
@@ -260,7 +260,7 @@ function addTree(mesh: MeshBuilder, color: string): void {
     color: COLORS.walnut,
     segmentCount: 7,
   });
-  spreadOver([0, 1], 13).forEach((level, index) =>
+  getEvenPositions([0, 1], 13).forEach((level, index) =>
     mesh.addTransformed({ yaw: index * LEAF_TURN_DEGREES }, () => {
       const center: Point3 = [0, 1.9 + level * 1, 0.74 * Math.sqrt(1 - level * level)];
       if (index < 3)

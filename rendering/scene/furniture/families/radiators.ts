@@ -12,7 +12,7 @@ import {
   lightenColor,
   sliceRange,
   splitRange,
-  spreadOver,
+  getEvenPositions,
   takeEnd,
   takeEnds,
   takeStart,
@@ -107,7 +107,7 @@ function buildTowelRadiator(mesh: MeshBuilder, { x, y, z, color }: ModelSpec): v
         isOpen: true,
       });
   }
-  spreadOver(insetRange(y, 0.05), countParts(y, 0.07, 30)).forEach((level, index) => {
+  getEvenPositions(insetRange(y, 0.05), countParts(y, 0.07, 30)).forEach((level, index) => {
     if (index % 6 !== 5) addRail(mesh, { x: insetRange(x, 0.017), y: level, z: railZ, radius: 0.011, color });
   });
   addTowel(mesh, {

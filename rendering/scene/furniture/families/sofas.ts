@@ -7,7 +7,7 @@ import {
   darkenColor,
   insetRange,
   sliceRange,
-  spreadOver,
+  getEvenPositions,
   takeEnd,
   takeEnds,
   takeStart,
@@ -148,7 +148,7 @@ function buildChesterfield(mesh: MeshBuilder, { x, y, z, height, color }: ModelS
     from: [x[0] + rollRadius, rollHeight, z[0] + rollRadius],
     to: [x[1] - rollRadius, rollHeight, z[0] + rollRadius],
   });
-  const buttons = spreadOver(insetRange(seating, 0.08), countParts(seating, 0.09, 25)).map((u, index) =>
+  const buttons = getEvenPositions(insetRange(seating, 0.08), countParts(seating, 0.09, 25)).map((u, index) =>
     createDiscInlay([u, rollHeight - (index % 2 ? 0.13 : 0.04)], 0.014, buttonColor),
   );
   addPanel(mesh, {

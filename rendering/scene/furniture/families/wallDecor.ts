@@ -11,7 +11,7 @@ import {
   sliceRange,
   spanAround,
   splitRange,
-  spreadOver,
+  getEvenPositions,
   takeEnds,
   takeStart,
   traceArc,
@@ -165,7 +165,7 @@ function buildWallClock(mesh: MeshBuilder, { z, width, height, color }: ModelSpe
     outline: traceRibbon(path, thickness),
     color: COLORS.black,
   });
-  const marks = spreadOver([1, 12], 12).map((hour) =>
+  const marks = getEvenPositions([1, 12], 12).map((hour) =>
     createStroke([getDialPoint(hour, 0.34), getDialPoint(hour, 0.4)], 0.02),
   );
   const hands = createStroke([getDialPoint(10, 0.2), [0, 0], getDialPoint(2, 0.3)], 0.036);
@@ -195,7 +195,7 @@ function buildRoomDivider(mesh: MeshBuilder, { x, z, height, color }: ModelSpec)
         z: [-0.004, 0.004],
         color: COLORS.linen,
       });
-      for (const level of spreadOver([height * 0.2, height * 0.8], 4))
+      for (const level of getEvenPositions([height * 0.2, height * 0.8], 4))
         addBox(mesh, { x: insetRange(leaf, 0.035), y: spanAround(level, 0.018), z: [-0.016, 0.016], color });
     });
   });

@@ -20,7 +20,7 @@ type Props = Omit<OverlayProps, 'selection'> & {
 
 /** More badges would hide the plan. The room panel lists every warning. */
 const MAX_BADGE_COUNT = 16;
-const MAX_WORDED_BADGE_COUNT = 3;
+const MAX_TEXT_BADGE_COUNT = 3;
 
 const getFloorMarks = memoizeByIdentity((floor: Floor) =>
   getFitWarnings(floor).flatMap((warning) => {
@@ -29,7 +29,7 @@ const getFloorMarks = memoizeByIdentity((floor: Floor) =>
   }),
 );
 
-/** The warnings that a drag does not change. Their words give way to the active item's measurements. */
+/** The warnings that a drag does not change. Their text is hidden while an item is active. */
 export const FloorWarnings = memo(function FloorWarnings({
   floor,
   transform,
@@ -50,8 +50,8 @@ export const FloorWarnings = memo(function FloorWarnings({
     .filter(({ anchor }) => doBoundsOverlap(anchor, visibleBounds))
     .slice(0, MAX_BADGE_COUNT)
     .map(({ key, warning, anchor }, index) => {
-      const hasWords = activeItemId === undefined && index < MAX_WORDED_BADGE_COUNT;
-      const layout = hasWords
+      const hasText = activeItemId === undefined && index < MAX_TEXT_BADGE_COUNT;
+      const layout = hasText
         ? layOutBadge(getBadgeText(warning), anchor, visibleBounds, occupiedBounds)
         : layOutIconBadge(anchor);
       return <WarningBadge key={key} {...layout} isError={isErrorWarning(warning)} />;

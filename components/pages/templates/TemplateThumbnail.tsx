@@ -5,7 +5,7 @@ import { COLORS } from '@/constants/theme';
 const ASPECT_RATIO = 5 / 4;
 const MAX_HEIGHT = 300;
 
-export function TemplatePicture({ templateId }: { templateId: string }) {
+export function TemplateThumbnail({ templateId }: { templateId: string }) {
   return (
     <View style={styles.frame}>
       <Image source={TEMPLATE_THUMBNAILS[templateId]} resizeMode="contain" aria-hidden style={styles.image} />

@@ -16,7 +16,7 @@ function stampRevision(plan: Plan, revision: number): Plan {
 }
 
 /** Saves revision after revision, and prints each once it is committed, until the process is killed. */
-async function saveForever(databasePath: string): Promise<void> {
+async function saveUntilKilled(databasePath: string): Promise<void> {
   const repository = createPlanRepository(createFakeDatabase(databasePath));
   const [plan] = await repository.loadPlans();
   for (let revision = Number(plan.name) + 1; ; revision++) {
@@ -25,4 +25,4 @@ async function saveForever(databasePath: string): Promise<void> {
   }
 }
 
-void saveForever(process.argv[2]);
+void saveUntilKilled(process.argv[2]);
