@@ -84,6 +84,9 @@ export function ActiveItemLayer({
       />
     ));
 
+  // An overlap's area changes on every move, which would repaint an Svg each frame. Its badge stays.
+  const paintedMarks =
+    preview?.gesture === 'move' ? marks.filter(({ warning }) => warning.kind !== 'overlaps') : marks;
   const { width, depth, rotationDeg } = item;
   const itemView = (
     <View
@@ -110,7 +113,9 @@ export function ActiveItemLayer({
   return (
     <>
       {preview && itemView}
-      {marks.length > 0 && <WarningAreas marks={marks} transform={transform} visibleBounds={visibleBounds} />}
+      {paintedMarks.length > 0 && (
+        <WarningAreas marks={paintedMarks} transform={transform} visibleBounds={visibleBounds} />
+      )}
       {clearanceLayouts.map(
         ({ side, start, direction, length }) =>
           length >= 1 && (
