@@ -47,6 +47,7 @@ export { getOppositeEnd } from './opposites';
 export { getConstraintSpans } from './queries/constraintSpans';
 export { getOpeningShapes, measureOpening } from './queries/openingShapes';
 export {
+  findRoom,
   findRoomAt,
   findRoomMeasurement,
   getFloorArea,

@@ -3,6 +3,7 @@ import type { Camera, Ray } from 'three';
 import { arePointsEqual } from '@/domain/geometry/vector';
 import type { Point } from '@/domain/geometry/vector';
 import type { Floor } from '@/domain/plan/types';
+import { findMinBy } from '@/utils/findMinBy';
 import type { StackedFloor } from './building/buildSurfaces';
 import { FloorModel } from './floorModel';
 import type { SceneMode } from './lighting';
@@ -141,7 +142,7 @@ export function createHomeScene(): HomeScene {
     },
     pickSurface(ray) {
       const hits = displayedModels.flatMap((model) => model.intersectRay(ray) ?? []);
-      return hits.sort((a, b) => a.distance - b.distance)[0]?.style.pickTarget ?? null;
+      return findMinBy(hits, ({ distance }) => distance)?.style.pickTarget ?? null;
     },
     getBounds: () => bounds.clone(),
     dispose() {

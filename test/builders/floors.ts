@@ -24,6 +24,7 @@ import type {
   WallSide,
 } from '@/domain/plan';
 import { createId } from '@/utils/createId';
+import { findMinBy } from '@/utils/findMinBy';
 
 export type Coordinates = [x: number, y: number];
 
@@ -139,13 +140,11 @@ export function getFaceAt(floor: Floor, x: number, y: number): WallFace {
 }
 
 export function getVertexIdAt(floor: Floor, x: number, y: number): string {
-  return [...floor.vertices].sort((a, b) => getDistance(a, { x, y }) - getDistance(b, { x, y }))[0].id;
+  return findMinBy(floor.vertices, (vertex) => getDistance(vertex, { x, y }))!.id;
 }
 
 function findNearest<Item extends Segment>(segments: Item[], point: Point): Item {
-  return segments.reduce((nearest, segment) =>
-    getDistanceToSegment(point, segment) < getDistanceToSegment(point, nearest) ? segment : nearest,
-  );
+  return findMinBy(segments, (segment) => getDistanceToSegment(point, segment))!;
 }
 
 /** Types `length` on the face that `getFaceAt` finds at (`x`, `y`). */

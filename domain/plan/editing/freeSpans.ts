@@ -1,3 +1,4 @@
+import { findMinBy } from '@/utils/findMinBy';
 import { clamp } from '@/utils/numbers';
 import { EPSILON } from '../../geometry/vector';
 import { getFloorLayout } from '../graph/floorLayout';
@@ -27,7 +28,7 @@ export function getOwnFreeSpan(floor: Floor, { id, wallId, offset, width }: Open
 export function findNearestSpan(spans: Span[], offset: number, width: number): Span | null {
   const getShift = ({ start, end }: Span) => Math.abs(clamp(offset, start, end - width) - offset);
   const wideSpans = spans.filter(({ start, end }) => end - start >= width - EPSILON);
-  return wideSpans.sort((a, b) => getShift(a) - getShift(b))[0] ?? null;
+  return findMinBy(wideSpans, getShift) ?? null;
 }
 
 export function findNearestOffset(spans: Span[], offset: number, width: number): number | null {

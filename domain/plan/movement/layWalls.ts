@@ -1,4 +1,5 @@
 import { createId } from '@/utils/createId';
+import { findMinBy } from '@/utils/findMinBy';
 import { getDistanceAlong } from '../../geometry/direction';
 import { EPSILON, getMidpoint } from '../../geometry/vector';
 import type { Point } from '../../geometry/vector';
@@ -90,7 +91,7 @@ function findSideAt(
     const runEdges = getRunEdges(edge);
     return getOvershoot(runEdges[0], runEdges[runEdges.length - 1]) < EPSILON / 2;
   });
-  return candidates.sort((a, b) => getOvershoot(a, a) - getOvershoot(b, b))[0] ?? null;
+  return findMinBy(candidates, (edge) => getOvershoot(edge, edge)) ?? null;
 }
 
 /** The step between two parts of a wall takes the materials of the first and the smaller thickness. */

@@ -20,6 +20,10 @@ export function measureRooms(floor: Floor): RoomMeasurement[] {
   return getRoomLayout(floor).measurements;
 }
 
+export function findRoom(floor: Floor, roomId: string | null | undefined): Room | undefined {
+  return floor.rooms.find(({ id }) => id === roomId);
+}
+
 export function findRoomMeasurement(floor: Floor, roomId: string | null): RoomMeasurement | undefined {
   return measureRooms(floor).find(({ id }) => id === roomId);
 }

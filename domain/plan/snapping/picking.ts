@@ -1,3 +1,4 @@
+import { findMinBy } from '@/utils/findMinBy';
 import { getDistanceToSegment } from '../../geometry/segment';
 import type { Segment } from '../../geometry/segment';
 import { getDistance, getDotProduct, subtractVectors } from '../../geometry/vector';
@@ -13,19 +14,6 @@ import { getGapAlong, getOffsetAcross } from './snapLines';
 /** `distance` is from the picked point to the wall's body; 0 inside it. */
 export type WallPick = { shape: WallShape; side: WallSide; distance: number };
 
-function findNearest<Item>(items: Item[], getItemDistance: (item: Item) => number): Item | null {
-  let nearestItem: Item | null = null;
-  let nearestDistance = Infinity;
-  for (let index = 0; index < items.length; index++) {
-    const distance = getItemDistance(items[index]);
-    if (distance < nearestDistance) {
-      nearestDistance = distance;
-      nearestItem = items[index];
-    }
-  }
-  return nearestItem;
-}
-
 /** Negative inside the body. */
 function getDistanceToBody(point: Point, centerline: Segment, thickness: number): number {
   return getDistanceToSegment(point, centerline) - thickness / 2;
@@ -33,7 +21,7 @@ function getDistanceToBody(point: Point, centerline: Segment, thickness: number)
 
 export function pickWall(floor: Floor, point: Point, tolerance: number): WallPick | null {
   const getWallDistance = (shape: WallShape) => getDistanceToBody(point, shape, shape.wall.thickness);
-  const shape = findNearest(getWallShapes(floor), getWallDistance);
+  const shape = findMinBy(getWallShapes(floor), getWallDistance);
   if (!shape || getWallDistance(shape) > tolerance) return null;
   const side = getOffsetAcross(shape, point) >= 0 ? 'inside' : 'outside';
   return { shape, side, distance: Math.max(getWallDistance(shape), 0) };
@@ -45,9 +33,10 @@ export function pickFace(floor: Floor, { shape, side }: WallPick, point: Point):
   const facesOnSide = faces.filter(
     (face) => getDotProduct(face.normal, shape.normal) > 0 === (side === 'inside'),
   );
-  return findNearest(facesOnSide.length > 0 ? facesOnSide : faces, (face) =>
+  const nearestFace = findMinBy(facesOnSide.length > 0 ? facesOnSide : faces, (face) =>
     getDistanceToSegment(point, face),
   );
+  return nearestFace ?? null;
 }
 
 /** Returns the opening of the picked wall whose span, widened by `margin` at each end, is level with `point`. */
@@ -60,7 +49,7 @@ export function pickOpening(
   const getGap = ({ start, opening }: OpeningShape) =>
     getGapAlong({ start, direction: shape.direction, length: opening.width }, { start: point, end: point });
   const openingShapes = getOpeningShapes(floor).filter(({ opening }) => opening.wallId === shape.wall.id);
-  const openingShape = findNearest(openingShapes, getGap);
+  const openingShape = findMinBy(openingShapes, getGap);
   return openingShape && getGap(openingShape) <= margin ? openingShape : null;
 }
 
@@ -85,5 +74,5 @@ export function pickCornerVertexId(floor: Floor, face: WallFace, corner: Point):
       { vertexId: wall.startVertexId, position: start },
       { vertexId: wall.endVertexId, position: end },
     ]);
-  return findNearest(wallEnds, ({ position }) => getDistance(position, corner))?.vertexId ?? null;
+  return findMinBy(wallEnds, ({ position }) => getDistance(position, corner))?.vertexId ?? null;
 }

@@ -1,5 +1,5 @@
 import type { FurnitureItem } from '@/domain/furniture/types';
-import { findRoomAt, measureRooms } from '@/domain/plan';
+import { findRoom, findRoomAt, measureRooms } from '@/domain/plan';
 import type { RoomMeasurement } from '@/domain/plan/measurementTypes';
 import type { Floor } from '@/domain/plan/types';
 import { addLowerShaft, addRoomSurfaces, addSlabStyles, addWellRim, addWellShaft } from './roomSurfaces';
@@ -27,7 +27,7 @@ export function findArrivingStairs({ floor, furnitureBelow = [] }: StackedFloor)
 function findIndoorStairs(floor: Floor): FurnitureItem[] {
   return findStairs(floor.furniture).filter((stairs) => {
     const roomId = findRoomAt(floor, stairs)?.id;
-    return isIndoorRoom(floor.rooms.find((room) => room.id === roomId));
+    return isIndoorRoom(findRoom(floor, roomId));
   });
 }
 

@@ -15,13 +15,15 @@ import {
   moveFurnitureToRoom,
 } from '@/domain/furniture';
 import type { FurnitureItem } from '@/domain/furniture/types';
-import { getRoomSize, measureRooms } from '@/domain/plan';
+import { getRoomSize } from '@/domain/plan';
 import type { Floor } from '@/domain/plan';
 import { selectionFramed } from '@/services/redux/editorSlice';
 import { useAppDispatch, useAppSelector } from '@/services/redux/hooks';
 import { selectActiveFloor } from '@/services/redux/selectors';
 import { sheetClosed } from '@/services/redux/sheetSlice';
 import { ROOM_ICONS } from '../panels/roomIcons';
+import { useRooms } from '../panels/useRooms';
+import type { MeasuredRoom } from '../panels/useRooms';
 
 export function MoveToRoomSheet({ itemId }: { itemId: string }) {
   const { t } = useTranslation();
@@ -35,16 +37,12 @@ export function MoveToRoomSheet({ itemId }: { itemId: string }) {
   );
 }
 
-function getRoomChoices(floor: Floor, item: FurnitureItem) {
-  return measureRooms(floor).flatMap((measurement) => {
-    const room = floor.rooms.find(({ id }) => id === measurement.id);
-    if (!room) return [];
-    return {
-      room,
-      size: getRoomSize(measurement),
-      shortfall: measureRoomShortfall(floor, item, measurement),
-    };
-  });
+function getRoomChoices(floor: Floor, item: FurnitureItem, rooms: MeasuredRoom[]) {
+  return rooms.map(({ room, measurement }) => ({
+    room,
+    size: getRoomSize(measurement),
+    shortfall: measureRoomShortfall(floor, item, measurement),
+  }));
 }
 
 function RoomChoices({ floor, item }: { floor: Floor; item: FurnitureItem }) {
@@ -53,7 +51,8 @@ function RoomChoices({ floor, item }: { floor: Floor; item: FurnitureItem }) {
   const { applyEdit } = useFloorEdit();
   const { formatLength, formatSize } = useFormatters();
   const { getRoomName } = usePlanNames();
-  const choices = useMemo(() => getRoomChoices(floor, item), [floor, item]);
+  const rooms = useRooms();
+  const choices = useMemo(() => getRoomChoices(floor, item, rooms), [floor, item, rooms]);
   const currentRoomId = findRoomIdNear(floor, item);
 
   function moveItem(roomId: string | null): void {

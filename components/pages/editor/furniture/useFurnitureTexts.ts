@@ -5,6 +5,7 @@ import { findCatalogEntry } from '@/content/catalog';
 import { findFurnitureItem, findRoomIdNear } from '@/domain/furniture';
 import type { FitWarning, FurnitureItem } from '@/domain/furniture/types';
 import { normalizeDegrees } from '@/domain/geometry/angle';
+import { findRoom } from '@/domain/plan';
 import type { Floor } from '@/domain/plan/types';
 import { getRoomName } from '@/services/localization/planNames';
 import { formatLength } from '@/utils/formatNumber';
@@ -23,7 +24,7 @@ export function useFurnitureTexts() {
 
     function getItemRoomName(floor: Floor, item: FurnitureItem): string {
       const roomId = findRoomIdNear(floor, item);
-      const room = floor.rooms.find(({ id }) => id === roomId);
+      const room = findRoom(floor, roomId);
       return room ? getRoomName(room, t) : t('furniture.outside');
     }
 

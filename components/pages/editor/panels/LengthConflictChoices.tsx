@@ -5,6 +5,7 @@ import { InlineNotice } from '@/components/common/InlineNotice';
 import { ListRow } from '@/components/common/ListRow';
 import { useFormatters } from '@/components/hooks/useFormatters';
 import { usePlanNames } from '@/components/hooks/usePlanNames';
+import { findRoom } from '@/domain/plan';
 import type { LengthConflict } from '@/domain/plan';
 import { useAppSelector } from '@/services/redux/hooks';
 import { selectActiveFloor } from '@/services/redux/selectors';
@@ -16,9 +17,7 @@ export function LengthConflictChoices({ conflict, onResolve }: Props) {
   const { t } = useTranslation();
   const { formatLength } = useFormatters();
   const { getRoomName } = usePlanNames();
-  const room = useAppSelector((state) =>
-    selectActiveFloor(state).rooms.find(({ id }) => id === conflict.roomId),
-  );
+  const room = useAppSelector((state) => findRoom(selectActiveFloor(state), conflict.roomId));
   const length = formatLength(conflict.lockedLength);
   const message = room
     ? t('editor.conflict.inRoom', { length, room: getRoomName(room) })

@@ -8,7 +8,7 @@ import { PanelHeader } from '@/components/common/PanelHeader';
 import { useFloorEdit } from '@/components/hooks/useFloorEdit';
 import { usePlanNames } from '@/components/hooks/usePlanNames';
 import { SPACING } from '@/constants/theme';
-import { getConstraintSpans, getWallFaces, releaseLengthConstraint } from '@/domain/plan';
+import { findRoom, getConstraintSpans, getWallFaces, releaseLengthConstraint } from '@/domain/plan';
 import type { WallFace } from '@/domain/plan';
 import { lengthEditRequested, movingEndChosen, selectionChanged } from '@/services/redux/editorSlice';
 import { useAppSelector, useAppStore } from '@/services/redux/hooks';
@@ -52,7 +52,7 @@ export function WallPanel({ face }: { face: WallFace }) {
   const { t } = useTranslation();
   const { dispatch, getState } = useAppStore();
   const { getRoomName } = usePlanNames();
-  const room = useAppSelector((state) => selectActiveFloor(state).rooms.find(({ id }) => id === face.roomId));
+  const room = useAppSelector((state) => findRoom(selectActiveFloor(state), face.roomId));
   const movingEnd = useAppSelector(selectMovingEnd) ?? undefined;
 
   const { commitLength, pendingConflict, resolveConflict } = useLengthEdit();

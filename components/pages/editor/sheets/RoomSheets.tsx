@@ -8,7 +8,7 @@ import { useFloorEdit } from '@/components/hooks/useFloorEdit';
 import { usePlanNames } from '@/components/hooks/usePlanNames';
 import { SheetFrame } from '@/components/sheets/SheetFrame';
 import { SPACING } from '@/constants/theme';
-import { ROOM_TYPES, deleteRoom, getMergeCandidates, renameRoom, setRoomType } from '@/domain/plan';
+import { ROOM_TYPES, deleteRoom, findRoom, getMergeCandidates, renameRoom, setRoomType } from '@/domain/plan';
 import type { RoomType } from '@/domain/plan';
 import { useAppDispatch, useAppSelector } from '@/services/redux/hooks';
 import { selectActiveFloor } from '@/services/redux/selectors';
@@ -25,7 +25,7 @@ export function RenameRoomSheet({ roomId }: Props) {
   const dispatch = useAppDispatch();
   const { applyEdit } = useFloorEdit();
   const { getRoomName } = usePlanNames();
-  const room = useAppSelector((state) => selectActiveFloor(state).rooms.find(({ id }) => id === roomId));
+  const room = useAppSelector((state) => findRoom(selectActiveFloor(state), roomId));
   const isSuggestionChosen = useRef(false);
   if (!room) return null;
 
@@ -69,7 +69,7 @@ export function MergeRoomSheet({ roomId }: Props) {
   const { getRoomName } = usePlanNames();
   const floor = useAppSelector(selectActiveFloor);
   const measuredRooms = useRooms();
-  const room = floor.rooms.find(({ id }) => id === roomId);
+  const room = findRoom(floor, roomId);
   if (!room) return null;
   const candidateIds = getMergeCandidates(floor, roomId);
 

@@ -6,6 +6,7 @@ import { pickDoorSwing, pickFace, pickOpening, pickWall } from '@/domain/plan/sn
 import type { DrawingLabel } from '@/rendering/drawing';
 import type { ScreenPoint } from '@/rendering/drawing/viewTransform';
 import { lengthEditRequested } from '@/services/redux/editorSlice';
+import { findMinBy } from '@/utils/findMinBy';
 import { OVERSCAN } from '../canvas/overscan';
 import { pressFurniture, pressFurnitureControl } from '../furniture/furnitureTool';
 import { startFaceDrag } from './faceDrag';
@@ -84,11 +85,10 @@ function pressWall(
 }
 
 function findDimensionLabel(labels: DrawingLabel[], point: ScreenPoint): DrawingLabel | undefined {
-  const getLabelDistance = ({ hitBox }: DrawingLabel) => getDistance(getBoundsCenter(hitBox), point);
-  return labels
+  const hitLabels = labels
     .filter(({ faceId, constraintId }) => faceId !== undefined || constraintId !== undefined)
-    .filter(({ hitBox }) => isPointInBounds(point, expandBounds(hitBox, LABEL_HIT_MARGIN)))
-    .sort((a, b) => getLabelDistance(a) - getLabelDistance(b))[0];
+    .filter(({ hitBox }) => isPointInBounds(point, expandBounds(hitBox, LABEL_HIT_MARGIN)));
+  return findMinBy(hitLabels, ({ hitBox }) => getDistance(getBoundsCenter(hitBox), point));
 }
 
 function pressDimensionLabel(context: PlanToolContext, pointer: CanvasPointer): PressHandler | null {

@@ -9,10 +9,12 @@ import { getRingEdges } from '@/domain/geometry/polygon';
 import { getDistanceToSegment } from '@/domain/geometry/segment';
 import type { Point } from '@/domain/geometry/vector';
 import { findRoomAt, measureRooms } from '@/domain/plan';
+import type { RoomMeasurement } from '@/domain/plan';
 import type { Floor } from '@/domain/plan/types';
 import { getDrawnBounds } from '@/rendering/drawing';
 import { createUniformInsets, fitBounds, toPlanPoint } from '@/rendering/drawing/viewTransform';
 import type { Size, ViewTransform } from '@/rendering/drawing/viewTransform';
+import { findMinBy } from '@/utils/findMinBy';
 import { getAccessibilityActionProps } from '../accessibilityActions';
 import { MINIMAP } from '../viewerStyle';
 
@@ -76,9 +78,7 @@ export function FloorMap({ floor, label, showsLabels, onRoomPress, renderMarker,
 
 /** A room is a small target on a map, so a tap on a wall or outside counts for the nearest one. */
 function findNearestRoomId(floor: Floor, point: Point): string | undefined {
-  const distances = measureRooms(floor).map(({ id, outline }) => ({
-    id,
-    distance: Math.min(...getRingEdges(outline).map((edge) => getDistanceToSegment(point, edge))),
-  }));
-  return (findRoomAt(floor, point) ?? distances.sort((a, b) => a.distance - b.distance)[0])?.id;
+  const getRoomDistance = ({ outline }: RoomMeasurement) =>
+    Math.min(...getRingEdges(outline).map((edge) => getDistanceToSegment(point, edge)));
+  return (findRoomAt(floor, point) ?? findMinBy(measureRooms(floor), getRoomDistance))?.id;
 }

@@ -8,7 +8,7 @@ import { usePlanNames } from '@/components/hooks/usePlanNames';
 import { COLORS, SIZES } from '@/constants/theme';
 import { getUnitVector } from '@/domain/geometry/angle';
 import { scaleVector } from '@/domain/geometry/vector';
-import { findRoomAt } from '@/domain/plan';
+import { findRoom, findRoomAt } from '@/domain/plan';
 import type { Floor } from '@/domain/plan/types';
 import type { Walker } from '@/domain/walk/types';
 import { toScreenPoint } from '@/rendering/drawing/viewTransform';
@@ -41,7 +41,7 @@ export function Minimap({ controller, floor, showsLabels = false, style }: Props
     subscribe,
     () => findRoomAt(floor, controller.getWalker().position)?.id,
   );
-  const room = floor.rooms.find(({ id }) => id === roomId);
+  const room = findRoom(floor, roomId);
 
   return (
     <FloorMap

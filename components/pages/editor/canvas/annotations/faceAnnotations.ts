@@ -6,7 +6,7 @@ import {
   offsetPoint,
   scaleVector,
 } from '@/domain/geometry/vector';
-import { getConstraintSpans, getOppositeEnd, getWallFaces } from '@/domain/plan';
+import { findRoom, getConstraintSpans, getOppositeEnd, getWallFaces } from '@/domain/plan';
 import type { WallFace } from '@/domain/plan/measurementTypes';
 import type { Floor, SegmentEnd } from '@/domain/plan/types';
 import { PLAN_STROKES } from '@/rendering/drawing/planStyle';
@@ -33,7 +33,7 @@ export function findAdjoiningFace(floor: Floor, face: WallFace, end: SegmentEnd)
 /** Returns the face whose wall a typed length moves, or null when it moves the corner only. */
 export function findMovingFace(floor: Floor, face: WallFace, movingEnd: SegmentEnd): WallFace | null {
   const adjoiningFace = findAdjoiningFace(floor, face, movingEnd);
-  const room = floor.rooms.find(({ id }) => id === face.roomId);
+  const room = findRoom(floor, face.roomId);
   if (!adjoiningFace || room?.vertexIds.length === TRIANGLE_FACE_COUNT) return null;
   return Math.abs(getCrossProduct(face.normal, adjoiningFace.normal)) > MIN_ADJOINING_SINE
     ? adjoiningFace
