@@ -5,15 +5,9 @@ import type { Outline } from '@/domain/plan/snapping/alignOutline';
 import type { Floor } from '@/domain/plan/types';
 import { draftRefused } from '@/services/redux/draftSlice';
 import type { Selection } from '@/services/redux/editorSlice';
-import {
-  addClosedRoom,
-  addWallChain,
-  findFaceAlong,
-  getDraftEdges,
-  MIN_ROOM_POINT_COUNT,
-  tryAddRoomAlongWalls,
-} from './draftEdits';
+import { findFaceAlong, getDraftEdges, MIN_ROOM_POINT_COUNT } from './draftEdits';
 import type { DraftKind } from './draftEdits';
+import { addClosedRoom, addWallChain, tryAddRoomAlongWalls } from './draftFloorEdits';
 import type { PlanToolContext } from './planToolContext';
 
 type DraftContext = Pick<PlanToolContext, 'floor' | 'commitEdit' | 'select' | 'dispatch'>;

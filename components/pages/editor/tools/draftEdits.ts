@@ -1,4 +1,4 @@
-import { DEFAULT_WALL_THICKNESS, WALL_LENGTH_RANGE } from '@/constants/limits';
+import { WALL_LENGTH_RANGE } from '@/constants/limits';
 import { intersectSegments } from '@/domain/geometry/segment';
 import type { Segment } from '@/domain/geometry/segment';
 import {
@@ -11,11 +11,8 @@ import {
   subtractVectors,
 } from '@/domain/geometry/vector';
 import type { Point } from '@/domain/geometry/vector';
-import { addRoom, addRoomAlongWalls, addWall, setWallLength } from '@/domain/plan';
-import { acceptEdit } from '@/domain/plan/editResult';
-import type { EditResult } from '@/domain/plan/editResult';
 import type { WallFace } from '@/domain/plan/measurementTypes';
-import { alignClosedOutline, alignOpenOutline } from '@/domain/plan/snapping/alignOutline';
+import { alignOpenOutline } from '@/domain/plan/snapping/alignOutline';
 import type { Outline } from '@/domain/plan/snapping/alignOutline';
 import { pickFace, pickWall } from '@/domain/plan/snapping/picking';
 import { createAxisLines, getWallCenterlines, getWallSideLines } from '@/domain/plan/snapping/snapLines';
@@ -118,22 +115,6 @@ export function roundLastEdge(floor: Floor, kind: DraftKind, outline: Outline, l
   return { ...outline, points: setDraftEdgeLength(floor, kind, outline, { edgeIndex, length }).points };
 }
 
-export function addClosedRoom(floor: Floor, outline: Outline): EditResult {
-  return addRoom(floor, alignClosedOutline(floor, outline), { lockedEdgeIndices: outline.lockedEdgeIndices });
-}
-
-/** Returns null unless the draft runs from a wall to a wall and encloses a new room with them. */
-export function tryAddRoomAlongWalls(
-  floor: Floor,
-  { points, lockedEdgeIndices }: Outline,
-): EditResult | null {
-  const isBetweenWalls =
-    points.length > 1 && isOnWall(floor, points[0]) && isOnWall(floor, points[points.length - 1]);
-  if (!isBetweenWalls || findDraftCrossing(points)) return null;
-  const result = addRoomAlongWalls(floor, points, { lockedEdgeIndices });
-  return result.ok && result.floor.rooms.length > floor.rooms.length ? result : null;
-}
-
 export function findFaceAlong(floor: Floor, { start, end }: Segment): WallFace | null {
   const midpoint = getMidpoint(start, end);
   const pick = pickWall(floor, midpoint, WALL_CONTACT_TOLERANCE);
@@ -148,32 +129,4 @@ export function findStartFace(floor: Floor, edge: Segment): WallFace | null {
   return face?.roomId && getDotProduct(face.normal, getDirection(edge.start, edge.end)) > EPSILON
     ? face
     : null;
-}
-
-/** Types the length of `edge` on the face that it became, so that the face reads and holds that value. */
-function lockWallLength(floor: Floor, edge: Segment): EditResult {
-  const face = findFaceAlong(floor, edge);
-  if (!face) return acceptEdit(floor);
-  const isForward = getDotProduct(getDirection(face.start, face.end), getDirection(edge.start, edge.end)) > 0;
-  const length = getDistance(edge.start, edge.end);
-  return setWallLength(floor, { faceId: face.id, length, movingEnd: isForward ? 'end' : 'start' });
-}
-
-export function addWallChain(floor: Floor, { points, lockedEdgeIndices }: Outline): EditResult {
-  const edges = getDraftEdges(points);
-  const edits = [
-    ...edges.map(
-      (edge) => (current: Floor) => addWall(current, { ...edge, thickness: DEFAULT_WALL_THICKNESS }),
-    ),
-    ...lockedEdgeIndices.map(
-      (index) => (current: Floor) => lockWallLength(current, getMeasuredEdge(floor, 'wall', edges[index])),
-    ),
-  ];
-  return edits.reduce((result: EditResult, edit) => {
-    if (!result.ok) return result;
-    const nextResult = edit(result.floor);
-    return nextResult.ok
-      ? acceptEdit(nextResult.floor, [...result.notices, ...nextResult.notices])
-      : nextResult;
-  }, acceptEdit(floor));
 }

@@ -12,7 +12,6 @@ import { annotateGuides } from '../canvas/annotations/measurements';
 import { mergeAnnotations } from '../canvas/annotations/types';
 import { closeDraft, commitDraft } from './draftCompletion';
 import {
-  addWallChain,
   appendDraftPoint,
   getDraftEdges,
   getDraftSnapLines,
@@ -20,9 +19,9 @@ import {
   MIN_ROOM_POINT_COUNT,
   moveDraftPoint,
   roundLastEdge,
-  tryAddRoomAlongWalls,
 } from './draftEdits';
 import type { DraftKind } from './draftEdits';
+import { addWallChain, tryAddRoomAlongWalls } from './draftFloorEdits';
 import { createSnapFeedback, createSnapOptions } from './planToolContext';
 import type { PlanToolContext } from './planToolContext';
 import type { CanvasPointer, DragHandler, PressHandler } from './types';
