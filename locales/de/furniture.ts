@@ -3,14 +3,9 @@ import type { furniture as en } from '../en/furniture';
 export const furniture: typeof en = {
   unknownItem: 'Möbelstück',
   outside: 'Außen',
-  width: 'Breite',
-  depth: 'Tiefe',
-  height: 'Höhe',
   angle: 'Winkel',
   elevation: 'Über dem Boden',
-  duplicate: 'Duplizieren',
   moveToRoom: 'Raum wechseln',
-  delete: 'Löschen',
   deleted: 'Gelöscht: {{name}}.',
   tint: {
     label: 'Farbe',

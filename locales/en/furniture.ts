@@ -1,14 +1,9 @@
 export const furniture = {
   unknownItem: 'Furniture',
   outside: 'Outside',
-  width: 'Width',
-  depth: 'Depth',
-  height: 'Height',
   angle: 'Angle',
   elevation: 'Above the floor',
-  duplicate: 'Duplicate',
   moveToRoom: 'Move to room',
-  delete: 'Delete',
   deleted: 'Deleted: {{name}}.',
   tint: {
     label: 'Tint',

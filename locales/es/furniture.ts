@@ -3,14 +3,9 @@ import type { furniture as en } from '../en/furniture';
 export const furniture: typeof en = {
   unknownItem: 'Mueble',
   outside: 'Exterior',
-  width: 'Ancho',
-  depth: 'Fondo',
-  height: 'Alto',
   angle: 'Ángulo',
   elevation: 'Desde el suelo',
-  duplicate: 'Duplicar',
   moveToRoom: 'Mover a…',
-  delete: 'Eliminar',
   deleted: 'Eliminado: {{name}}.',
   tint: {
     label: 'Color',

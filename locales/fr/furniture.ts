@@ -3,14 +3,9 @@ import type { furniture as en } from '../en/furniture';
 export const furniture: typeof en = {
   unknownItem: 'Meuble',
   outside: 'Extérieur',
-  width: 'Largeur',
-  depth: 'Profondeur',
-  height: 'Hauteur',
   angle: 'Angle',
   elevation: 'Hauteur de pose',
-  duplicate: 'Dupliquer',
   moveToRoom: 'Autre pièce',
-  delete: 'Supprimer',
   deleted: 'Supprimé : {{name}}.',
   tint: {
     label: 'Teinte',

@@ -3,14 +3,9 @@ import type { furniture as en } from '../en/furniture';
 export const furniture: typeof en = {
   unknownItem: 'Arredo',
   outside: 'Esterno',
-  width: 'Larghezza',
-  depth: 'Profondità',
-  height: 'Altezza',
   angle: 'Angolo',
   elevation: 'Altezza da terra',
-  duplicate: 'Duplica',
   moveToRoom: 'Cambia stanza',
-  delete: 'Elimina',
   deleted: 'Eliminato: {{name}}.',
   tint: {
     label: 'Colore',

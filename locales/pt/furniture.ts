@@ -3,14 +3,9 @@ import type { furniture as en } from '../en/furniture';
 export const furniture: typeof en = {
   unknownItem: 'Móvel',
   outside: 'Exterior',
-  width: 'Largura',
-  depth: 'Profundidade',
-  height: 'Altura',
   angle: 'Ângulo',
   elevation: 'Altura ao chão',
-  duplicate: 'Duplicar',
   moveToRoom: 'Mover para…',
-  delete: 'Eliminar',
   deleted: 'Eliminado: {{name}}.',
   tint: {
     label: 'Cor',

@@ -44,7 +44,7 @@ export function FurnitureActions({ item, fieldGroup }: { item: FurnitureItem; fi
         isSmall
         variant="secondary"
         icon="content-copy"
-        label={t('furniture.duplicate')}
+        label={t('common.duplicate')}
         onPress={duplicateItem}
       />
       <Button
@@ -58,7 +58,7 @@ export function FurnitureActions({ item, fieldGroup }: { item: FurnitureItem; fi
         isSmall
         variant="danger"
         icon="trash-can-outline"
-        label={t('furniture.delete')}
+        label={t('common.delete')}
         onPress={deleteItem}
       />
     </ButtonRow>

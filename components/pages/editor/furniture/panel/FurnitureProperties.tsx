@@ -28,7 +28,7 @@ export function FurnitureProperties({ floor, item, fieldGroup }: Props) {
   const itemId = item.id;
 
   const sizeFields = DIMENSIONS.map((dimension) => ({
-    label: t(`furniture.${dimension}`),
+    label: t(`common.${dimension}`),
     value: item[dimension],
     ref,
     subjectId: itemId,
