@@ -1,7 +1,7 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { AppState } from 'react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { premiumEntitlements } from '@/dev/premiumEntitlements';
 import { serializePlan } from '@/services/export/planFile';
+import { changeAppState } from '@/test/appState';
 import { buildFurnishedPlan } from '@/test/builders/plans';
 import { createFakeServices } from '@/test/fakes/services';
 import { pressButton, renderApp, renderEditor } from '@/test/renderApp';
@@ -79,9 +79,7 @@ describe('storage', () => {
     const { database } = await renderEditor(buildFurnishedPlan());
     database.statements.length = 0;
     await pressButton('Add floor');
-    await act(async () =>
-      AppState.addEventListener.mock.calls.forEach(([, listener]) => listener('inactive')),
-    );
+    await changeAppState('inactive');
     expect(database.statements).toContain('COMMIT');
   });
 

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
-import type { AppStateStatus } from 'react-native';
+import { changeAppState } from '@/test/appState';
 import { buildRectangleFloor } from '@/test/builders/floors';
 import { buildPlan } from '@/test/builders/workloads';
 import type { FakeSpeechRecognizer, SpeechScript } from '@/test/fakes/fakeSpeechRecognizer';
@@ -28,11 +28,6 @@ function typeQuery(query: string): void {
 
 function getTileLabels(): string[] {
   return screen.queryAllByLabelText(/×/).map((tile) => tile.props.accessibilityLabel);
-}
-
-async function changeAppState(appState: AppStateStatus): Promise<void> {
-  const subscriptions = jest.mocked(AppState.addEventListener).mock.calls;
-  await act(async () => subscriptions.forEach(([type, listener]) => type === 'change' && listener(appState)));
 }
 
 beforeEach(() => {
