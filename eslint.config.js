@@ -33,6 +33,7 @@ module.exports = [
     settings: { 'import/resolver': { typescript: true } },
     rules: {
       'no-empty': 'error',
+      'import/consistent-type-specifier-style': ['error', 'prefer-top-level'],
       // tsc checks these three, and they parse every imported package.
       'import/namespace': 'off',
       'import/no-named-as-default': 'off',

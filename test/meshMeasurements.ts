@@ -1,5 +1,4 @@
 import { Box3, Triangle, Vector3 } from 'three';
-
 import type { MeshData, ModelMesh } from '@/rendering/scene/meshData';
 
 type MeshTriangle = { shape: Triangle; faceNormal: Vector3; vertexNormal: Vector3 };

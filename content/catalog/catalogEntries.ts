@@ -1,10 +1,12 @@
-import { type Language, LANGUAGES, type LocalizedText } from '@/constants/languages';
-
-import { type CatalogId, DEFINITIONS_BY_CATEGORY } from './entries';
+import { LANGUAGES } from '@/constants/languages';
+import type { Language, LocalizedText } from '@/constants/languages';
+import { DEFINITIONS_BY_CATEGORY } from './entries';
+import type { CatalogId } from './entries';
 import { FURNITURE_PALETTE } from './palette';
 import { TERMS_BY_LANGUAGE } from './terms';
 import type { Terms } from './terms/types';
-import { CATALOG_CATEGORIES, type CatalogCategory, type CatalogEntry, type EntryDefinition } from './types';
+import { CATALOG_CATEGORIES } from './types';
+import type { CatalogCategory, CatalogEntry, EntryDefinition } from './types';
 
 function collectTranslations(id: CatalogId, selectText: (terms: Terms) => string): LocalizedText {
   const translations = LANGUAGES.map((language) => [

@@ -1,6 +1,5 @@
 import type { FurnitureItem } from '@/domain/furniture/types';
 import { createId } from '@/utils/createId';
-
 import type { CatalogEntry } from './types';
 
 export function createFurnitureItem(

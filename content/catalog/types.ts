@@ -1,6 +1,5 @@
 import type { Language, LocalizedText } from '@/constants/languages';
 import type { FurnitureMount, OverlapGroup } from '@/domain/furniture/types';
-
 import type { FURNITURE_PALETTE } from './palette';
 
 export const CATALOG_CATEGORIES = [

@@ -7,7 +7,6 @@ import { buildSurfaces, findArrivingStairs } from './building/buildSurfaces';
 import type { StackedFloor } from './building/buildSurfaces';
 import { computeCutHeights, getModelCutHeight } from './building/cutaway';
 import type { CutawayView } from './building/cutaway';
-
 import { intersectSurfaces } from './building/intersectSurfaces';
 import type { SurfaceHit } from './building/intersectSurfaces';
 import { placeFurniture, placeItem } from './building/placements';

@@ -1,5 +1,5 @@
-import { CanvasTexture, Mesh, MeshBasicMaterial, PlaneGeometry, Vector3, type Box3 } from 'three';
-
+import { CanvasTexture, Mesh, MeshBasicMaterial, PlaneGeometry, Vector3 } from 'three';
+import type { Box3 } from 'three';
 import type { MeshData } from '@/rendering/scene/meshData';
 
 const TEXTURE_SIZE = 128;

@@ -1,6 +1,5 @@
 import { readdirSync } from 'node:fs';
 import path from 'node:path';
-
 import { catalogEntries } from '@/content/catalog';
 
 const DIRECTORY = path.join(__dirname, '../../assets/thumbnails/furniture');

@@ -1,11 +1,11 @@
 /** Usage: `npm run thumbnails -- [SET [ID...]]`. Without arguments, renders every set in `sets/`. */
-import { chromium, type Page } from '@playwright/test';
+import { chromium } from '@playwright/test';
+import type { Page } from '@playwright/test';
 import { build } from 'esbuild';
 import { mkdirSync, readdirSync, rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { format, resolveConfig } from 'prettier';
 import sharp from 'sharp';
-
 import { CHROMIUM_ARGUMENTS, findChromium } from '../findChromium';
 import type { ThumbnailSet } from './types';
 

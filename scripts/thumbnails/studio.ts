@@ -12,13 +12,11 @@ import {
   Sphere,
   Vector3,
   WebGLRenderer,
-  type Material,
 } from 'three';
-
+import type { Material } from 'three';
 import { createLights } from '@/rendering/scene/lighting';
 import type { MeshData, ModelMesh } from '@/rendering/scene/meshData';
 import { configureRenderer } from '@/rendering/scene/rendererSettings';
-
 import { createContactShadow } from './contactShadow';
 
 export const THUMBNAIL_SIZE = { width: 300, height: 240 };

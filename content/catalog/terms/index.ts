@@ -1,5 +1,4 @@
 import type { Language } from '@/constants/languages';
-
 import { de } from './de';
 import { en } from './en';
 import { es } from './es';

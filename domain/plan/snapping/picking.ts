@@ -3,7 +3,6 @@ import { getDistanceToSegment } from '../../geometry/segment';
 import type { Segment } from '../../geometry/segment';
 import { getDistance, getDotProduct, subtractVectors } from '../../geometry/vector';
 import type { Point } from '../../geometry/vector';
-
 import type { OpeningShape, WallFace, WallShape } from '../measurementTypes';
 import { getOpeningShapes } from '../queries/openingShapes';
 import { getWallFaces } from '../queries/wallFaces';

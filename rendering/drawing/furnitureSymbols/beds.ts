@@ -7,9 +7,8 @@ import {
   takeEnd,
   takeEnds,
   takeStart,
-  type Range,
 } from '@/rendering/scene/parts/range';
-
+import type { Range } from '@/rendering/scene/parts/range';
 import type { SymbolShape } from '../symbolTypes';
 import {
   BODY,
@@ -24,9 +23,8 @@ import {
   SHADED_PART,
   shrinkRange,
   TOP_PART,
-  type Footprint,
-  type SymbolBuilder,
 } from './shapes';
+import type { Footprint, SymbolBuilder } from './shapes';
 
 function drawBedding({ x, z }: Footprint): SymbolShape[] {
   const pillows = takeStart(insetRange(z, 0.05, 0), Math.min(0.36, getLength(z) * 0.19));

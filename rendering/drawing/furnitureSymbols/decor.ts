@@ -12,10 +12,8 @@ import {
   takeEnd,
   takeEnds,
   takeStart,
-  type Point2,
-  type Range,
 } from '@/rendering/scene/parts/range';
-
+import type { Point2, Range } from '@/rendering/scene/parts/range';
 import type { SymbolShape } from '../symbolTypes';
 import {
   BODY,
@@ -37,9 +35,8 @@ import {
   SHADED_PART,
   shrinkRange,
   TOP_PART,
-  type Footprint,
-  type SymbolBuilder,
 } from './shapes';
+import type { Footprint, SymbolBuilder } from './shapes';
 
 function drawRug({ x, z }: Footprint): SymbolShape[] {
   const border = Math.min(0.12, getLength(z) * 0.12, getLength(x) * 0.12);

@@ -10,10 +10,8 @@ import {
   splitRange,
   takeEnd,
   takeStart,
-  type Point2,
-  type Range,
 } from '@/rendering/scene/parts/range';
-
+import type { Point2, Range } from '@/rendering/scene/parts/range';
 import type { SymbolShape } from '../symbolTypes';
 import {
   BODY,
@@ -35,9 +33,8 @@ import {
   shrinkRange,
   TOP_PART,
   WATER,
-  type Footprint,
-  type SymbolBuilder,
 } from './shapes';
+import type { Footprint, SymbolBuilder } from './shapes';
 
 /** Draws a tap at `base`, with its spout towards the front. */
 export function drawTap([x, z]: Point2): SymbolShape[] {

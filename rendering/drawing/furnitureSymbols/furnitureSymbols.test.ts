@@ -1,7 +1,6 @@
 import { catalogEntries, getCatalogEntry } from '@/content/catalog';
 import { getSignedArea } from '@/domain/geometry/polygon';
 import type { Point } from '@/domain/geometry/vector';
-
 import type { SymbolShape } from '../symbolTypes';
 import { getFurnitureSymbol } from '.';
 

@@ -10,9 +10,8 @@ import {
   getEvenPositions,
   takeEnds,
   takeStart,
-  type Point2,
 } from '@/rendering/scene/parts/range';
-
+import type { Point2 } from '@/rendering/scene/parts/range';
 import type { SymbolShape } from '../symbolTypes';
 import {
   BODY,
@@ -35,10 +34,8 @@ import {
   shrinkRange,
   TOP_PART,
   WATER,
-  type Footprint,
-  type ShapeStyle,
-  type SymbolBuilder,
 } from './shapes';
+import type { Footprint, ShapeStyle, SymbolBuilder } from './shapes';
 
 const FOLIAGE: ShapeStyle = { layer: 0, fill: 'leaf', stroke: 'outline' };
 const POTTED_FOLIAGE: ShapeStyle = { ...FOLIAGE, layer: 1 };

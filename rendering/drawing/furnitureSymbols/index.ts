@@ -4,7 +4,6 @@ import { getLayoutLength } from '@/rendering/scene/furniture/layout';
 import { spanAround } from '@/rendering/scene/parts/range';
 import { createBoundedCache } from '@/utils/createBoundedCache';
 import { clamp } from '@/utils/numbers';
-
 import type { SymbolShape } from '../symbolTypes';
 import { BED_SYMBOLS } from './beds';
 import { DECOR_SYMBOLS } from './decor';

@@ -14,10 +14,8 @@ import {
   spanAround,
   splitRange,
   takeEnd,
-  type Point2,
-  type Range,
 } from '@/rendering/scene/parts/range';
-
+import type { Point2, Range } from '@/rendering/scene/parts/range';
 import type { SymbolShape } from '../symbolTypes';
 import { drawBowl, drawTap } from './fixtures';
 import {
@@ -42,9 +40,8 @@ import {
   shrinkRange,
   TOP_PART,
   WATER,
-  type Footprint,
-  type SymbolBuilder,
 } from './shapes';
+import type { Footprint, SymbolBuilder } from './shapes';
 import { drawCabinet } from './storage';
 
 function drawBaseUnit({ x, z }: Footprint): SymbolShape[] {

@@ -10,7 +10,6 @@ import {
   takeEnd,
   takeStart,
 } from '@/rendering/scene/parts/range';
-
 import type { SymbolShape } from '../symbolTypes';
 import {
   BODY,
@@ -28,9 +27,8 @@ import {
   SHADED_BODY,
   shrinkRange,
   TOP_PART,
-  type Footprint,
-  type SymbolBuilder,
 } from './shapes';
+import type { Footprint, SymbolBuilder } from './shapes';
 
 /** A crossed circle is the drafting mark for a light. */
 function drawLamp({ x, z }: Footprint): SymbolShape[] {

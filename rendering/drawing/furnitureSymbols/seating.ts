@@ -14,10 +14,8 @@ import {
   sliceRange,
   takeEnds,
   takeStart,
-  type Point2,
-  type Range,
 } from '@/rendering/scene/parts/range';
-
+import type { Point2, Range } from '@/rendering/scene/parts/range';
 import type { SymbolShape } from '../symbolTypes';
 import {
   BODY,
@@ -38,9 +36,8 @@ import {
   SHADED_PART,
   shrinkRange,
   TOP_PART,
-  type Footprint,
-  type SymbolBuilder,
 } from './shapes';
+import type { Footprint, SymbolBuilder } from './shapes';
 
 const BACK_CUSHION_DEPTH = 0.15;
 

@@ -4,18 +4,11 @@ import {
   traceEllipse,
   traceRectangle,
   traceRoundedRectangle,
-  type Outline,
 } from '@/rendering/scene/parts/outline';
-import {
-  getCenter,
-  getLength,
-  spanAround,
-  splitRange,
-  type Point2,
-  type Range,
-} from '@/rendering/scene/parts/range';
+import type { Outline } from '@/rendering/scene/parts/outline';
+import { getCenter, getLength, spanAround, splitRange } from '@/rendering/scene/parts/range';
+import type { Point2, Range } from '@/rendering/scene/parts/range';
 import { clamp } from '@/utils/numbers';
-
 import type { SymbolFill, SymbolShape, SymbolStroke } from '../symbolTypes';
 
 /** A footprint in the frame of the 3D models: x to the right, z to the front, centred on the origin. */

@@ -3,11 +3,11 @@ import {
   layOutQuarterTurnStairs,
   layOutSpiralStairs,
   layOutStraightStairs,
-  type StairLayout,
 } from '@/rendering/scene/furniture/stairLayout';
+import type { StairLayout } from '@/rendering/scene/furniture/stairLayout';
 import type { Outline } from '@/rendering/scene/parts/outline';
-import { takeEnds, type Point2, type Range } from '@/rendering/scene/parts/range';
-
+import { takeEnds } from '@/rendering/scene/parts/range';
+import type { Point2, Range } from '@/rendering/scene/parts/range';
 import type { SymbolShape } from '../symbolTypes';
 import {
   BODY,
@@ -21,9 +21,8 @@ import {
   mirrorSymbol,
   shrinkRange,
   TOP_PART,
-  type Footprint,
-  type SymbolBuilder,
 } from './shapes';
+import type { Footprint, SymbolBuilder } from './shapes';
 
 const ARROW_LENGTH = 0.16;
 const ARROW_HALF_WIDTH = 0.07;

@@ -9,7 +9,6 @@ import {
   getEvenPositions,
   takeEnd,
 } from '@/rendering/scene/parts/range';
-
 import type { SymbolShape } from '../symbolTypes';
 import {
   BODY,
@@ -29,9 +28,8 @@ import {
   SHADED_PART,
   shrinkRange,
   WATER,
-  type Footprint,
-  type SymbolBuilder,
 } from './shapes';
+import type { Footprint, SymbolBuilder } from './shapes';
 
 const FRONT_THICKNESS = 0.05;
 

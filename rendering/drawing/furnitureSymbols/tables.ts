@@ -16,9 +16,8 @@ import {
   takeEnd,
   takeEnds,
   takeStart,
-  type Point2,
 } from '@/rendering/scene/parts/range';
-
+import type { Point2 } from '@/rendering/scene/parts/range';
 import type { SymbolShape } from '../symbolTypes';
 import {
   BODY,
@@ -37,9 +36,8 @@ import {
   SHADED_PART,
   shrinkRange,
   WATER,
-  type Footprint,
-  type SymbolBuilder,
 } from './shapes';
+import type { Footprint, SymbolBuilder } from './shapes';
 
 const PLATE_RADIUS = 0.1;
 

@@ -1,4 +1,5 @@
-import { catalogEntries, getCatalogEntry, type CatalogEntry } from '@/content/catalog';
+import { catalogEntries, getCatalogEntry } from '@/content/catalog';
+import type { CatalogEntry } from '@/content/catalog';
 import {
   countTriangles,
   getTriangles,
@@ -6,7 +7,6 @@ import {
   measureBounds,
   measureLevelArea,
 } from '@/test/meshMeasurements';
-
 import type { ModelMesh } from '../meshData';
 import { getFurnitureMesh } from '.';
 

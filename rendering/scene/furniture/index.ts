@@ -1,9 +1,9 @@
 import { getCatalogEntry } from '@/content/catalog';
 import type { FurnitureItem } from '@/domain/furniture/types';
 import { createBoundedCache } from '@/utils/createBoundedCache';
-
 import type { ModelMesh } from '../meshData';
-import { mapMesh, measureMesh, MeshBuilder, spanAround, type Box, type Range } from '../parts';
+import { mapMesh, measureMesh, MeshBuilder, spanAround } from '../parts';
+import type { Box, Range } from '../parts';
 import { getModel } from './families';
 import { getLayoutLength } from './layout';
 

@@ -8,9 +8,8 @@ import {
   interpolateRange,
   splitRange,
   takeStart,
-  type Point2,
-  type Range,
 } from '../parts/range';
+import type { Point2, Range } from '../parts/range';
 
 /** Below this fraction of its catalogue size an item is scaled down, since its fixed parts no longer fit. */
 const MIN_LAYOUT_FRACTION = 0.62;

@@ -1,4 +1,5 @@
-import { mapMesh, measureMesh, type Box, type MeshBuilder } from '../parts';
+import { mapMesh, measureMesh } from '../parts';
+import type { Box, MeshBuilder } from '../parts';
 
 /** The box to fill, centred on x and z with its underside at y = 0, and the colour of the main surface. */
 export type ModelSpec = Box & { width: number; depth: number; height: number; color: string };

@@ -1,14 +1,7 @@
-import { traceArc, traceRectangle, type Outline } from '../parts/outline';
-import {
-  countParts,
-  getCenter,
-  getLength,
-  insetRange,
-  splitRange,
-  takeStart,
-  type Point2,
-  type Range,
-} from '../parts/range';
+import { traceArc, traceRectangle } from '../parts/outline';
+import type { Outline } from '../parts/outline';
+import { countParts, getCenter, getLength, insetRange, splitRange, takeStart } from '../parts/range';
+import type { Point2, Range } from '../parts/range';
 
 /** Treads from the lowest to the highest, and for each handrail one baluster position per tread. */
 export type StairLayout = { treads: Outline[]; railings: Point2[][] };

@@ -1,4 +1,5 @@
-import { getDarkening, type Finish, type MeshBuilder } from './meshBuilder';
+import { getDarkening } from './meshBuilder';
+import type { Finish, MeshBuilder } from './meshBuilder';
 import type { Box } from './range';
 
 function addBoxFaces(mesh: MeshBuilder, part: Box & Finish, isClosed: boolean): void {

@@ -1,5 +1,6 @@
 import type { MeshBuilder } from './meshBuilder';
-import { getLength, type Box, type Range } from './range';
+import { getLength } from './range';
+import type { Box, Range } from './range';
 import { scaleNormals } from './transform';
 
 function measureAxis(mesh: MeshBuilder, axis: number): Range {

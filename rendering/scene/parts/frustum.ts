@@ -1,6 +1,8 @@
-import { getDarkening, type Finish, type MeshBuilder } from './meshBuilder';
+import { getDarkening } from './meshBuilder';
+import type { Finish, MeshBuilder } from './meshBuilder';
 import { traceRectangle } from './outline';
-import { getLength, type Range } from './range';
+import { getLength } from './range';
+import type { Range } from './range';
 
 type Rectangle = { x: Range; z: Range };
 

@@ -1,8 +1,11 @@
 import type { MeshBuffer } from './meshBuffer';
-import { getDarkening, type Finish, type MeshBuilder } from './meshBuilder';
+import { getDarkening } from './meshBuilder';
+import type { Finish, MeshBuilder } from './meshBuilder';
 import { limitCornerRadius, traceArc } from './outline';
-import { computeShadedPoints, type ShadedPoint } from './polyline';
-import { getCenter, getLength, type Box, type Point2, type Point3, type Range } from './range';
+import { computeShadedPoints } from './polyline';
+import type { ShadedPoint } from './polyline';
+import { getCenter, getLength } from './range';
+import type { Box, Point2, Point3, Range } from './range';
 
 /** A horizontal direction around the axis, and the corner of the core rectangle that it starts from. */
 type Spoke = { signX: number; signZ: number; directionX: number; directionZ: number };

@@ -1,5 +1,4 @@
 import { toRadians } from '@/domain/geometry/angle';
-
 import type { MeshBuilder } from './meshBuilder';
 import type { Point3 } from './range';
 

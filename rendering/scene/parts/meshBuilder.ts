@@ -1,7 +1,8 @@
 import type { ModelMesh } from '../meshData';
 import { toLinearColor } from './color';
 import { MeshBuffer } from './meshBuffer';
-import { transformVertices, type Transform } from './transform';
+import { transformVertices } from './transform';
+import type { Transform } from './transform';
 
 export type Finish = {
   /** `#RRGGBB`. */

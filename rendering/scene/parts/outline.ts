@@ -1,6 +1,6 @@
 import { toRadians } from '@/domain/geometry/angle';
-
-import { getCenter, getLength, type Point2, type Range } from './range';
+import { getCenter, getLength } from './range';
+import type { Point2, Range } from './range';
 
 /** A closed 2D polygon. The functions here return it with a positive signed area. */
 export type Outline = readonly Point2[];

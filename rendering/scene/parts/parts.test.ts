@@ -1,5 +1,4 @@
 import { getTriangles, measureLevelArea, measureVolume } from '@/test/meshMeasurements';
-
 import type { MeshData } from '../meshData';
 import {
   addBox,
@@ -14,8 +13,8 @@ import {
   measureMesh,
   toLinearColor,
   traceRectangle,
-  type Box,
 } from '.';
+import type { Box } from '.';
 
 const color = '#FFFFFF';
 const BOX: Box = { x: [1, 2], y: [1, 3], z: [1, 4] };

@@ -1,8 +1,9 @@
 import earcut from 'earcut';
-
 import type { MeshBuffer } from './meshBuffer';
-import { getDarkening, type Finish, type MeshBuilder } from './meshBuilder';
-import { orientOutline, type Outline } from './outline';
+import { getDarkening } from './meshBuilder';
+import type { Finish, MeshBuilder } from './meshBuilder';
+import { orientOutline } from './outline';
+import type { Outline } from './outline';
 import { computeShadedPoints } from './polyline';
 import type { Range } from './range';
 

@@ -1,5 +1,7 @@
-import { getDarkening, type Finish, type MeshBuilder } from './meshBuilder';
-import { getCenter, getLength, type Box } from './range';
+import { getDarkening } from './meshBuilder';
+import type { Finish, MeshBuilder } from './meshBuilder';
+import { getCenter, getLength } from './range';
+import type { Box } from './range';
 
 type RoundedBox = Box &
   Finish & {

@@ -1,5 +1,6 @@
 import type { MeshBuffer } from './meshBuffer';
-import { getDarkening, type Finish, type MeshBuilder } from './meshBuilder';
+import { getDarkening } from './meshBuilder';
+import type { Finish, MeshBuilder } from './meshBuilder';
 import type { Point3 } from './range';
 
 type TubeStyle = Finish & {

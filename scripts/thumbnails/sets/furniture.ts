@@ -1,6 +1,5 @@
 import { catalogEntries, getCatalogEntry } from '@/content/catalog';
 import { getFurnitureMesh } from '@/rendering/scene/furniture';
-
 import { renderModel, THUMBNAIL_SIZE } from '../studio';
 import type { ThumbnailSet } from '../types';
 

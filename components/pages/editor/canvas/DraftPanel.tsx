@@ -2,7 +2,6 @@ import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/common/Button';
-
 import { InlineNotice } from '@/components/common/InlineNotice';
 import { MeasurementField } from '@/components/common/MeasurementField';
 import type { MeasurementFieldHandle } from '@/components/common/MeasurementField';
@@ -117,7 +116,8 @@ export function DraftPanel() {
             variant="secondary"
             icon="undo-variant"
             label={t('canvas.draft.undoPoint')}
-            onPress={undoPoint}
+            isRepeatable
+ onPress={undoPoint}
             style={styles.action}
           />
         </FieldWithAction>

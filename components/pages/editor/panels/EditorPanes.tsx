@@ -1,6 +1,5 @@
 import { useRef } from 'react';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
-
 import { SafeAreaView, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useKeyboardHeight } from '@/components/hooks/useKeyboardHeight';
 import type { PaneFrame } from '@/components/layout/paneLayout';

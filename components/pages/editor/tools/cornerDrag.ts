@@ -1,7 +1,5 @@
 import { addVectors, subtractVectors } from '@/domain/geometry/vector';
-
 import { getWallShapes, moveCorner } from '@/domain/plan';
-
 import { createAxisLines, getWallCenterlines } from '@/domain/plan/snapping/snapLines';
 import type { SnapLine } from '@/domain/plan/snapping/snapLines';
 import { snapPoint, X_AXIS } from '@/domain/plan/snapping/snapPoint';

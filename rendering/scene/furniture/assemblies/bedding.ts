@@ -8,11 +8,8 @@ import {
   insetRange,
   lightenColor,
   sliceRange,
-  type Box,
-  type MeshBuilder,
-  type Point2,
-  type Point3,
 } from '../../parts';
+import type { Box, MeshBuilder, Point2, Point3 } from '../../parts';
 import { COLORS } from '../colors';
 import { splitPillows } from '../layout';
 

@@ -1,14 +1,5 @@
-import {
-  addPrism,
-  insetRange,
-  spanAround,
-  traceArc,
-  traceRectangle,
-  traceRibbon,
-  type Box,
-  type MeshBuilder,
-  type Range,
-} from '../../parts';
+import { addPrism, insetRange, spanAround, traceArc, traceRectangle, traceRibbon } from '../../parts';
+import type { Box, MeshBuilder, Range } from '../../parts';
 import { COLORS } from '../colors';
 import { addSlab } from './inlays';
 

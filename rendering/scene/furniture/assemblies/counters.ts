@@ -7,10 +7,8 @@ import {
   spanAround,
   takeEnd,
   traceCircle,
-  type Inlay,
-  type MeshBuilder,
-  type Range,
 } from '../../parts';
+import type { Inlay, MeshBuilder, Range } from '../../parts';
 import { COLORS } from '../colors';
 import { getBurners } from '../layout';
 import { addHandle } from './fronts';

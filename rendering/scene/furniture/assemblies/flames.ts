@@ -1,4 +1,5 @@
-import { addLathe, type MeshBuilder, type Point2, type Point3 } from '../../parts';
+import { addLathe } from '../../parts';
+import type { MeshBuilder, Point2, Point3 } from '../../parts';
 import { COLORS } from '../colors';
 
 /** Offset along x and height of each tongue, as fractions of the fire's height. */

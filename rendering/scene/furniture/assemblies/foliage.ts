@@ -1,15 +1,6 @@
 import { mixColors } from '@/utils/mixColors';
-
-import {
-  addCylinder,
-  addLathe,
-  addLeaf,
-  getEvenPositions,
-  type MeshBuilder,
-  type Point2,
-  type Point3,
-  type Range,
-} from '../../parts';
+import { addCylinder, addLathe, addLeaf, getEvenPositions } from '../../parts';
+import type { MeshBuilder, Point2, Point3, Range } from '../../parts';
 import { COLORS, getVariation } from '../colors';
 import { addBall } from './frames';
 

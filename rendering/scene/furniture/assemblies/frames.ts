@@ -13,14 +13,8 @@ import {
   takeEnds,
   traceRectangle,
   traceRibbon,
-  type Axis,
-  type Box,
-  type Finish,
-  type MeshBuilder,
-  type Point2,
-  type Point3,
-  type Range,
 } from '../../parts';
+import type { Axis, Box, Finish, MeshBuilder, Point2, Point3, Range } from '../../parts';
 import { COLORS } from '../colors';
 import { addFacingRight } from '../model';
 

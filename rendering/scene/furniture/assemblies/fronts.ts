@@ -13,10 +13,8 @@ import {
   takeEnd,
   takeStart,
   traceRectangle,
-  type Box,
-  type MeshBuilder,
-  type Range,
 } from '../../parts';
+import type { Box, MeshBuilder, Range } from '../../parts';
 import { COLORS } from '../colors';
 import { countDoors } from '../layout';
 import { addFrame } from './frames';

@@ -10,14 +10,8 @@ import {
   traceRectangle,
   traceRibbon,
   traceRoundedRectangle,
-  type Box,
-  type Finish,
-  type Inlay,
-  type MeshBuilder,
-  type Outline,
-  type Point2,
-  type Range,
 } from '../../parts';
+import type { Box, Finish, Inlay, MeshBuilder, Outline, Point2, Range } from '../../parts';
 import { COLORS } from '../colors';
 
 export function createRectangleInlay(u: Range, v: Range, color: string, inlays?: Inlay[]): Inlay {

@@ -13,13 +13,8 @@ import {
   sliceRange,
   spanAround,
   traceArc,
-  type Box,
-  type MeshBuilder,
-  type Outline,
-  type Point2,
-  type Point3,
-  type Range,
 } from '../../parts';
+import type { Box, MeshBuilder, Outline, Point2, Point3, Range } from '../../parts';
 import { COLORS } from '../colors';
 import { addDisc, addRail } from './frames';
 import { addPanel, createStripeInlays } from './inlays';

@@ -1,6 +1,6 @@
 import { mixColors } from '@/utils/mixColors';
-
-import { addLathe, type MeshBuilder, type Point2, type Point3 } from '../../parts';
+import { addLathe } from '../../parts';
+import type { MeshBuilder, Point2, Point3 } from '../../parts';
 import { COLORS } from '../colors';
 
 export const SHADE_SEGMENT_COUNT = 18;

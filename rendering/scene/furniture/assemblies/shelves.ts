@@ -15,12 +15,8 @@ import {
   takeEnd,
   takeEnds,
   takeStart,
-  type Box,
-  type MeshBuilder,
-  type Point2,
-  type Point3,
-  type Range,
 } from '../../parts';
+import type { Box, MeshBuilder, Point2, Point3, Range } from '../../parts';
 import { COLORS, getAccentColor, getVariation } from '../colors';
 import { addPanel, createRectangleInlay } from './inlays';
 

@@ -8,10 +8,8 @@ import {
   insetRange,
   lightenColor,
   takeStart,
-  type Box,
-  type MeshBuilder,
-  type Range,
 } from '../../parts';
+import type { Box, MeshBuilder, Range } from '../../parts';
 import { COLORS } from '../colors';
 import { SOFA_BACK_DEPTH } from '../layout';
 import { addLegs } from './frames';

@@ -11,13 +11,12 @@ import {
   getEvenPositions,
   takeEnd,
   traceArc,
-  type Box,
-  type MeshBuilder,
-  type Point2,
 } from '../../parts';
+import type { Box, MeshBuilder, Point2 } from '../../parts';
 import { addBand, addCurvedBack, addLegs, addRail, addSlab, addSlats } from '../assemblies';
 import { COLORS } from '../colors';
-import { scaleToBox, type ModelFamily, type ModelSpec } from '../model';
+import { scaleToBox } from '../model';
+import type { ModelFamily, ModelSpec } from '../model';
 
 function addShellChair(mesh: MeshBuilder, color: string): void {
   addLegs(mesh, {

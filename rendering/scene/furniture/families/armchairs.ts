@@ -17,13 +17,12 @@ import {
   splitRange,
   traceArc,
   traceRibbon,
-  type MeshBuilder,
-  type Point2,
-  type Range,
 } from '../../parts';
+import type { MeshBuilder, Point2, Range } from '../../parts';
 import { addDisc, addLegs, addRadially } from '../assemblies';
 import { COLORS } from '../colors';
-import { scaleToBox, type ModelFamily, type ModelSpec } from '../model';
+import { scaleToBox } from '../model';
+import type { ModelFamily, ModelSpec } from '../model';
 
 function buildWingback(mesh: MeshBuilder, { x, z, height, color }: ModelSpec): void {
   const seatHeight = Math.min(0.46, height * 0.45);

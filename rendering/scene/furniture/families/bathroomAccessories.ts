@@ -12,9 +12,8 @@ import {
   takeEnd,
   takeStart,
   traceRoundedRectangle,
-  type MeshBuilder,
-  type Range,
 } from '../../parts';
+import type { MeshBuilder, Range } from '../../parts';
 import {
   addCarcass,
   addDoors,

@@ -1,5 +1,4 @@
 import { mixColors } from '@/utils/mixColors';
-
 import {
   addBox,
   addFace,
@@ -21,12 +20,8 @@ import {
   traceRectangle,
   traceRibbon,
   traceRoundedRectangle,
-  type Box,
-  type MeshBuilder,
-  type Outline,
-  type Point2,
-  type Range,
 } from '../../parts';
+import type { Box, MeshBuilder, Outline, Point2, Range } from '../../parts';
 import {
   addBasin,
   addFrame,
@@ -41,7 +36,8 @@ import {
 } from '../assemblies';
 import { COLORS } from '../colors';
 import { traceQuadrant } from '../layout';
-import { addFacingRight, type ModelFamily, type ModelSpec } from '../model';
+import { addFacingRight } from '../model';
+import type { ModelFamily, ModelSpec } from '../model';
 
 const BATH_TAP_HEIGHT = 0.14;
 const TRAY_HEIGHT = 0.06;

@@ -14,10 +14,8 @@ import {
   takeEnds,
   takeStart,
   traceRectangle,
-  type MeshBuilder,
-  type Point3,
-  type Range,
 } from '../../parts';
+import type { MeshBuilder, Point3, Range } from '../../parts';
 import {
   addBedding,
   addCarcass,
@@ -31,7 +29,8 @@ import {
 } from '../assemblies';
 import { COLORS, getAccentColor } from '../colors';
 import { splitSeats } from '../layout';
-import { addFacingRight, type ModelFamily, type ModelSpec } from '../model';
+import { addFacingRight } from '../model';
+import type { ModelFamily, ModelSpec } from '../model';
 
 const HEADBOARD_DEPTH = 0.08;
 const BEDDING_THICKNESS = 0.24;

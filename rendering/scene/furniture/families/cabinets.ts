@@ -13,11 +13,8 @@ import {
   splitRange,
   takeEnd,
   takeStart,
-  type Box,
-  type MeshBuilder,
-  type Point2,
-  type Range,
 } from '../../parts';
+import type { Box, MeshBuilder, Point2, Range } from '../../parts';
 import {
   addBand,
   addCarcass,

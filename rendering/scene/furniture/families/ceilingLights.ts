@@ -1,5 +1,4 @@
 import { mixColors } from '@/utils/mixColors';
-
 import {
   addBox,
   addEllipsoid,
@@ -12,10 +11,8 @@ import {
   spanAround,
   splitRange,
   takeEnd,
-  type MeshBuilder,
-  type Outline,
-  type Point2,
 } from '../../parts';
+import type { MeshBuilder, Outline, Point2 } from '../../parts';
 import {
   addDisc,
   addDomeShade,
@@ -26,7 +23,8 @@ import {
   SHADE_SEGMENT_COUNT,
 } from '../assemblies';
 import { COLORS } from '../colors';
-import { scaleToBox, type ModelFamily, type ModelSpec } from '../model';
+import { scaleToBox } from '../model';
+import type { ModelFamily, ModelSpec } from '../model';
 
 /** Adds a bulb that hangs from `top` down to y = 0. */
 function addBulb(mesh: MeshBuilder, x: number, top: number, radius: number): void {

@@ -8,10 +8,8 @@ import {
   sliceRange,
   spanAround,
   traceArc,
-  type Box,
-  type MeshBuilder,
-  type Point3,
 } from '../../parts';
+import type { Box, MeshBuilder, Point3 } from '../../parts';
 import { addBand, addCurvedBack, addFootRest, addLegs } from '../assemblies';
 import { COLORS } from '../colors';
 import type { ModelFamily, ModelSpec } from '../model';

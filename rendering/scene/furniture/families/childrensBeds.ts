@@ -20,13 +20,12 @@ import {
   takeStart,
   traceArc,
   traceRibbon,
-  type Box,
-  type MeshBuilder,
-  type Range,
 } from '../../parts';
+import type { Box, MeshBuilder, Range } from '../../parts';
 import { addBand, addBasin, addBedding, addPosts, addSlab, addSpindles } from '../assemblies';
 import { COLORS, getAccentColor } from '../colors';
-import { scaleToBox, type ModelFamily, type ModelSpec } from '../model';
+import { scaleToBox } from '../model';
+import type { ModelFamily, ModelSpec } from '../model';
 
 const POST_THICKNESS = 0.05;
 const LADDER_DEPTH = 0.07;

@@ -12,11 +12,8 @@ import {
   takeEnds,
   takeStart,
   traceRoundedRectangle,
-  type Box,
-  type Inlay,
-  type MeshBuilder,
-  type Range,
 } from '../../parts';
+import type { Box, Inlay, MeshBuilder, Range } from '../../parts';
 import {
   addCarcass,
   addDrawers,

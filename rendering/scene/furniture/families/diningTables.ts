@@ -13,9 +13,8 @@ import {
   takeEnd,
   traceArc,
   traceEllipse,
-  type MeshBuilder,
-  type Point2,
 } from '../../parts';
+import type { MeshBuilder, Point2 } from '../../parts';
 import {
   addLegs,
   addPole,

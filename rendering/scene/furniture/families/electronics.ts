@@ -10,12 +10,8 @@ import {
   splitRange,
   takeEnds,
   takeStart,
-  type Box,
-  type Inlay,
-  type MeshBuilder,
-  type Point2,
-  type Range,
 } from '../../parts';
+import type { Box, Inlay, MeshBuilder, Point2, Range } from '../../parts';
 import {
   addBand,
   addPanel,
@@ -25,7 +21,8 @@ import {
   createRectangleInlay,
 } from '../assemblies';
 import { COLORS } from '../colors';
-import { scaleToBox, type ModelFamily, type ModelSpec } from '../model';
+import { scaleToBox } from '../model';
+import type { ModelFamily, ModelSpec } from '../model';
 
 /** Adds a bezel around a picture of hills at dusk. */
 function addScreen(mesh: MeshBuilder, { x, y, z, color }: Box & { color: string }): void {

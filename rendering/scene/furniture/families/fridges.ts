@@ -1,5 +1,4 @@
 import { mixColors } from '@/utils/mixColors';
-
 import {
   addBox,
   addOpenBox,
@@ -15,12 +14,8 @@ import {
   splitRange,
   takeEnd,
   traceCircle,
-  type Box,
-  type Inlay,
-  type MeshBuilder,
-  type Point2,
-  type Range,
 } from '../../parts';
+import type { Box, Inlay, MeshBuilder, Point2, Range } from '../../parts';
 import {
   addPanel,
   APPLIANCE_FOOT_HEIGHT,

@@ -13,14 +13,13 @@ import {
   takeEnd,
   takeEnds,
   takeStart,
-  type Box,
-  type MeshBuilder,
-  type Point2,
 } from '../../parts';
+import type { Box, MeshBuilder, Point2 } from '../../parts';
 import { addDisc, addPosts, addRadially, addSlats } from '../assemblies';
 import { COLORS } from '../colors';
 import { splitSeats } from '../layout';
-import { scaleToBox, type ModelFamily, type ModelSpec } from '../model';
+import { scaleToBox } from '../model';
+import type { ModelFamily, ModelSpec } from '../model';
 
 function buildGardenTable(mesh: MeshBuilder, { x, y, z, color }: ModelSpec): void {
   const top = takeEnd(y, 0.03);

@@ -17,10 +17,8 @@ import {
   takeEnds,
   traceArc,
   traceRibbon,
-  type MeshBuilder,
-  type Point2,
-  type Range,
 } from '../../parts';
+import type { MeshBuilder, Point2, Range } from '../../parts';
 import {
   addCarcass,
   addCastors,
@@ -39,7 +37,8 @@ import {
   createRectangleInlay,
 } from '../assemblies';
 import { COLORS, getAccentColor } from '../colors';
-import { scaleToBox, type ModelFamily, type ModelSpec } from '../model';
+import { scaleToBox } from '../model';
+import type { ModelFamily, ModelSpec } from '../model';
 
 function buildPergola(mesh: MeshBuilder, { x, y, z, height, color }: ModelSpec): void {
   const frame = { x: insetRange(x, 0.12), z: insetRange(z, 0.12) };

@@ -12,11 +12,8 @@ import {
   getEvenPositions,
   takeEnd,
   traceArc,
-  type MeshBuilder,
-  type Point2,
-  type Point3,
-  type Range,
 } from '../../parts';
+import type { MeshBuilder, Point2, Point3, Range } from '../../parts';
 import {
   addBand,
   addDisc,

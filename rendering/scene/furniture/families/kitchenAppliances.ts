@@ -1,5 +1,4 @@
 import { mixColors } from '@/utils/mixColors';
-
 import {
   addBox,
   addCylinder,
@@ -18,10 +17,8 @@ import {
   splitRange,
   getEvenPositions,
   takeStart,
-  type MeshBuilder,
-  type Point2,
-  type Range,
 } from '../../parts';
+import type { MeshBuilder, Point2, Range } from '../../parts';
 import {
   addCarcass,
   addDisc,
@@ -37,7 +34,8 @@ import {
 } from '../assemblies';
 import { COLORS } from '../colors';
 import { countDoors, getBurners } from '../layout';
-import { scaleToBox, type ModelFamily, type ModelSpec } from '../model';
+import { scaleToBox } from '../model';
+import type { ModelFamily, ModelSpec } from '../model';
 
 function buildCooker(mesh: MeshBuilder, { x, z, height, color }: ModelSpec): void {
   const y: Range = [APPLIANCE_FOOT_HEIGHT, height - 0.03];

@@ -7,9 +7,8 @@ import {
   takeEnd,
   takeEnds,
   takeStart,
-  type MeshBuilder,
-  type Range,
 } from '../../parts';
+import type { MeshBuilder, Range } from '../../parts';
 import {
   addCarcass,
   addCastors,

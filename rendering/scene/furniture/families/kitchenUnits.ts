@@ -10,12 +10,8 @@ import {
   takeEnd,
   traceRectangle,
   traceRoundedRectangle,
-  type Box,
-  type Inlay,
-  type MeshBuilder,
-  type Outline,
-  type Range,
 } from '../../parts';
+import type { Box, Inlay, MeshBuilder, Outline, Range } from '../../parts';
 import {
   addCarcass,
   addDoors,
@@ -35,11 +31,12 @@ import {
   FRONT_DEPTH,
   KITCHEN_PLINTH_HEIGHT,
   WORKTOP_THICKNESS,
-  type FrontArea,
 } from '../assemblies';
+import type { FrontArea } from '../assemblies';
 import { COLORS } from '../colors';
 import { countDoors, getCornerRunDepth, getSinkRange, ISLAND_OVERHANG, traceCornerRun } from '../layout';
-import { addFacingRight, type ModelBuilder, type ModelFamily, type ModelSpec } from '../model';
+import { addFacingRight } from '../model';
+import type { ModelBuilder, ModelFamily, ModelSpec } from '../model';
 
 const TAP_HEIGHT = 0.28;
 const WORKTOP_COLOR = '#F3EFE6';

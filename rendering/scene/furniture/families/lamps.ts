@@ -1,4 +1,5 @@
-import { addCylinder, addLathe, addTube, traceArc, type MeshBuilder, type Point3 } from '../../parts';
+import { addCylinder, addLathe, addTube, traceArc } from '../../parts';
+import type { MeshBuilder, Point3 } from '../../parts';
 import {
   addBall,
   addDisc,
@@ -11,7 +12,8 @@ import {
   LIT_GLASS_COLOR,
 } from '../assemblies';
 import { COLORS } from '../colors';
-import { scaleToBox, type ModelFamily } from '../model';
+import { scaleToBox } from '../model';
+import type { ModelFamily } from '../model';
 
 function addFloorLamp(mesh: MeshBuilder, color: string): void {
   addDisc(mesh, { center: [0, 0, 0], radius: 0.15, height: 0.025, color: COLORS.charcoal });

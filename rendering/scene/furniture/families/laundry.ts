@@ -14,9 +14,8 @@ import {
   splitRange,
   getEvenPositions,
   traceRoundedRectangle,
-  type Box,
-  type MeshBuilder,
 } from '../../parts';
+import type { Box, MeshBuilder } from '../../parts';
 import {
   addBand,
   addDisc,
@@ -29,7 +28,8 @@ import {
 } from '../assemblies';
 import { COLORS, getAccentColor } from '../colors';
 import { traceIroningBoard } from '../layout';
-import { scaleToBox, type ModelFamily, type ModelSpec } from '../model';
+import { scaleToBox } from '../model';
+import type { ModelFamily, ModelSpec } from '../model';
 
 type Porthole = { rimColor: string; glassColor: string };
 

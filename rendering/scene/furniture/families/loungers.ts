@@ -1,5 +1,4 @@
 import { toDegrees } from '@/domain/geometry/angle';
-
 import {
   addBox,
   addCushion,
@@ -16,13 +15,12 @@ import {
   getEvenPositions,
   traceArc,
   traceRibbon,
-  type MeshBuilder,
-  type Point2,
-  type Range,
 } from '../../parts';
+import type { MeshBuilder, Point2, Range } from '../../parts';
 import { addBand, addPole, addPosts, addRadially, addRail } from '../assemblies';
 import { COLORS } from '../colors';
-import { scaleToBox, type ModelFamily, type ModelSpec } from '../model';
+import { scaleToBox } from '../model';
+import type { ModelFamily, ModelSpec } from '../model';
 
 function buildSunLounger(mesh: MeshBuilder, { x, z, height, color }: ModelSpec): void {
   const deck = height * 0.38;

@@ -1,5 +1,4 @@
 import { toDegrees } from '@/domain/geometry/angle';
-
 import {
   addBox,
   addCylinder,
@@ -19,10 +18,8 @@ import {
   takeEnd,
   takeEnds,
   takeStart,
-  type MeshBuilder,
-  type Point2,
-  type Range,
 } from '../../parts';
+import type { MeshBuilder, Point2, Range } from '../../parts';
 import {
   addBall,
   addCarcass,
@@ -37,10 +34,11 @@ import {
   createRectangleInlay,
   fillCells,
   fillWithLinen,
-  type CellFiller,
 } from '../assemblies';
+import type { CellFiller } from '../assemblies';
 import { COLORS, getAccentColor } from '../colors';
-import { scaleToBox, type ModelFamily, type ModelSpec } from '../model';
+import { scaleToBox } from '../model';
+import type { ModelFamily, ModelSpec } from '../model';
 
 function buildChangingTable(mesh: MeshBuilder, { x, z, height, color }: ModelSpec): void {
   const deck = height - 0.1;

@@ -1,5 +1,4 @@
 import { mixColors } from '@/utils/mixColors';
-
 import {
   addBox,
   addCylinder,
@@ -16,12 +15,8 @@ import {
   takeStart,
   traceEllipse,
   traceRectangle,
-  type Box,
-  type MeshBuilder,
-  type Point2,
-  type Point3,
-  type Range,
 } from '../../parts';
+import type { Box, MeshBuilder, Point2, Point3, Range } from '../../parts';
 import {
   addCarcass,
   addCastors,

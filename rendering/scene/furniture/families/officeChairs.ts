@@ -1,15 +1,9 @@
-import {
-  addCushion,
-  addCylinder,
-  addRoundedBox,
-  addTube,
-  lightenColor,
-  splitRange,
-  type MeshBuilder,
-} from '../../parts';
+import { addCushion, addCylinder, addRoundedBox, addTube, lightenColor, splitRange } from '../../parts';
+import type { MeshBuilder } from '../../parts';
 import { addBand, addCastor, addPole, addRadially } from '../assemblies';
 import { COLORS } from '../colors';
-import { scaleToBox, type ModelFamily } from '../model';
+import { scaleToBox } from '../model';
+import type { ModelFamily } from '../model';
 
 function addSwivelChair(mesh: MeshBuilder, color: string, backHeight: number): void {
   addRadially(mesh, 5, () => {

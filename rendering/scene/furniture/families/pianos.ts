@@ -10,13 +10,13 @@ import {
   spanAround,
   splitRange,
   takeEnds,
-  type MeshBuilder,
-  type Range,
 } from '../../parts';
+import type { MeshBuilder, Range } from '../../parts';
 import { addPanel, createRectangleInlay, createStripeInlays } from '../assemblies';
 import { COLORS } from '../colors';
 import { traceGrandPiano } from '../layout';
-import { scaleToBox, type ModelFamily } from '../model';
+import { scaleToBox } from '../model';
+import type { ModelFamily } from '../model';
 
 function addPianoKeys(mesh: MeshBuilder, x: Range, top: number, z: Range): void {
   const keyCount = 28;

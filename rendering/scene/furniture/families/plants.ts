@@ -1,6 +1,5 @@
 import { mixColors } from '@/utils/mixColors';
 import { clamp } from '@/utils/numbers';
-
 import {
   addCylinder,
   addFace,
@@ -18,10 +17,8 @@ import {
   splitRange,
   getEvenPositions,
   traceRectangle,
-  type MeshBuilder,
-  type Point2,
-  type Point3,
 } from '../../parts';
+import type { MeshBuilder, Point2, Point3 } from '../../parts';
 import {
   addFlower,
   addFoliageClump,
@@ -32,7 +29,8 @@ import {
 } from '../assemblies';
 import { COLORS, getVariation } from '../colors';
 import { getRingPoints } from '../layout';
-import { scaleToBox, type ModelFamily, type ModelSpec } from '../model';
+import { scaleToBox } from '../model';
+import type { ModelFamily, ModelSpec } from '../model';
 
 function addRubberPlant(mesh: MeshBuilder, color: string): void {
   addPot(mesh, { radius: 0.15, height: 0.28, color });

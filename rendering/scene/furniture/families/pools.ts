@@ -13,8 +13,8 @@ import {
   takeStart,
   traceArc,
   traceRoundedRectangle,
-  type MeshBuilder,
 } from '../../parts';
+import type { MeshBuilder } from '../../parts';
 import { addSlab, createDiscInlay, createRectangleInlay } from '../assemblies';
 import { COLORS, getVariation } from '../colors';
 import { getRingPoints } from '../layout';

@@ -18,9 +18,8 @@ import {
   takeStart,
   traceRectangle,
   traceRoundedRectangle,
-  type Box,
-  type MeshBuilder,
 } from '../../parts';
+import type { Box, MeshBuilder } from '../../parts';
 import {
   addLegs,
   addPanel,

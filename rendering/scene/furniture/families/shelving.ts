@@ -1,14 +1,5 @@
-import {
-  addBox,
-  countParts,
-  insetRange,
-  splitRange,
-  takeEnd,
-  takeEnds,
-  takeStart,
-  type Box,
-  type MeshBuilder,
-} from '../../parts';
+import { addBox, countParts, insetRange, splitRange, takeEnd, takeEnds, takeStart } from '../../parts';
+import type { Box, MeshBuilder } from '../../parts';
 import {
   addBand,
   addPosts,

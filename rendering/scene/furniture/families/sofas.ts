@@ -11,9 +11,8 @@ import {
   takeEnd,
   takeEnds,
   takeStart,
-  type MeshBuilder,
-  type Range,
 } from '../../parts';
+import type { MeshBuilder, Range } from '../../parts';
 import {
   addBackCushion,
   addPanel,
@@ -26,11 +25,12 @@ import {
   createDiscInlay,
   getSeatHeight,
   SOFA_LEG_HEIGHT,
-  type Upholstery,
 } from '../assemblies';
+import type { Upholstery } from '../assemblies';
 import { COLORS } from '../colors';
 import { getArmWidth, getSofaRunDepth, SOFA_BACK_DEPTH, splitSeats } from '../layout';
-import { addFacingRight, mirrorModel, type ModelFamily, type ModelSpec } from '../model';
+import { addFacingRight, mirrorModel } from '../model';
+import type { ModelFamily, ModelSpec } from '../model';
 
 /** A sofa whose seats reach the front of the box where `isExtended` says so, and otherwise end at `runDepth`. */
 function addSofa(

@@ -13,21 +13,19 @@ import {
   takeEnd,
   takeEnds,
   takeStart,
-  type MeshBuilder,
-  type Point2,
-  type Point3,
-  type Range,
 } from '../../parts';
+import type { MeshBuilder, Point2, Point3, Range } from '../../parts';
 import { addDisc, addSpindles } from '../assemblies';
 import { COLORS } from '../colors';
-import { mirrorModel, type ModelBuilder, type ModelFamily, type ModelSpec } from '../model';
+import { mirrorModel } from '../model';
+import type { ModelBuilder, ModelFamily, ModelSpec } from '../model';
 import {
   layOutHalfTurnStairs,
   layOutQuarterTurnStairs,
   layOutSpiralStairs,
   layOutStraightStairs,
-  type StairLayout,
 } from '../stairLayout';
+import type { StairLayout } from '../stairLayout';
 
 const TREAD_THICKNESS = 0.04;
 const HANDRAIL_HEIGHT = 0.88;

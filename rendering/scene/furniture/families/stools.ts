@@ -1,13 +1,5 @@
-import {
-  addBox,
-  addPrism,
-  darkenColor,
-  insetRange,
-  sliceRange,
-  takeEnd,
-  traceEllipse,
-  type MeshBuilder,
-} from '../../parts';
+import { addBox, addPrism, darkenColor, insetRange, sliceRange, takeEnd, traceEllipse } from '../../parts';
+import type { MeshBuilder } from '../../parts';
 import { addFootRest, addLegs, addSlab } from '../assemblies';
 import { COLORS } from '../colors';
 import type { ModelFamily, ModelSpec } from '../model';

@@ -1,5 +1,4 @@
 import { mixColors } from '@/utils/mixColors';
-
 import {
   addBox,
   addCylinder,
@@ -17,11 +16,8 @@ import {
   traceEllipse,
   traceRectangle,
   traceRoundedRectangle,
-  type Inlay,
-  type MeshBuilder,
-  type Outline,
-  type Range,
 } from '../../parts';
+import type { Inlay, MeshBuilder, Outline, Range } from '../../parts';
 import {
   addBall,
   addPanel,

@@ -5,10 +5,8 @@ import {
   insetRange,
   traceEllipse,
   traceRoundedRectangle,
-  type MeshBuilder,
-  type Point2,
-  type Range,
 } from '../../parts';
+import type { MeshBuilder, Point2, Range } from '../../parts';
 import {
   addBasin,
   addDisc,
@@ -19,7 +17,8 @@ import {
   createRectangleInlay,
 } from '../assemblies';
 import { COLORS } from '../colors';
-import { scaleToBox, type ModelFamily } from '../model';
+import { scaleToBox } from '../model';
+import type { ModelFamily } from '../model';
 
 const PAN_X: Range = [-0.185, 0.185];
 

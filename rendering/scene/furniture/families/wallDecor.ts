@@ -1,5 +1,4 @@
 import { toDegrees, toRadians } from '@/domain/geometry/angle';
-
 import {
   addBox,
   addPrism,
@@ -18,13 +17,8 @@ import {
   traceCircle,
   traceEllipse,
   traceRibbon,
-  type Box,
-  type Inlay,
-  type MeshBuilder,
-  type Outline,
-  type Point2,
-  type Range,
 } from '../../parts';
+import type { Box, Inlay, MeshBuilder, Outline, Point2, Range } from '../../parts';
 import {
   addBand,
   addFrame,

@@ -1,5 +1,4 @@
 import { mixColors } from '@/utils/mixColors';
-
 import {
   addBox,
   addCushion,
@@ -18,11 +17,8 @@ import {
   splitRange,
   takeEnd,
   takeStart,
-  type Box,
-  type MeshBuilder,
-  type Point3,
-  type Range,
 } from '../../parts';
+import type { Box, MeshBuilder, Point3, Range } from '../../parts';
 import {
   addCarcass,
   addDoors,
@@ -42,7 +38,8 @@ import {
 } from '../assemblies';
 import { COLORS, getAccentColor } from '../colors';
 import { countDoors } from '../layout';
-import { scaleToBox, type ModelFamily, type ModelSpec } from '../model';
+import { scaleToBox } from '../model';
+import type { ModelFamily, ModelSpec } from '../model';
 
 const PLINTH_HEIGHT = 0.06;
 

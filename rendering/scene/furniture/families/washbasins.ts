@@ -13,11 +13,8 @@ import {
   takeEnd,
   takeStart,
   traceRectangle,
-  type MeshBuilder,
-  type Outline,
-  type Point2,
-  type Range,
 } from '../../parts';
+import type { MeshBuilder, Outline, Point2, Range } from '../../parts';
 import {
   addBasin,
   addDrain,

@@ -1,10 +1,8 @@
 import { DrawingSvg } from '@/components/common/DrawingSvg';
 import { getBounds } from '@/domain/geometry/bounds';
-
 import type { Drawing } from '@/rendering/drawing/drawingTypes';
 import { tracePolyline, traceRing } from '@/rendering/drawing/pathData';
 import type { Size, ViewTransform } from '@/rendering/drawing/viewTransform';
-
 import { MeasurementPill } from '../MeasurementPill';
 import { getPatchBounds } from '../overscan';
 import { HandleMarker } from './HandleMarker';

@@ -4,7 +4,6 @@ import { getOpeningShapes, measureOpening } from '@/domain/plan';
 import type { OpeningShape } from '@/domain/plan/measurementTypes';
 import type { Floor } from '@/domain/plan/types';
 import type { ScreenPoint } from '@/rendering/drawing/viewTransform';
-
 import { stackOverlappingPills } from '../pillLayout';
 import { annotateDistance, createStroke } from './measurements';
 import { mergeAnnotations } from './types';

@@ -1,7 +1,6 @@
 import { expandBounds, getBoundsCenter } from '@/domain/geometry/bounds';
 import type { Bounds } from '@/domain/geometry/bounds';
 import type { Point } from '@/domain/geometry/vector';
-
 import { toPlanPoint } from '@/rendering/drawing/viewTransform';
 import type { Insets, Size, ViewTransform } from '@/rendering/drawing/viewTransform';
 import {

@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import { FieldError } from '@/components/common/FieldError';
 import { MeasurementField } from '@/components/common/MeasurementField';
 import { MeasurementRow } from '@/components/common/MeasurementRow';
-
 import { useFloorEdit } from '@/components/hooks/useFloorEdit';
 import { SPACING } from '@/constants/theme';
 import { getBaseElevation, resizeFurniture, setFurnitureElevation } from '@/domain/furniture';
