@@ -9,9 +9,10 @@ import { FLOATING_CONTROLS_WIDTH, FloatingFloorControls } from './bars/FloatingF
 import { FloorBar } from './bars/FloorBar';
 import { Toolbar } from './bars/Toolbar';
 import { PlanCanvas } from './canvas/PlanCanvas';
+import { EditorBackHandler } from './EditorBackHandler';
 import { BottomPanel } from './panels/BottomPanel';
 import { SecondPane, SidePane } from './panels/EditorPanes';
-import { useEditorBackHandler } from './useEditorMode';
+import { useDraftRecovery } from './useDraftRecovery';
 
 /** A narrower window has no room beside the plan for the floating floor controls. */
 const MIN_FLOATING_CONTROLS_WINDOW_WIDTH = 800;
@@ -23,7 +24,8 @@ export function EditorPage() {
   const { top, bottom } = useSafeAreaInsets();
   const keyboardHeight = useKeyboardHeight();
   const [panelHeight, setPanelHeight] = useState(0);
-  useEditorBackHandler();
+
+  useDraftRecovery();
 
   const isCompact = layout.kind === 'compact';
   const isWide = layout.kind === 'wide';
@@ -44,6 +46,7 @@ export function EditorPage() {
 
   return (
     <View style={styles.page}>
+      <EditorBackHandler />
       {isWide && (
         <SafeAreaView edges={['top', 'left', 'bottom']} style={styles.rail}>
           <Toolbar isVertical />

@@ -4,7 +4,7 @@ import { PanelSheet } from '@/components/layout/PanelSheet';
 import { COLORS } from '@/constants/theme';
 import { useAppSelector } from '@/services/redux/hooks';
 import { TOOLBAR_HEIGHT, Toolbar } from '../bars/Toolbar';
-import { selectIsEditingObject, selectPanelKey } from '../useEditorMode';
+import { selectIsEditingObject, selectPanelKey } from '../panelSelectors';
 import { PanelContent } from './PanelContent';
 
 const MAX_WINDOW_FRACTION = 0.54;

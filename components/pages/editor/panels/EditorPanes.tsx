@@ -10,7 +10,7 @@ import { COLORS, SIZES, SPACING } from '@/constants/theme';
 import { useAppSelector } from '@/services/redux/hooks';
 import { FloorBar } from '../bars/FloorBar';
 import { Toolbar } from '../bars/Toolbar';
-import { selectIsEditingObject, selectPanelKey } from '../useEditorMode';
+import { selectIsEditingObject, selectPanelKey } from '../panelSelectors';
 import { PanelContent } from './PanelContent';
 
 const MAX_WINDOW_FRACTION = 0.52;
