@@ -4,11 +4,10 @@ type TextInputState = { currentlyFocusedInput?: unknown; currentlyFocusedField?:
 
 function isInScrollView(target: EventTarget | null): boolean {
   if (!(target instanceof Element)) return false;
-  const isOverflowing = target.scrollHeight > target.clientHeight || target.scrollWidth > target.clientWidth;
-  return (
-    (isOverflowing && /auto|scroll/.test(getComputedStyle(target).overflow)) ||
-    isInScrollView(target.parentElement)
-  );
+  const isScrollable =
+    /auto|scroll/.test(getComputedStyle(target).overflow) &&
+    (target.scrollHeight > target.clientHeight || target.scrollWidth > target.clientWidth);
+  return isScrollable || isInScrollView(target.parentElement);
 }
 
 export function installWebPolyfills(): void {
@@ -33,10 +32,14 @@ export function installWebPolyfills(): void {
   );
 
   // Otherwise Chromium starts an invisible fling after a quick drag, and discards the tap that ends it.
+  let canScroll = false;
+  document.addEventListener('touchstart', ({ target }) => (canScroll = isInScrollView(target)), {
+    capture: true,
+  });
   document.addEventListener(
     'touchmove',
     (event) => {
-      if (event.cancelable && !isInScrollView(event.target)) event.preventDefault();
+      if (event.cancelable && !canScroll) event.preventDefault();
     },
     { passive: false },
   );
