@@ -64,9 +64,9 @@ captureOnDevices('furniture', async ({ page, device, capture }) => {
   await pinchPlan(page, { x: 2, y: 2 }, ZOOM_FACTOR);
   await tapPlan(page, SOFA);
   await capture('furniture-selected');
-  await typeInField(page, texts.width, '6');
+  await typeInField(page, common.width, '6');
   await capture('furniture-size-refused');
-  await typeInField(page, texts.width, '2.2');
+  await typeInField(page, common.width, '2.2');
 
   await getButton(page, texts.clearances.title).tap();
   await capture('furniture-clearances');
