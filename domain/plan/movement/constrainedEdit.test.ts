@@ -1,4 +1,5 @@
 import {
+  addRectangle,
   buildPolygonFloor,
   buildRectangleFloor,
   buildTwoRoomFloor,
@@ -48,6 +49,13 @@ describe('conflicts', () => {
     ]);
   });
 
+  test('a lock that would change by less than it displays is no conflict', () => {
+    const floor = unwrapFloor(
+      typeBottom(typeLength(typeLength(buildRectangleFloor(4, 3), 2, 0, 4), 4, 1.5, 3), 'moveCornerOnly'),
+    );
+    expect(getFaceLengths(typeLength(floor, 4.05, 1.5, 3.06))).toEqual([[4, 3.06, 4.1, 3]]);
+  });
+
   test('moveCornerOnly keeps all four lengths', () => {
     const floor = unwrapFloor(typeBottom(buildLockedRectangle(), 'moveCornerOnly'));
     expect(getFaceLengths(floor)).toEqual([[4, 3, 4.1, 3]]);
@@ -78,6 +86,66 @@ describe('conflicts', () => {
     });
     expect(unwrapFloor(result).lengthConstraints).toHaveLength(6);
     expect(findFloorDefect(unwrapFloor(result))).toBeNull();
+  });
+});
+
+describe('lengths that need no question', () => {
+  test('a cut corner of 1.414 accepts its displayed 1.41 when the other faces are locked', () => {
+    const sketch = buildPolygonFloor([
+      [0, 0],
+      [3, 0],
+      [4, 1],
+      [4, 3],
+      [0, 3],
+    ]);
+    const locked = [
+      [1, 0, 3],
+      [4, 2, 2],
+      [2, 3, 4],
+      [0, 1, 3],
+    ].reduce((floor, [x, y, length]) => typeLength(floor, x, y, length), sketch);
+    expect(getFaceLengths(typeLength(locked, 3.5, 0.5, 1.41))).toEqual([[3, 1.41, 2, 4, 3]]);
+  });
+
+  test('the front of a bay stays parallel to the wall that it projects from', () => {
+    const sketch = buildPolygonFloor([
+      [0, 0],
+      [1, 0],
+      [2, -1],
+      [4, -1],
+      [5, 0],
+      [6, 0],
+      [6, 3],
+      [0, 3],
+    ]);
+    const floor = [
+      [0.5, 0, 1],
+      [5.5, 0, 1],
+      [3, 3, 6],
+      [0, 1, 3],
+      [6, 1, 3],
+      [3, -1, 2],
+      [4.5, -0.5, 1.5],
+      [1.5, -0.5, 1.5],
+    ].reduce(
+      (current, [x, y, length]) =>
+        unwrapFloor(setWallLength(current, { faceId: getFaceAt(sketch, x, y).id, length })),
+      sketch,
+    );
+    const { start, end } = getFaceAt(floor, 3, -1);
+    expect([end.x - start.x, end.y - start.y]).toEqual([expect.closeTo(2, 6), expect.closeTo(0, 6)]);
+  });
+
+  test('an outer wall steps before a locked face does', () => {
+    const leftRooms = addRectangle(buildRectangleFloor(3, 3), 0, 3.15, 3, 3);
+    const sketch = addRectangle(leftRooms, 3.15, 0, 3, 6.15);
+    const locked = typeLength(typeLength(sketch, 3.15, 2, 6.15), 1, 0, 3);
+    const floor = typeLength(locked, 1, 6.15, 2.5);
+    expect(getFaceLengths(floor)).toEqual([
+      [3, 3, 3, 3],
+      [2.5, 3, 2.5, 3],
+      [6.15, 3.5, 6.15, 3.5],
+    ]);
   });
 });
 

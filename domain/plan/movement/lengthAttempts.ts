@@ -88,6 +88,13 @@ export function tryMovingCorner(edit: LengthEdit, constraints: ResolvedConstrain
   );
 }
 
+export function tryMovingEitherCorner(edit: LengthEdit, constraints: ResolvedConstraint[]): Attempt {
+  const attempt = tryMovingCorner(edit, constraints);
+  return attempt.ok
+    ? attempt
+    : tryMovingCorner({ ...edit, movingEnd: getOppositeEnd(edit.movingEnd) }, constraints);
+}
+
 function tryPivoting(
   edit: LengthEdit,
   constraints: ResolvedConstraint[],

@@ -19,6 +19,7 @@ import type { LineModel, LineNode, WallLine } from './lineModel';
 const MAX_BEND_SINE = 0.07;
 /** sin 15°. A pivot leaves a corner at least this sharp, or half as sharp as it was. */
 const MIN_CORNER_SINE = 0.2588;
+const ROUNDING_TOLERANCE = 1e-9;
 
 /** Returns the centreline at the current values of the line's variables. */
 export function getCurrentLine(line: WallLine): Line {
@@ -49,6 +50,17 @@ export function getNodePosition(node: LineNode): Point {
 /** True also for a node that stays in place while a line pivots about it. */
 export function isNodeMoved(node: LineNode): boolean {
   return node.slide.value !== 0 || node.lines.some(isLineMoved);
+}
+
+/** False for a wall that is no shorter than it was, between corners that have kept their shape. */
+export function canHaveShrunk(model: LineModel, edge: HalfEdge): boolean {
+  const nodes = model.nodesByVertex.get(edge.start)!.concat(model.nodesByVertex.get(edge.end)!);
+  const isDivided = nodes.length > 2;
+  if (isDivided || model.thicknessByWall.size > 0 || nodes.some((node) => node.lines.some(isPivoted))) {
+    return true;
+  }
+  const length = getDistanceAlong(getNodePosition(nodes[0]), edge.direction, getNodePosition(nodes[1]));
+  return length < edge.length - ROUNDING_TOLERANCE;
 }
 
 /** True when the line has pivoted so far that one of its corners is nearly straight or turns the other way. */

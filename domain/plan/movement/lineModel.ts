@@ -115,11 +115,25 @@ export function doLinesCross(a: WallLine, b: WallLine): boolean {
   return !areNearlyCollinear(a.direction, b.direction);
 }
 
-/** True when no wall that meets the line is square to it, so that pivoting it loses no right angle. */
+/**
+ * True when pivoting the line loses no right angle. The front of a bay has none of its own, but stays
+ * parallel to the square walls beside the bay.
+ */
 export function isSlanted(line: WallLine): boolean {
+  if (hasRightAngle(line)) return false;
+  return !getAdjoiningLines(line)
+    .flatMap(getAdjoiningLines)
+    .some((other) => areParallel(line.direction, other.direction) && hasRightAngle(other));
+}
+
+function hasRightAngle(line: WallLine): boolean {
   const isSquare = (other: WallLine) =>
     Math.abs(getDotProduct(line.direction, other.direction)) < MAX_SQUARE_COSINE;
-  return !line.nodes.some((node) => node.lines.some(isSquare));
+  return line.nodes.some((node) => node.lines.some(isSquare));
+}
+
+function getAdjoiningLines(line: WallLine): WallLine[] {
+  return line.nodes.flatMap((node) => node.lines).filter((other) => other !== line);
 }
 
 export function getLine(model: LineModel, edge: HalfEdge): WallLine {

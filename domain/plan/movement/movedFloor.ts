@@ -2,6 +2,7 @@ import { getBounds } from '../../geometry/bounds';
 import { isPointInPolygon } from '../../geometry/polygon';
 import { EPSILON, arePointsEqual } from '../../geometry/vector';
 import type { Point } from '../../geometry/vector';
+import { findItemsInBounds } from '../../furniture/stacking';
 import type { FurnitureItem } from '../../furniture/types';
 import { updateRoomShape } from '../editing/reconcileRooms';
 import { reuseArray, updateRecord } from '../editing/records';
@@ -38,16 +39,17 @@ export function createMovedFloor(
 
   const unmatchedFaces = new Set(layout.boundedFaces);
   const rooms: Room[] = [];
-  let { furniture } = previous;
+  const carriedItems: [FurnitureItem, Point][] = [];
   for (const room of previous.rooms) {
     const previousRegion = findBoundedFaceOfRoom(previousLayout, room)!.region;
     const boundedFace = findMovedFace(layout, room);
     if (!boundedFace || !unmatchedFaces.delete(boundedFace)) return refuseEdit({ code: 'roomCollapses' });
     if (isRegionObstructed(previousRegion, boundedFace.region)) return refuseEdit({ code: 'wallsCross' });
     rooms.push(updateRoomShape(room, boundedFace));
-    furniture = carryFurniture(previous.furniture, furniture, previousRegion, boundedFace.region);
+    carriedItems.push(...findCarriedItems(previous, previousRegion, boundedFace.region));
   }
   if (unmatchedFaces.size > 0) return refuseEdit({ code: 'wallsCross' });
+  const furniture = carryFurniture(previous.furniture, new Map(carriedItems));
   return acceptEdit(
     updateRecord(previous, { vertices, walls, rooms: reuseArray(previous.rooms, rooms), furniture }),
   );
@@ -89,20 +91,21 @@ function isRegionObstructed(previous: ClearRegion, moved: ClearRegion): boolean 
   );
 }
 
-function carryFurniture(
-  initialItems: FurnitureItem[],
-  items: FurnitureItem[],
-  previous: ClearRegion,
-  moved: ClearRegion,
-): FurnitureItem[] {
+/** Returns the items of a region that moved whole, each with the region's displacement. */
+function findCarriedItems(floor: Floor, previous: ClearRegion, moved: ClearRegion): [FurnitureItem, Point][] {
   const displacement = findTranslation(previous, moved);
-  if (!displacement) return items;
-  return reuseArray(
-    items,
-    items.map((item, index) =>
-      isPointInPolygon(initialItems[index], previous) ? translateRecord(item, displacement) : item,
-    ),
-  );
+  if (!displacement) return [];
+  return findItemsInBounds(floor, getBounds(previous.outline))
+    .filter((item) => isPointInPolygon(item, previous))
+    .map((item) => [item, displacement]);
+}
+
+function carryFurniture(items: FurnitureItem[], displacements: Map<FurnitureItem, Point>): FurnitureItem[] {
+  if (displacements.size === 0) return items;
+  return items.map((item) => {
+    const displacement = displacements.get(item);
+    return displacement ? translateRecord(item, displacement) : item;
+  });
 }
 
 /** Returns the displacement of a region that moved and kept its size, or null. */

@@ -5,7 +5,7 @@ import type { HalfEdge } from '../graph/wallGraph';
 import type { ResolvedConstraint } from '../queries/constraintSpans';
 import { doesWallBoundRoom } from '../queries/roomLayout';
 import type { FaceEnd } from './faceEnd';
-import { getNodePosition, hasFlattenedCorner, isNodeMoved } from './lineGeometry';
+import { canHaveShrunk, getNodePosition, hasFlattenedCorner, isNodeMoved } from './lineGeometry';
 import { isSlanted } from './lineModel';
 import type { LineModel, LineNode, WallLine } from './lineModel';
 import { solveWithNewVariable } from './newton';
@@ -58,15 +58,15 @@ export function createPropagation(model: LineModel, rules: PropagationRules): Pr
   );
   const { layout } = model.roomLayout;
   const getFaceStart = (edge: HalfEdge) => (doesWallBoundRoom(layout, edge) ? getRunEdges(edge)[0] : edge);
-  const shrinkRequirements = memoizeByIdentity((node: LineNode) =>
+  const shrinkRequirements = (node: LineNode) =>
     layout.outgoingByVertexId
       .get(node.vertex.id)!
+      .filter((edge) => canHaveShrunk(model, edge))
       .flatMap((edge) => [
         ...faceRequirements(getFaceStart(edge)),
         ...faceRequirements(getFaceStart(edge.twin)),
         ...openingRequirements(layout.edges[edge.wallIndex]),
-      ]),
-  );
+      ]);
 
   const lockRequirements = memoizeByIdentity(({ vertex: { id } }: LineNode) =>
     rules.constraints

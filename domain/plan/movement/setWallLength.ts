@@ -1,5 +1,6 @@
 import { WALL_LENGTH_RANGE } from '@/constants/limits';
 import { createId } from '@/utils/createId';
+import { EPSILON } from '../../geometry/vector';
 import { replaceConstraint } from '../editing/drawnOutline';
 import { finishWallEdit } from '../editing/finishEdit';
 import { updateRecord } from '../editing/records';
@@ -11,14 +12,22 @@ import { getDefaultMovingEnd, resolveFace } from '../queries/wallFaces';
 import type { ResolvedFace } from '../queries/wallFaces';
 import type { Floor, SegmentEnd } from '../types';
 import { refuseAttempt, tryReleasingConstraints } from './constrainedEdit';
-import type { TryEdit } from './constrainedEdit';
+import type { Attempt, TryEdit } from './constrainedEdit';
 import { getEndVertices } from './continuity';
-import { isCornerOnlyDefault, tryMovingCorner, tryMovingWalls } from './lengthAttempts';
+import {
+  isCornerOnlyDefault,
+  tryMovingCorner,
+  tryMovingEitherCorner,
+  tryMovingWalls,
+} from './lengthAttempts';
 import type { LengthEdit } from './lengthAttempts';
 
 export type LengthResolution = 'changeBoth' | 'moveCornerOnly';
 
 type TypedLength = { faceId: string; length: number; movingEnd?: SegmentEnd; resolution?: LengthResolution };
+
+/** Lengths are displayed to the centimetre. */
+const MAX_ROUNDING_ERROR = 0.005;
 
 /**
  * Moves the wall at `movingEnd` until the face has `length`, and locks that length. Other locked lengths
@@ -45,6 +54,10 @@ export function setWallLength(
   const attempt = tryDefault(constraints);
   if (attempt.ok) return finishWallEdit(floor, attempt.floor, attempt.notices);
   const releasingAttempt = tryReleasingConstraints(tryDefault, constraints, attempt);
+  if (isRoundingConflict(edit, releasingAttempt)) {
+    const cornerAttempt = tryMovingEitherCorner(edit, constraints);
+    if (cornerAttempt.ok) return finishWallEdit(floor, cornerAttempt.floor, cornerAttempt.notices);
+  }
   if (releasingAttempt.ok && resolution === 'changeBoth') {
     return finishChangeBoth(floor, releasingAttempt.floor, releasingAttempt.notices);
   }
@@ -72,6 +85,18 @@ function createLengthEdit(
     (other) => other.startVertexId === start.id && other.endVertexId === end.id,
   )!;
   return { floor: updateRecord(floor, { lengthConstraints }), target, length, movingEnd, constraintId: id };
+}
+
+/** True when the user could not see the conflict: the typed face, or each lock in the way, changes too little. */
+function isRoundingConflict({ length, target }: LengthEdit, releasingAttempt: Attempt): boolean {
+  const isWithinRounding = (a: number, b: number) => Math.abs(a - b) <= MAX_ROUNDING_ERROR + EPSILON;
+  if (isWithinRounding(length, target.face.length)) return true;
+  return (
+    releasingAttempt.ok &&
+    resolveConstraints(releasingAttempt.floor).every(({ constraint, measuredLength }) =>
+      isWithinRounding(constraint.length, measuredLength),
+    )
+  );
 }
 
 function createFallbackEdit(tryFirst: TryEdit, trySecond: TryEdit): TryEdit {

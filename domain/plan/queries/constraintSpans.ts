@@ -39,6 +39,11 @@ export function isConstraintSatisfied({ constraint, measuredLength }: ResolvedCo
   return Math.abs(measuredLength - constraint.length) < EPSILON;
 }
 
+/** False once a partition or a step has divided the face, and the constraint holds its overall length. */
+export function isSingleFace({ first, last }: ResolvedConstraint): boolean {
+  return first.face.id === last.face.id;
+}
+
 function resolveAll(roomLayout: RoomLayout, constraints: LengthConstraint[]): ResolvedConstraint[] {
   return getResolvedByLayout(roomLayout)(constraints);
 }
@@ -70,14 +75,14 @@ function findEndEdges({ layout }: RoomLayout, { startVertexId, endVertexId }: Le
   return best;
 }
 
-function createSpan({ constraint, first, last }: ResolvedConstraint): ConstraintSpan {
+function createSpan(resolved: ResolvedConstraint): ConstraintSpan {
+  const { constraint, first } = resolved;
   const { id, start, end } = first.face;
-  const isSingleFace = id === last.face.id;
   return {
     constraintId: constraint.id,
     start,
-    end: isSingleFace ? end : offsetPoint(start, first.edges[0].direction, constraint.length),
+    end: isSingleFace(resolved) ? end : offsetPoint(start, first.edges[0].direction, constraint.length),
     length: constraint.length,
-    faceId: isSingleFace ? id : null,
+    faceId: isSingleFace(resolved) ? id : null,
   };
 }
