@@ -11,6 +11,7 @@ import { getFurnitureMesh } from '../furniture';
 import type { ModelMesh } from '../meshData';
 import { getDecorationBase } from './cutaway';
 import type { CutRule } from './cutaway';
+import { measureSupportHeight } from './supportHeight';
 import type { WallLayout, WallNode } from './wallLayout';
 
 /** `partBases` holds the lowest y of each vertex's part. A part is hidden once a cut reaches its base. */
@@ -52,6 +53,14 @@ function getCutRule(item: FurnitureItem, floor: Floor, layout: WallLayout): CutR
   };
 }
 
+/** The domain stacks boxes. A surface item is drawn lower where its support's model does not fill the box. */
+function getModelElevation(floor: Floor, item: FurnitureItem): number {
+  const support = item.mount === 'surface' ? findSupport(floor, item) : undefined;
+  return support
+    ? getBaseElevation(floor, support) + measureSupportHeight(support, item)
+    : getBaseElevation(floor, item);
+}
+
 export function placeItem(item: FurnitureItem, elevation: number, cutRule: CutRule): Placement {
   return {
     mesh: getFurnitureMesh(item),
@@ -64,6 +73,6 @@ export function placeItem(item: FurnitureItem, elevation: number, cutRule: CutRu
 
 export function placeFurniture(floor: Floor, layout: WallLayout): Placement[] {
   return floor.furniture.map((item) =>
-    placeItem(item, getBaseElevation(floor, item), getCutRule(item, floor, layout)),
+    placeItem(item, getModelElevation(floor, item), getCutRule(item, floor, layout)),
   );
 }
