@@ -14,7 +14,13 @@ export function Text({ variant = 'body', color = 'text', isCompact = false, styl
     <NativeText
       maxFontSizeMultiplier={isCompact ? MAX_FONT_SCALES.compact : MAX_FONT_SCALES.content}
       numberOfLines={isCompact ? 1 : undefined}
-      style={[styles.text, TYPOGRAPHY[variant], { color: COLORS[color] }, style]}
+      style={[
+        styles.text,
+        TYPOGRAPHY[variant],
+        { color: COLORS[color] },
+        props.adjustsFontSizeToFit && styles.fitted,
+        style,
+      ]}
       {...props}
     />
   );
@@ -22,4 +28,6 @@ export function Text({ variant = 'body', color = 'text', isCompact = false, styl
 
 const styles = StyleSheet.create({
   text: { fontVariant: ['tabular-nums'] },
+  // iOS does not scale a fixed line height, so a frame that is rounded below it would shrink the font to 4 pt.
+  fitted: { lineHeight: undefined },
 });
