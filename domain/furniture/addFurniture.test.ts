@@ -31,6 +31,15 @@ function placeItem(floor: Floor, values: ItemValues = {}, visibleBounds = WHOLE_
 }
 
 describe('addFurniture', () => {
+  it('stands an item without stacking fields on the floor', () => {
+    const item = { ...buildItem(), mount: undefined, elevation: undefined, overlapGroup: undefined };
+    expect(getItem(addFurniture(buildRectangleFloor(5, 4), item))).toMatchObject({
+      mount: 'floor',
+      elevation: 0,
+      overlapGroup: 'none',
+    });
+  });
+
   it('pushes the item out of a corner', () => {
     expect(getItem(addItems(buildRectangleFloor(5, 4), { x: 0.2, y: 0.1 }))).toMatchObject(
       matchPosition(1.1, 0.45),

@@ -21,8 +21,19 @@ import type { Region } from './region';
 import type { FurnitureItem } from './types';
 import { findItemError } from './validateItem';
 
-/** Adds `item` at the nearest position free of walls in the room at its centre, keeping its rotation. */
-export function addFurniture(floor: Floor, item: FurnitureItem): EditResult {
+type StackingField = 'mount' | 'elevation' | 'overlapGroup';
+
+/** Without the stacking fields, an item stands on the floor and nests with nothing. */
+type NewFurnitureItem = Omit<FurnitureItem, StackingField> & Partial<Pick<FurnitureItem, StackingField>>;
+
+/** Adds the item at the nearest position free of walls in the room at its centre, keeping its rotation. */
+export function addFurniture(floor: Floor, newItem: NewFurnitureItem): EditResult {
+  const item = {
+    ...newItem,
+    mount: newItem.mount ?? 'floor',
+    elevation: newItem.elevation ?? 0,
+    overlapGroup: newItem.overlapGroup ?? 'none',
+  };
   const error = findItemError(item);
   return error ? refuseEdit(error) : addItemToRegion(floor, item, getRegionAt(floor, item));
 }

@@ -23,6 +23,8 @@ const MAX_WALL_COUNTER_DEPTH = 0.75;
 /** The space kept free in front of an opening, in metres. */
 const OPENING_MARGIN = 0.3;
 const MAX_TRIED_EDGE_COUNT = 12;
+/** Only the nearest items are avoided, because the search time grows with the cube of their count. */
+const MAX_AVOIDED_ITEM_COUNT = 64;
 
 /**
  * Chooses the position and rotation of an item that arrives in `region`, near its own position. Each attempt
@@ -148,7 +150,9 @@ function getAvoidedBoxes(floor: Floor, region: Region, item: FurnitureItem): Ori
   if (item.overlapGroup === 'rug') return [];
   const bounds = getSearchBounds(region, item);
   // Without its group, a chair also avoids tables, under which it would be hidden.
-  const items = findCollidableItems(floor, { ...item, overlapGroup: 'none' }, bounds);
+  const items = findCollidableItems(floor, { ...item, overlapGroup: 'none' }, bounds)
+    .sort((a, b) => getDistance(a, item) - getDistance(b, item))
+    .slice(0, MAX_AVOIDED_ITEM_COUNT);
   const base = getBaseElevation(floor, item);
   const openingBoxes = getOpeningShapes(floor)
     .filter(

@@ -1,10 +1,10 @@
 import { memoizeByIdentity } from '@/utils/memoize';
-import { getBounds, mergeBounds } from '../geometry/bounds';
+import { mergeBounds } from '../geometry/bounds';
 import type { Bounds } from '../geometry/bounds';
 import { arePointsEqual } from '../geometry/vector';
 import type { EditNotice } from '../plan/editResult';
 import type { WallShape } from '../plan/measurementTypes';
-import { findRoomMeasurement, measureRooms } from '../plan/queries/rooms';
+import { findRoomMeasurement } from '../plan/queries/rooms';
 import { getWallShapes } from '../plan/queries/wallShapes';
 import type { Floor } from '../plan/types';
 import { doesItemOverlapWall, fitItem, getFitNotices } from './fitItem';
@@ -81,11 +81,12 @@ function selectRoomId(
   return isCurrentRoomNew || isPreviousRoomRemoved ? currentRoomId : previousRoomId;
 }
 
-/** Returns the items that a changed wall passed over, and those that did not fit in a changed room. */
+/** Returns the items that a changed wall passed over, and those that overlapped a wall of a changed room. */
 function findAffectedItemIds(previousFloor: Floor, editedFloor: Floor): Set<string> {
   const previousShapes = getShapesByWallId(getWallShapes(previousFloor));
   const editedShapes = getShapesByWallId(getWallShapes(editedFloor));
   const itemIds = new Set<string>();
+  const unchangedShapes: WallShape[] = [];
   const changedRoomIds = new Set<string | null>();
   const addItems = (bounds: Bounds, isAffected: (item: FurnitureItem) => boolean = () => true) => {
     findItemsInBounds(previousFloor, bounds).forEach((item) => isAffected(item) && itemIds.add(item.id));
@@ -93,16 +94,21 @@ function findAffectedItemIds(previousFloor: Floor, editedFloor: Floor): Set<stri
 
   editedShapes.forEach((shape, wallId) => {
     const previousShape = previousShapes.get(wallId);
-    if (previousShape && areOutlinesEqual(previousShape, shape)) return;
+    if (previousShape && areOutlinesEqual(previousShape, shape)) {
+      unchangedShapes.push(previousShape);
+      return;
+    }
     addItems(mergeBounds(getWallBounds(shape), getWallBounds(previousShape ?? shape)));
     if (previousShape) changedRoomIds.add(previousShape.inside.roomId).add(previousShape.outside.roomId);
   });
   previousShapes.forEach((shape, wallId) => {
-    if (!editedShapes.has(wallId)) changedRoomIds.add(shape.inside.roomId).add(shape.outside.roomId);
+    if (editedShapes.has(wallId)) return;
+    addItems(getWallBounds(shape));
+    changedRoomIds.add(shape.inside.roomId).add(shape.outside.roomId);
   });
-  measureRooms(previousFloor).forEach((room) => {
-    if (!changedRoomIds.has(room.id)) return;
-    addItems(getBounds(room.outline), (item) => getItemState(previousFloor, item).overlapsWall);
+  unchangedShapes.forEach((shape) => {
+    if (!changedRoomIds.has(shape.inside.roomId) && !changedRoomIds.has(shape.outside.roomId)) return;
+    addItems(getWallBounds(shape), (item) => getItemState(previousFloor, item).overlapsWall);
   });
   return itemIds;
 }

@@ -22,6 +22,10 @@ const getItemSearch = memoizeByIdentity((items: FurnitureItem[]) =>
   createBoundsSearch(items, getFootprintBounds),
 );
 
+const getSupportLookup = memoizeByIdentity((floor: Floor) =>
+  memoizeByIdentity((item: FurnitureItem) => searchSupport(floor, item)),
+);
+
 export function findItemsInBounds(floor: Floor, bounds: Bounds): FurnitureItem[] {
   return getItemSearch(floor.furniture)(bounds);
 }
@@ -70,6 +74,10 @@ function canNest(floor: Floor, item: FurnitureItem, host: FurnitureItem): boolea
 }
 
 export function findSupport(floor: Floor, item: FurnitureItem): FurnitureItem | undefined {
+  return getSupportLookup(floor)(item);
+}
+
+function searchSupport(floor: Floor, item: FurnitureItem): FurnitureItem | undefined {
   const candidates = findItemsInBounds(floor, getBounds([item])).filter(
     (other) =>
       (other.mount === 'floor' || other.mount === 'wall') &&

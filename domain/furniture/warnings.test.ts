@@ -123,3 +123,11 @@ describe('getBaseElevation', () => {
     expect(getLampElevation(TABLE, { ...CENTER, height: 0.9, overlapGroup: 'seat' }, LAMP)).toBe(0.75);
   });
 });
+
+describe('many items at one position', () => {
+  it('gives each item at most 8 overlap warnings', () => {
+    const items = Array.from({ length: 30 }, (_, index) => ({ ...CENTER, id: `sofa-${index}` }));
+    const floor = addItems(roomFloor, ...items);
+    expect(getItemWarnings(floor, getItem(floor, 'sofa-29'))).toHaveLength(8);
+  });
+});

@@ -15,6 +15,8 @@ import { findCollidableItems } from './stacking';
 import type { FitWarning, FurnitureItem } from './types';
 
 const SEVERITY_ORDER: FitWarning['kind'][] = ['doesNotFit', 'tooTall', 'blocksDoor', 'overlaps'];
+/** Per item. Without a limit, 100 items at one position would give 4,950 warnings. */
+const MAX_OVERLAP_COUNT = 8;
 
 const getShortfallCache = memoizeByIdentity((_shapes: WallShape[]) => new WeakMap<FurnitureItem, number>());
 
@@ -31,7 +33,7 @@ export const getFitWarnings = memoizeByIdentity((floor: Floor): FitWarning[] => 
   return warnings.sort((a, b) => SEVERITY_ORDER.indexOf(a.kind) - SEVERITY_ORDER.indexOf(b.kind));
 });
 
-/** Returns every warning that involves `item`, most severe first. `item` may be a preview of a stored item. */
+/** Returns the warnings that involve `item`, most severe first. `item` may be a preview of a stored item. */
 export function getItemWarnings(floor: Floor, item: FurnitureItem): FitWarning[] {
   const warnings: FitWarning[] = [];
   const itemId = item.id;
@@ -51,9 +53,12 @@ export function getItemWarnings(floor: Floor, item: FurnitureItem): FitWarning[]
 
 function findOverlappingItems(floor: Floor, item: FurnitureItem): FurnitureItem[] {
   const box = getFootprintBox(item);
-  return findCollidableItems(floor, item, getFootprintBounds(item)).filter((other) =>
-    doBoxesOverlap(box, getFootprintBox(other), ITEM_OVERLAP_TOLERANCE),
-  );
+  const overlappingItems: FurnitureItem[] = [];
+  for (const other of findCollidableItems(floor, item, getFootprintBounds(item))) {
+    if (doBoxesOverlap(box, getFootprintBox(other), ITEM_OVERLAP_TOLERANCE)) overlappingItems.push(other);
+    if (overlappingItems.length === MAX_OVERLAP_COUNT) break;
+  }
+  return overlappingItems;
 }
 
 /** Returns 0 for an item that overlaps no wall. */
