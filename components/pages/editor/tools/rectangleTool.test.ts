@@ -1,4 +1,4 @@
-import { buildRectangleFloor } from '@/test/builders/floors';
+import { buildPolygonFloor, buildRectangleFloor } from '@/test/builders/floors';
 import { createToolDriver } from '@/test/builders/toolDriver';
 
 describe('the rectangle tool', () => {
@@ -34,6 +34,23 @@ describe('the rectangle tool', () => {
     const driver = createToolDriver('rectangleRoom', buildRectangleFloor(4, 3));
     driver.drag([3.9, -0.2], [7.13, 3.2]);
     expect([driver.getAreas(), driver.getState().floor.walls.length]).toEqual([[12, 9], 7]);
+  });
+
+  it.each<[string, [number, number], [number, number], number]>([
+    ['part of an out-of-square wall', [0, 4.05], [3, 7], 8],
+    ['all of an out-of-square wall', [0, 4.05], [4.55, 7], 7],
+    ['an out-of-square wall that the drag ends on', [8, 1], [4.7, 3], 9],
+  ])('shares %s and leaves the first room its area', (_name, start, end, wallCount) => {
+    const floor = buildPolygonFloor([
+      [0, 0],
+      [4.62, 0],
+      [4.55, 3.91],
+      [0, 3.85],
+    ]);
+    const driver = createToolDriver('rectangleRoom', floor);
+    driver.drag(start, end);
+    expect(driver.getAreas()).toEqual([expect.closeTo(17.79, 2), expect.any(Number)]);
+    expect(driver.getState().floor.walls).toHaveLength(wallCount);
   });
 
   it('plays a haptic when an edge snaps', () => {
