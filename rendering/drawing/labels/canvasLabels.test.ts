@@ -99,6 +99,12 @@ describe('dimensions', () => {
     );
   });
 
+  test('the overall dimensions leave their row to the hidden face', () => {
+    const floor = buildRectangleFloor(4, 3);
+    const texts = getLabelTexts(drawFloor(floor, 45, { hiddenFaceId: getFaceAt(floor, 2, 2.9).id }));
+    expect(texts.filter((text) => text.includes('overall'))).toEqual([]);
+  });
+
   test('a wall that bounds no room shows its own length', () => {
     expect(
       getLabelTexts(

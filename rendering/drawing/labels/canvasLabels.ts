@@ -74,11 +74,14 @@ function layoutDimensionedRooms(layout: CanvasLayout, rooms: RoomGeometry[]): vo
   getFreeWallDimensions(null).forEach((alternatives) =>
     addDimension(annotations, outside, chooseDimension(outside, alternatives)),
   );
-  placeOverallDimensions(annotations, outside, scene, {
-    text,
-    style: OUTSIDE_DIMENSION_STYLE,
-    rowGap: OVERALL_ROW_GAP,
-  });
+  // The caller draws the selected face's dimension where the overall row would be.
+  if (layout.hiddenFaceId === undefined) {
+    placeOverallDimensions(annotations, outside, scene, {
+      text,
+      style: OUTSIDE_DIMENSION_STYLE,
+      rowGap: OVERALL_ROW_GAP,
+    });
+  }
   addBackdrops(annotations, outside);
 
   rooms.forEach((room, index) => {
