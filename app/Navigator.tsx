@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
+import { hideToast } from '@/components/common/toast';
 import { SheetHost } from '@/components/sheets/SheetHost';
 import { APP_NAME } from '@/constants/logo';
 import { COLORS } from '@/constants/theme';
@@ -22,8 +23,15 @@ const Stack = createNativeStackNavigator<RootStackParamList>();
 /** Swipe-back covers the whole screen on iOS 26, and would take a canvas's drags. */
 const CANVAS_SCREEN_OPTIONS: NativeStackNavigationOptions = { gestureEnabled: false };
 
-/** A field on a covered screen keeps its focus, and would not commit its text. */
-const SCREEN_LISTENERS = { blur: () => Keyboard.dismiss() };
+/** A toast leaves with its screen, or its Undo would change the plan out of sight. */
+const SCREEN_LISTENERS = {
+  beforeRemove: hideToast,
+  blur() {
+    hideToast();
+    // A field on a covered screen keeps its focus, and would not commit its text.
+    Keyboard.dismiss();
+  },
+};
 
 export function Navigator() {
   const isSheetOpen = useAppSelector((state) => state.sheet !== null);

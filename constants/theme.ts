@@ -76,7 +76,13 @@ export const SHADOWS = {
 export const OPACITIES = { pressed: 0.6, disabled: 0.4, scrim: 0.4 } as const;
 
 /** Milliseconds. */
-export const DURATIONS = { short: 150, medium: 280, toast: 4000, toastWithAction: 6000 } as const;
+export const DURATIONS = {
+  short: 150,
+  medium: 280,
+  doubleTap: 350,
+  toast: 4000,
+  toastWithAction: 6000,
+} as const;
 
 /** Upper bounds on the system text scale: `compact` is for bars and tabs, whose width is fixed. */
 export const MAX_FONT_SCALES = { content: 2, compact: 1.25 } as const;

@@ -1,4 +1,4 @@
-import { useImperativeHandle, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState } from 'react';
 import type { Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '@/components/hooks/useFormatters';
@@ -7,6 +7,7 @@ import { Text } from './Text';
 import { TextField } from './TextField';
 import type { TextFieldHandle, TextFieldProps } from './TextField';
 import { showToast } from './toast';
+import { registerTypedText } from './typedText';
 import { useCommitOnLeave } from './useCommitOnLeave';
 
 const UNITS = {
@@ -96,6 +97,19 @@ export function MeasurementField({
     if (error) showToast({ message: error, tone: 'error' });
     reset();
   }, subjectId);
+
+  const discardText = useEffectEvent(() => {
+    const isDirty = uncommittedText.current !== null;
+    if (isDirty) reset();
+    return isDirty;
+  });
+  useEffect(() => registerTypedText(() => discardText()), []);
+
+  // Refused text would otherwise hide a value that a drag or Undo has changed since.
+  const dropRefusedText = useEffectEvent(() => {
+    if (draft !== null && uncommittedText.current === null) reset();
+  });
+  useEffect(() => dropRefusedText(), [value]);
 
   useImperativeHandle(ref, () => ({
     focus() {

@@ -3,6 +3,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import type { ToastConfig } from 'react-native-toast-message';
 import { COLORS, RADII, SHADOWS, SIZES, SPACING } from '@/constants/theme';
+import { useAppSelector } from '@/services/redux/hooks';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -13,7 +14,9 @@ const TONE_ICONS = { info: 'information-outline', success: 'check', error: 'aler
 /** Clears the header and the floor bar, whose Undo button must stay reachable. */
 const TOP_OFFSET = 2 * SIZES.header + SPACING.xs;
 
-function ToastCard({ message, tone = 'info', action }: ToastOptions) {
+function ToastCard({ message, tone = 'info', action, selectIsObsolete }: ToastOptions) {
+  const isObsolete = useAppSelector((state) => selectIsObsolete?.(state));
+  if (isObsolete) return null;
   return (
     <View style={styles.frame}>
       <View style={styles.card}>

@@ -9,6 +9,7 @@ import { useAppDispatch, useAppSelector } from '@/services/redux/hooks';
 import type { EditKind } from '@/services/redux/planSlice';
 import { selectActiveFloor } from '@/services/redux/selectors';
 import { useLanguage } from './useFormatters';
+import { useUndoToast } from './useUndoToast';
 
 type EditOptions = {
   /** Shown with an Undo button when the edit succeeds, before the edit's own notices. */
@@ -17,24 +18,28 @@ type EditOptions = {
   floorId?: string;
 };
 
+/** A field commits as it unmounts, also when its record has just been deleted. That needs no message. */
+const DELETED_RECORD_CODES: EditError['code'][] = ['selectionNotFound', 'furnitureNotFound'];
+
 /** Commits edits of a floor as undo steps. Notices appear in a toast with an Undo button. */
 export function useFloorEdit() {
   const { t } = useTranslation();
   const language = useLanguage();
   const dispatch = useAppDispatch();
+  const showUndoToast = useUndoToast();
   const activeFloorId = useAppSelector((state) => selectActiveFloor(state).id);
 
   return useMemo(() => {
     const describeError = (error: EditError) => getErrorMessage(error, t, language);
 
-    /** Leaves an error to the caller. Returns null when the floor no longer exists. */
+    /** Leaves an error to the caller. Returns null when the floor or the edited record no longer exists. */
     function tryEdit(editKind: EditKind, edit: FloorEdit, options: EditOptions = {}): EditResult | null {
       const result = dispatch(editFloor(options.floorId ?? activeFloorId, editKind, edit));
-      if (!result?.ok) return result;
+      if (!result) return null;
+      if (!result.ok) return DELETED_RECORD_CODES.includes(result.error.code) ? null : result;
       const noticeMessages = result.notices.map((notice) => getNoticeMessage(notice, t, language));
       const message = [...new Set([options.message, ...noticeMessages])].filter(Boolean).join(' ');
-      const action = { label: t('common.undo'), onPress: () => dispatch(undoEdit()) };
-      if (message) showToast({ message, action });
+      if (message) showUndoToast(message, () => dispatch(undoEdit()));
       return result;
     }
 
@@ -52,5 +57,5 @@ export function useFloorEdit() {
     }
 
     return { tryEdit, applyEdit, applyFieldEdit, describeError };
-  }, [activeFloorId, dispatch, language, t]);
+  }, [activeFloorId, dispatch, language, showUndoToast, t]);
 }

@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 import { Keyboard, Pressable, StyleSheet, View, useWindowDimensions } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { acceptPress } from '@/components/common/doubleTapGuard';
 import { useBackHandler } from '@/components/hooks/useBackHandler';
 import { usePaneLayout } from '@/components/layout/usePaneLayout';
 import { COLORS, DURATIONS, OPACITIES, SIZES, SPACING } from '@/constants/theme';
@@ -54,7 +55,11 @@ function OpenSheet({ sheet }: { sheet: Sheet }) {
   return (
     <View aria-modal onAccessibilityEscape={closeSheet} style={StyleSheet.absoluteFill}>
       <Animated.View style={[styles.scrim, scrimStyle]} />
-      <Pressable aria-hidden style={StyleSheet.absoluteFill} onPress={closeSheet} />
+      <Pressable
+        aria-hidden
+        style={StyleSheet.absoluteFill}
+        onPress={(event) => acceptPress(event) && closeSheet()}
+      />
       <View style={[styles.pane, frame]}>
         <BaseSheet
           height={Math.min(Math.ceil(contentHeight) + SIZES.sheetHandle, pane.height - topInset)}

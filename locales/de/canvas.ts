@@ -30,6 +30,7 @@ export const canvas: typeof en = {
     finish: 'Fertig',
     length: 'Länge der letzten Wand',
     typingTip: 'Nach jedem Punkt kannst du die genaue Wandlänge eingeben.',
+    discarded: 'Unfertige Zeichnung verworfen.',
     undoPoint: 'Punkt zurücknehmen',
     crossing: 'Der Umriss kreuzt sich. Nimm den letzten Punkt zurück oder verschiebe eine Ecke.',
     lengthOutOfRange: 'Gib eine Länge von {{min}} bis {{max}} ein.',

@@ -8,6 +8,7 @@ export const tutorial: typeof en = {
   progress: '{{done}} von {{total}} erledigt',
   dismiss: 'Tutorial ausblenden',
   dismissed: 'Du kannst das Tutorial in den Einstellungen fortsetzen.',
+  showToolbar: 'Tippe erst auf Fertig, um die Werkzeuge zu sehen.',
   finished: 'Alle sechs erledigt',
   continueIn: {
     tutorial2d: 'Tippe auf 2D für die anderen sechs Aufgaben.',

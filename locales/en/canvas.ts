@@ -28,6 +28,7 @@ export const canvas = {
     finish: 'Finish',
     length: 'Length of the last wall',
     typingTip: 'After each point, you can type the wall’s exact length.',
+    discarded: 'Unfinished drawing discarded.',
     undoPoint: 'Undo point',
     crossing: 'The outline crosses itself. Undo the last point, or drag a corner.',
     lengthOutOfRange: 'Enter a length from {{min}} to {{max}}.',

@@ -6,6 +6,7 @@ export const tutorial = {
   progress: '{{done}} of {{total}} done',
   dismiss: 'Hide tutorial',
   dismissed: 'You can resume the tutorial in Settings.',
+  showToolbar: 'First tap Done, to get the tools back.',
   finished: 'All six done',
   continueIn: {
     tutorial2d: 'Tap 2D for the other six tasks.',

@@ -30,6 +30,7 @@ export const canvas: typeof en = {
     finish: 'Terminar',
     length: 'Longitud de la última pared',
     typingTip: 'Tras cada punto, puedes escribir la longitud exacta de la pared.',
+    discarded: 'Dibujo sin terminar descartado.',
     undoPoint: 'Deshacer punto',
     crossing: 'El contorno se cruza. Deshaz el último punto o arrastra una esquina.',
     lengthOutOfRange: 'Escribe una longitud entre {{min}} y {{max}}.',

@@ -8,6 +8,7 @@ export const tutorial: typeof en = {
   progress: '{{done}} de {{total}}',
   dismiss: 'Ocultar el tutorial',
   dismissed: 'Puedes reanudar el tutorial en Ajustes.',
+  showToolbar: 'Toca primero Listo para ver las herramientas.',
   finished: 'Las seis hechas',
   continueIn: {
     tutorial2d: 'Toca 2D para las otras seis tareas.',

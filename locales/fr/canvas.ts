@@ -30,6 +30,7 @@ export const canvas: typeof en = {
     finish: 'Terminer',
     length: 'Longueur du dernier mur',
     typingTip: 'Après chaque point, vous pouvez saisir la longueur exacte du mur.',
+    discarded: 'Tracé inachevé abandonné.',
     undoPoint: 'Annuler le point',
     crossing: 'Le contour se croise. Annulez le dernier point ou déplacez un angle.',
     lengthOutOfRange: 'Saisissez une longueur de {{min}} à {{max}}.',

@@ -8,6 +8,7 @@ export const tutorial: typeof en = {
   progress: '{{done}} sur {{total}}',
   dismiss: 'Masquer le tutoriel',
   dismissed: 'Vous pouvez reprendre le tutoriel dans les Réglages.',
+  showToolbar: 'Touchez d’abord OK pour revoir les outils.',
   finished: 'Les six étapes sont faites',
   continueIn: {
     tutorial2d: 'Touchez 2D pour les six autres étapes.',

@@ -30,6 +30,7 @@ export const canvas: typeof en = {
     finish: 'Fine',
     length: 'Lunghezza dell’ultimo muro',
     typingTip: 'Dopo ogni punto puoi digitare la lunghezza esatta del muro.',
+    discarded: 'Disegno incompleto scartato.',
     undoPoint: 'Annulla punto',
     crossing: 'Il contorno si incrocia. Annulla l’ultimo punto o trascina un angolo.',
     lengthOutOfRange: 'Inserisci una lunghezza tra {{min}} e {{max}}.',

@@ -8,6 +8,7 @@ export const tutorial: typeof en = {
   progress: '{{done}} di {{total}}',
   dismiss: 'Nascondi il tutorial',
   dismissed: 'Puoi riprendere il tutorial dalle Impostazioni.',
+  showToolbar: 'Tocca prima Fine per rivedere gli strumenti.',
   finished: 'Tutti e sei completati',
   continueIn: {
     tutorial2d: 'Tocca 2D per gli altri sei passi.',

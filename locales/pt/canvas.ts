@@ -30,6 +30,7 @@ export const canvas: typeof en = {
     finish: 'Concluir',
     length: 'Comprimento da última parede',
     typingTip: 'Depois de cada ponto, pode escrever o comprimento exato da parede.',
+    discarded: 'Desenho inacabado descartado.',
     undoPoint: 'Anular ponto',
     crossing: 'O contorno cruza-se. Anule o último ponto ou arraste um canto.',
     lengthOutOfRange: 'Introduza um comprimento entre {{min}} e {{max}}.',

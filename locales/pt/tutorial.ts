@@ -8,6 +8,7 @@ export const tutorial: typeof en = {
   progress: '{{done}} de {{total}}',
   dismiss: 'Ocultar o tutorial',
   dismissed: 'Pode retomar o tutorial nas Definições.',
+  showToolbar: 'Toque primeiro em Concluir para ver as ferramentas.',
   finished: 'As seis concluídas',
   continueIn: {
     tutorial2d: 'Toque em 2D para as outras seis tarefas.',

@@ -4,7 +4,7 @@ import type { Floor, Plan } from '@/domain/plan/types';
 import { floorActivated } from './editorSlice';
 import { editRedone, editUndone, floorEdited, planEdited } from './planSlice';
 import type { EditKind } from './planSlice';
-import { selectOpenPlan, selectPlan } from './selectors';
+import { selectActiveFloor, selectOpenPlan, selectPlan } from './selectors';
 import type { AppThunk } from './types';
 
 export type FloorEdit = (floor: Floor) => EditResult;
@@ -52,7 +52,8 @@ function stepHistory(action: UnknownAction): AppThunk {
       (floor) =>
         !previousFloors.some((previous) => previous.id === floor.id && hasSameContents(previous, floor)),
     );
-    if (changedFloor) dispatch(floorActivated(changedFloor.id));
+    if (changedFloor && changedFloor !== selectActiveFloor(getState()))
+      dispatch(floorActivated(changedFloor.id));
   };
 }
 

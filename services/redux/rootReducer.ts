@@ -1,4 +1,5 @@
 import { combineSlices } from '@reduxjs/toolkit';
+import { catalogSlice } from './catalogSlice';
 import { draftSlice } from './draftSlice';
 import { editorSlice } from './editorSlice';
 import { furnitureEditorSlice } from './furnitureEditorSlice';
@@ -12,6 +13,7 @@ export const rootReducer = combineSlices(
   planSlice,
   editorSlice,
   furnitureEditorSlice,
+  catalogSlice,
   draftSlice,
   settingsSlice,
   sheetSlice,

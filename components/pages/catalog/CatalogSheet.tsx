@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { useLanguage } from '@/components/hooks/useFormatters';
@@ -7,6 +7,8 @@ import { SPACING } from '@/constants/theme';
 import { listEntriesToBrowse } from '@/content/catalog/browsing';
 import type { CatalogFilter } from '@/content/catalog/browsing';
 import { searchCatalog } from '@/content/catalog/search';
+import { catalogFilterChosen, catalogQueryChanged } from '@/services/redux/catalogSlice';
+import { useAppDispatch, useAppSelector } from '@/services/redux/hooks';
 import { CategoryTabs } from './CategoryTabs';
 import { EntryGrid } from './EntryGrid';
 import { NoResults } from './NoResults';
@@ -24,8 +26,8 @@ export function CatalogSheet() {
   const language = useLanguage();
   const isShort = useWindowDimensions().height < MIN_STACKED_WINDOW_HEIGHT;
   const placeEntry = usePlaceEntry();
-  const [filter, setFilter] = useState<CatalogFilter>('all');
-  const [query, setQuery] = useState('');
+  const dispatch = useAppDispatch();
+  const { filter, query } = useAppSelector((state) => state.catalog);
   const voiceSearch = useVoiceSearch(changeQuery);
 
   // The field stays responsive while the grid catches up.
@@ -36,8 +38,7 @@ export function CatalogSheet() {
   );
 
   function changeQuery(text: string): void {
-    setQuery(text);
-    setFilter('all');
+    dispatch(catalogQueryChanged(text));
   }
 
   function typeQuery(text: string): void {
@@ -47,8 +48,7 @@ export function CatalogSheet() {
 
   function chooseFilter(chosenFilter: CatalogFilter): void {
     voiceSearch.stop();
-    setQuery('');
-    setFilter(chosenFilter);
+    dispatch(catalogFilterChosen(chosenFilter));
   }
 
   return (

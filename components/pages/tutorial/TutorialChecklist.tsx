@@ -7,14 +7,26 @@ import { Text } from '@/components/common/Text';
 import { Touchable } from '@/components/common/Touchable';
 import { showToast } from '@/components/common/toast';
 import { useKeyboardHeight } from '@/components/hooks/useKeyboardHeight';
+import { usePaneLayout } from '@/components/layout/usePaneLayout';
 import { COLORS, RADII, SIZES, SPACING } from '@/constants/theme';
+import { selectHasDraft } from '@/services/redux/draftSlice';
 import { useAppDispatch, useAppSelector } from '@/services/redux/hooks';
 import { tutorialVisibilityChanged } from '@/services/redux/settingsSlice';
 import type { TutorialKey } from '@/services/redux/settingsSlice';
 import { TUTORIAL_TASKS } from '@/services/redux/tutorialTasks';
+import type { TutorialTaskId } from '@/services/redux/tutorialTasks';
+import { selectIsEditingObject } from '../editor/panelSelectors';
 import { ProgressRing } from './ProgressRing';
 
 type Props = { tutorialKey: TutorialKey };
+
+const TOOLBAR_TASK_IDS: TutorialTaskId[] = ['drawRectangle', 'drawFreeShape', 'addOpening', 'addFurniture'];
+
+/** True while a selection's panel stands in for the toolbar, which its Done button brings back. */
+function useIsToolbarHidden(): boolean {
+  const hasToolRail = usePaneLayout().kind === 'wide';
+  return useAppSelector((state) => !hasToolRail && selectIsEditingObject(state) && !selectHasDraft(state));
+}
 
 function TaskList({ tutorialKey }: Props) {
   const { t } = useTranslation();
@@ -51,11 +63,16 @@ function ChecklistCard({ tutorialKey }: Props) {
   const otherKey = tutorialKey === 'tutorial2d' ? 'tutorial3d' : 'tutorial2d';
   const ticks = useAppSelector((state) => state.settings[tutorialKey]);
   const isOtherFinished = useAppSelector((state) => state.settings[otherKey].every(Boolean));
+  const isToolbarHidden = useIsToolbarHidden();
   const nextTask = TUTORIAL_TASKS[tutorialKey].find((_task, index) => !ticks[index]);
 
   const finishedHint = t(isOtherFinished ? 'tutorial.allFinished' : `tutorial.continueIn.${otherKey}`);
   const title = nextTask ? t(`tutorial.tasks.${nextTask.id}.title`) : t('tutorial.finished');
-  const hint = nextTask ? t(`tutorial.tasks.${nextTask.id}.hint`) : finishedHint;
+  const getTaskHint = (id: TutorialTaskId) =>
+    t(
+      isToolbarHidden && TOOLBAR_TASK_IDS.includes(id) ? 'tutorial.showToolbar' : `tutorial.tasks.${id}.hint`,
+    );
+  const hint = nextTask ? getTaskHint(nextTask.id) : finishedHint;
   const progress = t('tutorial.progress', { done: ticks.filter(Boolean).length, total: ticks.length });
 
   function dismissTutorial(): void {

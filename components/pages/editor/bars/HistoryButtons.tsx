@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/common/IconButton';
-import { hideToast } from '@/components/common/toast';
+import { discardTypedText } from '@/components/common/typedText';
 import { draftPointUndone, selectHasDraft } from '@/services/redux/draftSlice';
 import { redoEdit, undoEdit } from '@/services/redux/editThunks';
 import { useAppDispatch, useAppSelector } from '@/services/redux/hooks';
@@ -15,8 +15,8 @@ export function HistoryButtons() {
   const canRedo = useAppSelector(selectCanRedo) && !hasDraft;
 
   function undo(): void {
-    // A toast's own Undo button would now revert a different edit.
-    hideToast();
+    // The text being typed is the latest change. A phone's field keeps it, and its focus, through this tap.
+    if (discardTypedText()) return;
     if (hasDraft) dispatch(draftPointUndone());
     else dispatch(undoEdit());
   }
@@ -24,12 +24,14 @@ export function HistoryButtons() {
   return (
     <View style={styles.row}>
       <IconButton
+        isRepeatable
         icon="undo-variant"
         label={t('common.undo')}
         disabledReason={canUndo ? undefined : t('editor.nothingToUndo')}
         onPress={undo}
       />
       <IconButton
+        isRepeatable
         icon="redo-variant"
         label={t('common.redo')}
         disabledReason={canRedo ? undefined : t('editor.nothingToRedo')}

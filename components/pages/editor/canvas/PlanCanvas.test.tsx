@@ -1,9 +1,7 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { fireEvent, render, screen } from '@testing-library/react-native';
 import { Profiler } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import type { GestureStateManager, GestureTouchEvent, PanGesture } from 'react-native-gesture-handler';
-import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { Provider } from 'react-redux';
 import { ServicesContext } from '@/components/hooks/useServices';
 import { createFloor } from '@/domain/plan';
@@ -16,6 +14,7 @@ import { planOpened, plansLoaded } from '@/services/redux/planSlice';
 import { createAppStore } from '@/services/redux/store';
 import { buildRectangleFloor } from '@/test/builders/floors';
 import { buildPlan } from '@/test/builders/workloads';
+import { sendTouch } from '@/test/canvasTouch';
 import { createFakeServices } from '@/test/fakes/services';
 import { PlanCanvas } from './PlanCanvas';
 
@@ -46,17 +45,6 @@ function renderCanvas(floor: Floor = buildRectangleFloor(4, 3)) {
   );
   fireEvent(screen.getByTestId('plan-canvas'), 'layout', { nativeEvent: { layout: CANVAS_LAYOUT } });
   return { store, onRender };
-}
-
-/** Calls the gesture's touch callback as the native handler does. Every finger counts as changed. */
-async function sendTouch(
-  callbackName: 'onTouchesDown' | 'onTouchesMove' | 'onTouchesUp',
-  ...fingers: ScreenPoint[]
-) {
-  const touches = fingers.map(({ x, y }, id) => ({ id, x, y, absoluteX: x, absoluteY: y }));
-  const event = { allTouches: touches, changedTouches: touches } as GestureTouchEvent;
-  const { handlers } = getByGestureTestId('plan-canvas-gesture') as PanGesture;
-  await act(async () => handlers[callbackName]?.(event, {} as GestureStateManager));
 }
 
 async function moveRight(start: ScreenPoint, ...distances: number[]): Promise<void> {

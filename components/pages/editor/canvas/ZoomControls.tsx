@@ -12,11 +12,17 @@ export function ZoomControls({ controller }: { controller: CameraController }) {
   return (
     <View style={styles.controls}>
       <IconButton
+        isRepeatable
         icon="minus"
         label={t('canvas.zoomOut')}
         onPress={() => controller.zoomBy(1 / ZOOM_FACTOR)}
       />
-      <IconButton icon="plus" label={t('canvas.zoomIn')} onPress={() => controller.zoomBy(ZOOM_FACTOR)} />
+      <IconButton
+        isRepeatable
+        icon="plus"
+        label={t('canvas.zoomIn')}
+        onPress={() => controller.zoomBy(ZOOM_FACTOR)}
+      />
       <IconButton icon="fit-to-screen-outline" label={t('canvas.fit')} onPress={controller.fitFloor} />
     </View>
   );

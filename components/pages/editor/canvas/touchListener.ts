@@ -1,4 +1,6 @@
 import { Keyboard } from 'react-native';
+import { isSecondTap, recordTap } from '@/components/common/doubleTapGuard';
+import type { Tap } from '@/components/common/doubleTapGuard';
 import type { ViewTransform } from '@/rendering/drawing/viewTransform';
 import { draftLengthCommitRequested, selectHasDraft } from '@/services/redux/draftSlice';
 import { selectActiveFloor } from '@/services/redux/selectors';
@@ -28,6 +30,7 @@ export function createTouchListener(options: Options): CanvasTouchListener {
   const { store, camera, channels } = options;
   let { createToolContext } = options;
   let session: TouchSession | null = null;
+  let tap: Tap | null = null;
   let unsubscribeFromStore: (() => void) | null = null;
 
   function cancelSession(): void {
@@ -60,9 +63,11 @@ export function createTouchListener(options: Options): CanvasTouchListener {
     setToolContextFactory(factory) {
       createToolContext = factory;
     },
-    onTouchStart(startPoint, transform, onPan) {
+    onTouchStart({ canvasPoint: startPoint, windowPoint }, transform, onPan) {
       camera.controller.beginTouch(transform);
       camera.redrawAt(transform);
+      tap = { position: windowPoint, repeatKey: 'canvas' };
+      if (isSecondTap(tap)) return;
       commitTypedText();
       const pressToolAt = (pointer: CanvasPointer) => pressActiveTool(pointer, transform);
       session = startTouchSession({ startPoint, transform, onPan, pressTool: pressToolAt });
@@ -70,6 +75,7 @@ export function createTouchListener(options: Options): CanvasTouchListener {
     onFingerMove: (point) => session?.move(point),
     onFingerCancel: cancelSession,
     onTouchEnd(transform) {
+      if (session && tap) recordTap(tap);
       session?.release();
       cancelSession();
       camera.redrawAt(transform);

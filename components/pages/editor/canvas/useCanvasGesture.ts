@@ -8,10 +8,13 @@ import type { ScreenPoint, ViewTransform } from '@/rendering/drawing/viewTransfo
 import { createFingerAnchor, followFingers } from './camera/fingerTracking';
 import type { FingerAnchor } from './camera/fingerTracking';
 
+/** Where the first finger went down, in the canvas and in the window. */
+type TouchStart = { canvasPoint: ScreenPoint; windowPoint: ScreenPoint };
+
 /** A touch lasts from the first finger down to the last finger up. These run on the JavaScript thread. */
 export type TouchListener = {
   /** `startPan` hands the rest of the touch to the camera. */
-  onTouchStart: (point: ScreenPoint, transform: ViewTransform, startPan: () => void) => void;
+  onTouchStart: (touch: TouchStart, transform: ViewTransform, startPan: () => void) => void;
   onFingerMove: (point: ScreenPoint) => void;
   /** A second finger or the system took the touch from the tool. */
   onFingerCancel: () => void;
@@ -36,8 +39,8 @@ export function useCanvasGesture(liveTransform: SharedValue<ViewTransform>, list
 
   return useMemo(() => {
     const { onTouchStart, onFingerMove, onFingerCancel, onTouchEnd } = listener;
-    const startTouch = (point: ScreenPoint, transform: ViewTransform, index: number) =>
-      onTouchStart(point, transform, () => panningTouchIndex.set(index));
+    const startTouch = (touch: TouchStart, transform: ViewTransform, index: number) =>
+      onTouchStart(touch, transform, () => panningTouchIndex.set(index));
 
     const endTouch = () => {
       'worklet';
@@ -52,8 +55,9 @@ export function useCanvasGesture(liveTransform: SharedValue<ViewTransform>, list
         if (anchor.get() === null) {
           cancelAnimation(liveTransform);
           touchIndex.set(touchIndex.get() + 1);
-          const { x, y } = allTouches[0];
-          scheduleOnRN(startTouch, { x, y }, liveTransform.get(), touchIndex.get());
+          const { x, y, absoluteX, absoluteY } = allTouches[0];
+          const touch = { canvasPoint: { x, y }, windowPoint: { x: absoluteX, y: absoluteY } };
+          scheduleOnRN(startTouch, touch, liveTransform.get(), touchIndex.get());
         }
         if (allTouches.length > 1) {
           panningTouchIndex.set(touchIndex.get());

@@ -92,6 +92,7 @@ export function WallPanel({ face }: { face: WallFace }) {
               isSmall
               variant="secondary"
               label={t('common.next')}
+              isRepeatable
               onPress={selectNextFace}
               style={styles.next}
             />

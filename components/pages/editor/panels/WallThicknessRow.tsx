@@ -41,6 +41,7 @@ export function WallThicknessRow({ face }: { face: WallFace }) {
   function renderStepButton(direction: 1 | -1) {
     return (
       <IconButton
+        isRepeatable
         icon={direction > 0 ? 'plus' : 'minus'}
         label={t(direction > 0 ? 'editor.wall.thicker' : 'editor.wall.thinner')}
         style={direction > 0 ? styles.incrementButton : styles.decrementButton}

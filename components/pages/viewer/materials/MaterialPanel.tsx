@@ -50,6 +50,7 @@ export function MaterialPanel({ target, selector, rowWidth }: Props) {
         action={
           <IconButton
             icon="undo-variant"
+            isRepeatable
             label={t('common.undo')}
             disabledReason={canUndo ? undefined : t('viewer.materials.nothingToUndo')}
             onPress={() => dispatch(undoEdit())}
