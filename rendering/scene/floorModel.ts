@@ -3,20 +3,16 @@ import type { Ray } from 'three';
 import { getFootprintBounds } from '@/domain/furniture/footprint';
 import { getBounds, mergeBounds } from '@/domain/geometry/bounds';
 import { getFloorBounds, measureRooms } from '@/domain/plan';
-import { buildSurfaces, findArrivingStairs } from './building/buildSurfaces';
 import type { StackedFloor } from './building/buildSurfaces';
 import { computeCutHeights, getModelCutHeight } from './building/cutaway';
 import type { CutawayView } from './building/cutaway';
 import { intersectSurfaces } from './building/intersectSurfaces';
 import type { SurfaceHit } from './building/intersectSurfaces';
-import { placeFurniture, placeItem } from './building/placements';
 import type { Placement } from './building/placements';
 import type { SurfaceGeometry } from './building/surfaceBuilder';
-import { createWallLayout } from './building/wallLayout';
 import type { WallLayout } from './building/wallLayout';
-import { createDecalLayers } from './decals/decalLayers';
 import { getGroundShadows } from './decals/wallShadows';
-import { placeJoinery } from './joinery/placeJoinery';
+import { getFloorMeshData } from './floorMeshData';
 import { DataTable } from './meshes/dataTable';
 import { createDecalMesh } from './meshes/decalMesh';
 import { createModelMeshes, createPlacementTable, writePlacementHeights } from './meshes/modelMeshes';
@@ -27,17 +23,6 @@ import type { SceneUniforms } from './meshes/sceneUniforms';
 import { createStyleTable, createSurfaceMesh, writeStyleFlags } from './meshes/surfaceMesh';
 import { SLAB_THICKNESS } from './sceneStyle';
 import { getSurfaceKey } from './surface';
-
-/** Metres. Keeps the top tread off the plane of the floor that overlaps it. */
-const TOP_TREAD_DROP = 0.02;
-
-function placeModels(stackedFloor: StackedFloor, layout: WallLayout): Placement[] {
-  const joinery = layout.walls.flatMap((wall) => wall.openings.flatMap((shape) => placeJoinery(shape, wall)));
-  const arrivingStairs = findArrivingStairs(stackedFloor).map((stairs) =>
-    placeItem(stairs, -stairs.height - TOP_TREAD_DROP, { kind: 'arrivingStairs' }),
-  );
-  return placeFurniture(stackedFloor.floor, layout).concat(joinery, arrivingStairs);
-}
 
 /** The meshes of one floor. A change of view rewrites their tables and never their geometry. */
 export class FloorModel {
@@ -56,15 +41,16 @@ export class FloorModel {
     readonly source: StackedFloor,
     uniforms: SceneUniforms,
   ) {
-    this.layout = createWallLayout(source.floor);
-    this.surfaces = buildSurfaces(source, this.layout);
-    this.placements = placeModels(source, this.layout);
+    const { layout, surfaces, placements, decalLayers } = getFloorMeshData(source);
+    this.layout = layout;
+    this.surfaces = surfaces;
+    this.placements = placements;
     this.tables = {
       styles: createStyleTable(this.surfaces.styles),
       cuts: new DataTable(this.layout.cutCount),
       placements: createPlacementTable(this.placements),
     };
-    const { furniture, walls, ceiling } = createDecalLayers(source.floor, this.layout);
+    const { furniture, walls, ceiling } = decalLayers;
     this.decals = createDecalMesh([furniture, walls, ceiling], this.tables.cuts);
     this.groundShadow = createDecalMesh([getGroundShadows(this.layout)], this.tables.cuts).mesh;
     this.meshes = [

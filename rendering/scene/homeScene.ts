@@ -5,6 +5,7 @@ import type { Point } from '@/domain/geometry/vector';
 import type { Floor } from '@/domain/plan/types';
 import { findMinBy } from '@/utils/findMinBy';
 import type { StackedFloor } from './building/buildSurfaces';
+import { areStackedFloorsEqual, stackFloors } from './floorMeshData';
 import { FloorModel } from './floorModel';
 import type { SceneMode } from './lighting';
 import { createLandscape } from './meshes/landscape';
@@ -42,18 +43,6 @@ export type HomeScene = {
 function getCameraDirection(camera: Camera): Point {
   const right = new Vector3(1, 0, 0).applyQuaternion(camera.quaternion);
   return { x: -right.z, y: right.x };
-}
-
-function stackFloors(floors: Floor[]): StackedFloor[] {
-  return floors.map((floor, index) => ({
-    floor,
-    furnitureBelow: floors[index - 1]?.furniture,
-    hasRoomsAbove: floors[index + 1]?.rooms.length > 0,
-  }));
-}
-
-function areStackedFloorsEqual(a: StackedFloor, b: StackedFloor): boolean {
-  return a.floor === b.floor && a.furnitureBelow === b.furnitureBelow && a.hasRoomsAbove === b.hasRoomsAbove;
 }
 
 export function createHomeScene(): HomeScene {
