@@ -92,6 +92,12 @@ test('a duplicated floor has five independent openings on its own walls', () => 
   expect(findFloorDefect(duplicate)).toBeNull();
 });
 
+test('a copy between two storeys keeps their names in order', () => {
+  const plan = addFloor(buildPlan([buildFullFloor()]));
+  const { floors } = duplicateFloor(plan, plan.floorOrder[0]);
+  expect(floors.map(({ floorType }) => floorType)).toEqual(['ground', 'first', 'second']);
+});
+
 test('a copied plan has the same rooms under new ids', () => {
   const plan = buildPlan([buildFullFloor()]);
   const copy = copyPlan(plan, { name: 'Copy', now: '2026-02-01T00:00:00.000Z', sourceTemplateId: 'studio' });

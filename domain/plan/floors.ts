@@ -98,7 +98,12 @@ function truncateName(name: string): string {
 function insertFloor(plan: Plan, floor: Floor, index: number): Plan {
   if (plan.floors.length >= MAX_FLOOR_COUNT) return plan;
   const floors = [...plan.floors];
-  floors.splice(index, 0, { ...floor, floorType: getFreeFloorType(plan.floors, floors[index - 1]) });
+  const freeType = getFreeFloorType(plan.floors, floors[index - 1]);
+  const floorAbove = floors[index];
+  // A first floor that moves up becomes the second, or the tabs would read "Ground, Second, First".
+  const isAboveRenumbered = floorAbove?.floorType === 'first' && freeType === 'second';
+  if (isAboveRenumbered) floors[index] = { ...floorAbove, floorType: 'second' };
+  floors.splice(index, 0, { ...floor, floorType: isAboveRenumbered ? 'first' : freeType });
   return setFloors(plan, floors);
 }
 
