@@ -7,6 +7,7 @@ import {
   getOpeningShapes,
   getWallShapes,
   isOutdoorRoom,
+  measureOpening,
 } from '@/domain/plan';
 import type { Floor, Room, RoomType } from '@/domain/plan';
 import { getFloorMaterial, getWallMaterial } from '../materials';
@@ -96,6 +97,13 @@ describe.each<Template>(templates)('the $id template', ({ area, floorCount, plan
 
   it('has valid floors', () => {
     expect(floors.map(findFloorDefect).filter(Boolean)).toEqual([]);
+  });
+
+  it('has no opening half a centimetre from a whole one, which would round both ways', () => {
+    const distances = floors.flatMap((floor) =>
+      floor.openings.map(({ id }) => measureOpening(floor, id).startDistance),
+    );
+    expect(distances.filter((distance) => distance.toFixed(6).endsWith('5000'))).toEqual([]);
   });
 
   it('has no fit warnings', () => {

@@ -1,6 +1,9 @@
 import { getDistanceToSegment } from '@/domain/geometry/segment';
+import { getDirection, getDistance, offsetPoint } from '@/domain/geometry/vector';
+import type { Point } from '@/domain/geometry/vector';
 import { addOpening, flipOpeningHinge, getWallShapes } from '@/domain/plan';
-import type { Floor, RoomMeasurement } from '@/domain/plan';
+import type { Floor, RoomMeasurement, WallFace } from '@/domain/plan';
+import { roundToStep } from '@/utils/numbers';
 import { getJoineryStyle } from '../../joinery';
 import type { JoineryStyle } from '../../joinery';
 import type { OpeningDefinition, PlacedItem } from './definitions';
@@ -11,6 +14,7 @@ import { resolveWallPosition } from './roomSides';
 const CURTAIN_OVERHANG = 0.6;
 const CURTAIN_HEADROOM = 0.15;
 const RADIATOR_WIDTH_RATIO = 0.7;
+const CENTIMETRE = 0.01;
 
 function getSizedStyle({ style: styleId, width, height }: OpeningDefinition): JoineryStyle {
   const style = getJoineryStyle(styleId);
@@ -22,15 +26,22 @@ function getSizedStyle({ style: styleId, width, height }: OpeningDefinition): Jo
   };
 }
 
+/** Puts the jambs on whole centimetres, so that the displayed distances add up to the length of `face`. */
+function alignCenter(face: WallFace, center: Point, width: number): Point {
+  const jambDistance = roundToStep(getDistance(face.start, center) - width / 2, CENTIMETRE);
+  return offsetPoint(face.start, getDirection(face.start, face.end), jambDistance + width / 2);
+}
+
 export function addRoomOpening(floor: Floor, room: RoomMeasurement, definition: OpeningDefinition): Floor {
   const { face, point } = resolveWallPosition(room, definition.at);
   const [shape] = getWallShapes(floor)
     .filter(({ wall }) => face.wallIds.includes(wall.id))
     .sort((a, b) => getDistanceToSegment(point, a) - getDistanceToSegment(point, b));
+  const style = getSizedStyle(definition);
   const result = addOpening(floor, {
     wallId: shape.wall.id,
-    position: point,
-    style: getSizedStyle(definition),
+    position: alignCenter(face, point, style.defaultWidth),
+    style,
     swingSide: shape.inside.roomId === room.id ? 'inside' : 'outside',
   });
   const edited = getEditedFloor(result, JSON.stringify(definition));
