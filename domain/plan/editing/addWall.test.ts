@@ -78,6 +78,34 @@ describe('the planar graph', () => {
     ).toEqual([5.85, 5.85]);
   });
 
+  test('a wall that ends on a thin wall, opposite a thicker one, makes a plain cross', () => {
+    const halved = addWallPath(
+      buildRectangleFloor(4, 4),
+      [
+        [0, 2],
+        [4, 2],
+      ],
+      0.06,
+    );
+    const lowerDivided = addWallPath(
+      halved,
+      [
+        [2, 2.03],
+        [2, 4],
+      ],
+      0.15,
+    );
+    const floor = addWallPath(
+      lowerDivided,
+      [
+        [2, 0],
+        [2, 1.97],
+      ],
+      0.2,
+    );
+    expect([floor.vertices.length, floor.walls.length]).toEqual([9, 12]);
+  });
+
   test('a wall that ends past a centreline, inside the body, leaves no stub', () => {
     expect(
       addWallPath(buildRectangleFloor(4, 3), [

@@ -1,4 +1,4 @@
-import { WALL_LENGTH_RANGE } from '@/constants/limits';
+import { MAX_WALL_COUNT, WALL_LENGTH_RANGE } from '@/constants/limits';
 import { createId } from '@/utils/createId';
 import { areDirectionsEqual, areParallel } from '../../geometry/direction';
 import { reverseSegment } from '../../geometry/segment';
@@ -42,6 +42,7 @@ export function simplifyPath(edges: Segment[], isClosed: boolean): Segment[] {
 }
 
 export function findPathError(edges: Segment[], isClosed: boolean): EditError | null {
+  if (edges.length > MAX_WALL_COUNT) return { code: 'tooManyWalls', count: MAX_WALL_COUNT };
   for (let index = 0; index < edges.length; index++) {
     for (let otherIndex = index + 1; otherIndex < edges.length; otherIndex++) {
       const isClosingPair = isClosed && index === 0 && otherIndex === edges.length - 1;

@@ -58,7 +58,9 @@ function joinFreeEnd(draft: WallDraft, draftWall: DraftWall, tip: Vertex): void 
     return;
   }
   const unconnectedWalls = draft.walls.filter((other) => other !== draftWall && !neighbors.includes(other));
-  const host = findWallAround(unconnectedWalls, tip);
+  // The end of a thick wall reaches through a thin one that it meets, and must not take the tip from it.
+  const wallsAlongside = unconnectedWalls.filter((other) => isAlongside(other, tip));
+  const host = findWallAround(wallsAlongside, tip) ?? findWallAround(unconnectedWalls, tip);
   if (!host || isPastFreeEnd(draft, host, tip)) return;
 
   const crossing = findJoinPoint(tip, getDirection(base, tip), host);
@@ -69,7 +71,12 @@ function joinFreeEnd(draft: WallDraft, draftWall: DraftWall, tip: Vertex): void 
 
 /** A body ends square at a free end, and continues into the mitre at a corner. */
 function isPastFreeEnd(draft: WallDraft, draftWall: DraftWall, point: Point): boolean {
+  if (isAlongside(draftWall, point)) return false;
   const ratio = getProjectionRatio(point, draftWall);
-  if (ratio > -EPSILON && ratio < 1 + EPSILON) return false;
   return getWallsAt(draft, ratio < 0 ? draftWall.start : draftWall.end).length === 1;
+}
+
+function isAlongside(draftWall: DraftWall, point: Point): boolean {
+  const ratio = getProjectionRatio(point, draftWall);
+  return ratio > -EPSILON && ratio < 1 + EPSILON;
 }
