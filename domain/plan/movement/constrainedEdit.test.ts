@@ -1,5 +1,6 @@
 import {
   addRectangle,
+  addWallPath,
   buildPolygonFloor,
   buildRectangleFloor,
   buildTwoRoomFloor,
@@ -134,6 +135,37 @@ describe('lengths that need no question', () => {
     );
     const { start, end } = getFaceAt(floor, 3, -1);
     expect([end.x - start.x, end.y - start.y]).toEqual([expect.closeTo(2, 6), expect.closeTo(0, 6)]);
+  });
+
+  test.each([
+    [2, 1.97],
+    [1.97, 2],
+  ])('depths of %d and %d hold at a cross between walls of different thickness', (leftDepth, rightDepth) => {
+    const halved = addWallPath(
+      buildRectangleFloor(4, 4),
+      [
+        [0, 2.035],
+        [4, 2.035],
+      ],
+      0.07,
+    );
+    const sketch = addWallPath(
+      addWallPath(
+        halved,
+        [
+          [2, 0],
+          [2, 2.035],
+        ],
+        0.2,
+      ),
+      [
+        [2, 2.035],
+        [2, 4],
+      ],
+      0.1,
+    );
+    const floor = typeLength(typeLength(sketch, 1.9, 1, leftDepth), 2.1, 1, rightDepth);
+    expect([1.9, 2.1].map((x) => roundExact(getFaceAt(floor, x, 1).length))).toEqual([leftDepth, rightDepth]);
   });
 
   test('an outer wall steps before a locked face does', () => {

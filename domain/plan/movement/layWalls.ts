@@ -8,6 +8,7 @@ import { reconnectWall } from '../editing/wallDraft';
 import type { DraftWall } from '../editing/wallDraft';
 import { getOldestEdge, getRunEdges } from '../graph/wallGraph';
 import type { HalfEdge } from '../graph/wallGraph';
+import { resolveConstraints } from '../queries/constraintSpans';
 import { DEFAULT_WALL_MATERIAL } from '../types';
 import type { Vertex, Wall } from '../types';
 import { getCornerNode, getThickness } from './faceEnd';
@@ -59,7 +60,7 @@ function createWall(
   interval: Interval,
   oldWall: Wall | undefined,
 ): DraftWall {
-  const source = interval.right ?? interval.left ?? line.edges[0];
+  const source = selectSourceEdge(model, interval) ?? line.edges[0];
   const isReversed = line.edges.some(({ wall, side }) => wall === oldWall && side === 'outside');
   const [start, end, inside, outside] = isReversed
     ? [interval.end, interval.start, interval.left, interval.right]
@@ -72,6 +73,16 @@ function createWall(
     materialOutside: getMaterial(outside),
   });
   return { wall, start, end };
+}
+
+/** The two sides can come from walls of different thickness. A locked face keeps its own, and stays straight. */
+function selectSourceEdge({ floor }: LineModel, { right, left }: Interval): HalfEdge | null {
+  if (!right || !left || right.wall.thickness === left.wall.thickness) return right ?? left;
+  const isLocked = (edge: HalfEdge) =>
+    resolveConstraints(floor).some(
+      ({ first, last }) => first.edges.includes(edge) || last.edges.includes(edge),
+    );
+  return isLocked(left) && !isLocked(right) ? left : right;
 }
 
 /** Returns the one of `edges` whose surface now lies along `point`, or null where the surface is new. */
