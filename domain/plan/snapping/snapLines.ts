@@ -23,6 +23,9 @@ export type SnapOptions = { lines: SnapLine[]; resolution: SnapResolution };
 /** `distance` is the signed displacement along `line.normal` that brings the probe onto `line`. */
 export type SnapMatch = { line: SnapLine; distance: number; isContact: boolean };
 
+/** A wall within 8° of a drawn edge counts as out of square, and the edge follows it. */
+export const MIN_FOLLOWED_COSINE = 0.99;
+
 /** Among equally distant lines, the one whose segment is nearest wins. */
 const GAP_WEIGHT = 1e-4;
 

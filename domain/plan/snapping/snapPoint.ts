@@ -1,7 +1,7 @@
 import { DEFAULT_WALL_THICKNESS } from '@/constants/limits';
 import { roundToStep } from '@/utils/numbers';
 import { getAngleDeg, rotateVector, toRadians } from '../../geometry/angle';
-import { getDistanceAlong } from '../../geometry/direction';
+import { areParallel, getDistanceAlong } from '../../geometry/direction';
 import { intersectLines } from '../../geometry/segment';
 import type { Line, Segment } from '../../geometry/segment';
 import {
@@ -9,11 +9,13 @@ import {
   getDirection,
   getDistance,
   getDotProduct,
+  getMidpoint,
   offsetPoint,
+  scaleVector,
   subtractVectors,
 } from '../../geometry/vector';
 import type { Point } from '../../geometry/vector';
-import { createAxisLines, findSnapMatch, getGuide } from './snapLines';
+import { MIN_FOLLOWED_COSINE, createAxisLines, findSnapMatch, getGapAlong, getGuide } from './snapLines';
 import type { SnapLine, SnapMatch, SnapOptions } from './snapLines';
 
 type SnappedPoint = { point: Point; guides: Segment[] };
@@ -108,6 +110,21 @@ export function findAngleStepRay(
   return getDistanceToRay(ray, point) <= range ? ray : null;
 }
 
+/** Turns `ray` onto the out-of-square wall that the edge to `point` runs along, if there is one. */
+function followWall(ray: Line, point: Point, options: SnapOptions): Line {
+  const midpoint = getMidpoint(ray.origin, point);
+  const getCosine = (line: SnapLine) => getDotProduct(line.direction, ray.direction);
+  const match = findMatchAt(
+    ray.origin,
+    options,
+    (line) =>
+      Math.abs(getCosine(line)) >= MIN_FOLLOWED_COSINE &&
+      getGapAlong(line, { start: midpoint, end: midpoint }) === 0,
+  );
+  if (!match || areParallel(match.line.direction, ray.direction)) return ray;
+  return { ...ray, direction: scaleVector(match.line.direction, Math.sign(getCosine(match.line))) };
+}
+
 function snapAlongRay(ray: Line, point: Point, options: ChainSnapOptions): SnappedPoint {
   const length = getDistanceAlong(ray.origin, ray.direction, point);
   const match = findMatchAt(offsetPoint(ray.origin, ray.direction, length), options, (line) => {
@@ -140,7 +157,8 @@ export function snapChainPoint(chain: Point[], point: Point, wallOptions: ChainS
   const pointLines = chain.slice(0, -1).flatMap((earlierPoint) => createAxisLines(earlierPoint, chainAxis));
   const options = { ...wallOptions, lines: [...wallOptions.lines, ...pointLines] };
 
-  const ray = findAngleStepRay(origin, point, getReferenceAxis(chain, wallOptions), contactTolerance);
+  const stepRay = findAngleStepRay(origin, point, getReferenceAxis(chain, wallOptions), contactTolerance);
+  const ray = stepRay && followWall(stepRay, point, wallOptions);
   const matches = findMatches(point, options);
   const snapped = matches.length > 0 ? snapToMatches(point, matches, lengthStep) : null;
   const isWallCorner = matches.length === 2 && matches.every((match) => match.isContact);

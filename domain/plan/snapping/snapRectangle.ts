@@ -4,7 +4,7 @@ import { intersectLines } from '../../geometry/segment';
 import type { Segment } from '../../geometry/segment';
 import { getDotProduct, getMidpoint } from '../../geometry/vector';
 import type { Point } from '../../geometry/vector';
-import { findSnapMatch, getGapAlong, getGuide } from './snapLines';
+import { MIN_FOLLOWED_COSINE, findSnapMatch, getGapAlong, getGuide } from './snapLines';
 import type { SnapLine, SnapOptions } from './snapLines';
 
 export type SnappedRectangle = {
@@ -18,9 +18,6 @@ export type SnappedRectangle = {
 type Axis = 'x' | 'y';
 /** `position` is the coordinate at which the edge starts; `line` is the wall side that it follows. */
 type SnappedEdge = { position: number; line: SnapLine | null };
-
-/** A touched wall up to 8° off the axis is out of square, and the edge follows it. */
-const MIN_FOLLOWED_COSINE = 0.99;
 
 /** An edge snaps only to a wall side that faces the same way, so its wall coincides with that wall. */
 function findEdgeLine(corner: Point, opposite: Point, axis: Axis, options: SnapOptions): SnapLine | null {

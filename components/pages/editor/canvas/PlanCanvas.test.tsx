@@ -3,6 +3,7 @@ import { Profiler } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Provider } from 'react-redux';
+import * as doubleTapGuard from '@/components/common/doubleTapGuard';
 import { ServicesContext } from '@/components/hooks/useServices';
 import { createFloor } from '@/domain/plan';
 import type { Floor } from '@/domain/plan';
@@ -14,7 +15,7 @@ import { planOpened, plansLoaded } from '@/services/redux/planSlice';
 import { createAppStore } from '@/services/redux/store';
 import { buildRectangleFloor } from '@/test/builders/floors';
 import { buildPlan } from '@/test/builders/workloads';
-import { sendTouch } from '@/test/canvasTouch';
+import { sendTouch, tapCanvas } from '@/test/canvasTouch';
 import { createFakeServices } from '@/test/fakes/services';
 import { PlanCanvas } from './PlanCanvas';
 
@@ -103,6 +104,13 @@ describe('PlanCanvas', () => {
     await sendTouch('onTouchesDown', RIGHT_WALL, EMPTY_SPACE);
     await sendTouch('onTouchesUp', RIGHT_WALL, EMPTY_SPACE);
     expect(store.getState().plan.past).toEqual([]);
+  });
+
+  it('ignores the second tap of a double tap on a control', async () => {
+    const { store } = renderCanvas();
+    jest.spyOn(doubleTapGuard, 'isSecondTap').mockReturnValue(true);
+    await tapCanvas(RIGHT_WALL);
+    expect(store.getState().editor.selection).toBeNull();
   });
 
   it('offers the room tool on an empty floor', async () => {

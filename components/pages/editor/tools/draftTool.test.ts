@@ -1,6 +1,6 @@
 import { getConstraintSpans } from '@/domain/plan';
 import { draftChanged, draftPointUndone, selectDraftError } from '@/services/redux/draftSlice';
-import { buildRectangleFloor } from '@/test/builders/floors';
+import { buildPolygonFloor, buildRectangleFloor } from '@/test/builders/floors';
 import { toCoordinates } from '@/test/builders/points';
 import { createToolDriver } from '@/test/builders/toolDriver';
 import { finishDraft } from './draftCompletion';
@@ -25,6 +25,18 @@ describe('the free-shape room tool', () => {
     const driver = createToolDriver('freeRoom');
     driver.tap([0, 0], [4, 0.1], [4.1, 2], [2, 2.1], [1.9, 4], [0.1, 4.1], [0.2, 0.1]);
     expect([driver.getAreas(), driver.getUndoStepCount()]).toEqual([[12], 1]);
+  });
+
+  it('shares an out-of-square wall that its first edge runs along', () => {
+    const floor = buildPolygonFloor([
+      [0, 0],
+      [4.62, 0],
+      [4.55, 3.91],
+      [0, 3.85],
+    ]);
+    const driver = createToolDriver('freeRoom', floor);
+    driver.tap([0.8, 4], [3, 3.95], [3, 7], [0.8, 7], [0.8, 4]);
+    expect(driver.getAreas()).toEqual([expect.closeTo(17.79, 2), expect.any(Number)]);
   });
 
   it('closes along an existing wall', () => {
