@@ -1,14 +1,15 @@
 import { LANGUAGES } from '@/constants/languages';
+import type { Language } from '@/constants/languages';
 import { RESOURCES } from './index';
 
-function flattenMessages(section, prefix = '') {
+function flattenMessages(section: object, prefix = ''): [key: string, message: string][] {
   return Object.entries(section).flatMap(([key, value]) =>
     typeof value === 'string' ? [[`${prefix}${key}`, value]] : flattenMessages(value, `${prefix}${key}.`),
   );
 }
 
 /** A singular may spell its count out, so `count` is compared for the other forms only. */
-function getPlaceholdersByKey(language) {
+function getPlaceholdersByKey(language: Language) {
   const entries = flattenMessages(RESOURCES[language].translation).map(([key, message]) => {
     const placeholders = message.match(/{{\w+}}/g) ?? [];
     return [
@@ -31,7 +32,7 @@ describe.each(LANGUAGES)('the %s messages', (language) => {
   });
 
   it('have a plural for every singular', () => {
-    const getStems = (suffix) =>
+    const getStems = (suffix: string) =>
       messages.flatMap(([key]) => (key.endsWith(suffix) ? [key.replace(suffix, '')] : []));
     expect(getStems('_other')).toEqual(getStems('_one'));
   });

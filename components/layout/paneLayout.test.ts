@@ -1,7 +1,15 @@
+import type { Fold } from '@/services/windowLayout/types';
 import { getPaneLayout } from './paneLayout';
 
-const VERTICAL_HINGE = { x: 540, y: 0, width: 26, height: 720, orientation: 'vertical', isSeparating: true };
-const HORIZONTAL_HINGE = {
+const VERTICAL_HINGE: Fold = {
+  x: 540,
+  y: 0,
+  width: 26,
+  height: 720,
+  orientation: 'vertical',
+  isSeparating: true,
+};
+const HORIZONTAL_HINGE: Fold = {
   x: 0,
   y: 540,
   width: 720,

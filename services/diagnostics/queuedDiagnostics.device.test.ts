@@ -1,8 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createQueuedDiagnostics } from './queuedDiagnostics';
+import type { DiagnosticsEvent } from './types';
 
 const ENDPOINT = 'http://localhost/events';
-const EVENT = { name: 'appStarted' };
+const EVENT: DiagnosticsEvent = { name: 'appStarted' };
 
 const fetchMock = jest.fn();
 
@@ -15,7 +16,7 @@ async function readQueue() {
   return JSON.parse((await AsyncStorage.getItem('diagnosticsQueue')) ?? '[]');
 }
 
-function waitForAbort(_url, { signal }) {
+function waitForAbort(_url: string, { signal }: { signal: AbortSignal }) {
   return new Promise((_resolve, reject) => signal.addEventListener('abort', reject));
 }
 

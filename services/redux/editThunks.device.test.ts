@@ -14,7 +14,7 @@ async function setUpEditor() {
   return {
     plan,
     ...store,
-    moveSofa: (x) => store.dispatch(editPlan((current) => moveFirstItem(current, x))),
+    moveSofa: (x: number) => store.dispatch(editPlan((current) => moveFirstItem(current, x))),
     getSofaX: () => selectPlan(store.getState()).floors[0].furniture[0].x,
   };
 }

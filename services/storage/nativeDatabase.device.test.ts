@@ -1,24 +1,26 @@
 import { nativeDatabase } from './nativeDatabase';
 
-const mockCalls = [];
+const mockCalls: string[] = [];
 
-jest.mock('expo-sqlite', () => ({ openDatabaseAsync: async (name) => mockCalls.push(`open ${name}`) }));
+jest.mock('expo-sqlite', () => ({
+  openDatabaseAsync: async (name: string) => mockCalls.push(`open ${name}`),
+}));
 jest.mock('@/modules/device-privacy', () => ({
-  excludeFromBackup: (uri) => mockCalls.push(`exclude ${uri}`),
+  excludeFromBackup: (uri: string) => mockCalls.push(`exclude ${uri}`),
 }));
 jest.mock('expo-file-system', () => ({
   Paths: { document: 'file:///documents' },
-  Directory: function Directory(parent, name) {
+  Directory: function Directory(parent: string, name: string) {
     const uri = `${parent}/${name}`;
     return {
       uri,
       create: () => mockCalls.push(`create ${uri}`),
     };
   },
-  File: function File(_directory, name) {
+  File: function File(_directory: unknown, name: string) {
     return {
       exists: !name.endsWith('-shm'),
-      rename: (newName) => mockCalls.push(`rename ${name} to ${newName}`),
+      rename: (newName: string) => mockCalls.push(`rename ${name} to ${newName}`),
     };
   },
 }));

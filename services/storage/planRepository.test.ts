@@ -1,6 +1,7 @@
 import { existsSync, readFileSync, writeFileSync } from 'node:fs';
 import Sqlite from 'better-sqlite3';
 import { deleteFloor, deleteRoom, duplicateFloor, reorderFloor, replaceFloor } from '@/domain/plan';
+import type { Plan } from '@/domain/plan';
 import { unwrapFloor } from '@/test/builders/floors';
 import { buildFurnishedPlan, moveFirstItem } from '@/test/builders/plans';
 import { buildLargeFloor, buildPlan } from '@/test/builders/workloads';
@@ -17,7 +18,7 @@ function createRepository() {
   return { database, repository: createPlanRepository(database) };
 }
 
-async function openWithPlan(plan) {
+async function openWithPlan(plan: Plan) {
   const { database, repository } = createRepository();
   await repository.loadPlans();
   await repository.savePlans(() => [plan]);
@@ -29,7 +30,7 @@ function reloadPlans() {
   return createRepository().repository.loadPlans();
 }
 
-function runSql(source) {
+function runSql(source: string) {
   const sqlite = new Sqlite(resolvePath('plans.db'));
   sqlite.exec(source);
   sqlite.close();
@@ -60,7 +61,7 @@ describe('saving', () => {
     expect((await reloadPlans())[0].floors[0].furniture).toHaveLength(1800);
   });
 
-  it.each([
+  it.each<[string, (plan: Plan) => Plan]>([
     ['a moved item', (plan) => moveFirstItem(plan, 1.25)],
     ['reordered floors', (plan) => reorderFloor(plan, plan.floorOrder[0], 1)],
     ['a duplicated floor', (plan) => duplicateFloor(plan, plan.floorOrder[0])],

@@ -3,18 +3,20 @@ import { once } from 'node:events';
 import path from 'node:path';
 import { setTimeout } from 'node:timers/promises';
 import { buildSync } from 'esbuild';
+import type { Plan } from '@/domain/plan';
 import { createNamedPlan } from '@/test/builders/plans';
 import { buildTypicalFloor } from '@/test/builders/workloads';
 import { createFakeDatabase } from '@/test/fakes/fakeDatabase';
 import { setUpTemporaryDirectory } from '@/test/temporaryDirectory';
 import { createPlanRepository } from './planRepository';
+import type { PlanRepository } from './planRepository';
 
 const KILL_COUNT = 200;
 const TEST_TIMEOUT_MS = 600_000;
 
 const resolvePath = setUpTemporaryDirectory();
 
-async function runWithRepository(task) {
+async function runWithRepository<Result>(task: (plans: Plan[], repository: PlanRepository) => Result) {
   const database = createFakeDatabase(resolvePath('plans.db'));
   const repository = createPlanRepository(database);
   const result = await task(await repository.loadPlans(), repository);
@@ -24,9 +26,9 @@ async function runWithRepository(task) {
 }
 
 /** Returns the last revision that the process reported as committed. */
-async function killWhileSaving(delayMs) {
+async function killWhileSaving(delayMs: number): Promise<number> {
   const child = spawn(process.execPath, [resolvePath('saveUntilKilled.js'), resolvePath('plans.db')], {
-    env: { NODE_PATH: path.resolve('node_modules') },
+    env: { NODE_ENV: 'test', NODE_PATH: path.resolve('node_modules') },
     stdio: ['ignore', 'pipe', 'inherit'],
   });
   let output = '';
@@ -38,7 +40,7 @@ async function killWhileSaving(delayMs) {
   return Number(output.trim().split('\n').at(-1));
 }
 
-function collectRevisions([{ name, floors }]) {
+function collectRevisions([{ name, floors }]: Plan[]): number[] {
   const { rooms, furniture } = floors[0];
   const revisions = [name, ...rooms.map((room) => room.name), ...furniture.map((item) => item.rotationDeg)];
   return [...new Set(revisions.map(Number))];

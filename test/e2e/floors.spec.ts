@@ -1,3 +1,4 @@
+import type { Page } from '@playwright/test';
 import { addFloor } from '@/domain/plan';
 import { buildFurnishedPlan } from '../builders/plans';
 import { getButton, openPlan, savePlan, typeInField } from './support/app';
@@ -6,16 +7,16 @@ import { expect, test } from './support/fixtures';
 
 const LIMIT_MESSAGE = 'A plan has at most 3 floors.';
 
-function getFloorTab(page, name) {
+function getFloorTab(page: Page, name: string) {
   return page.getByRole('tab', { name, exact: true });
 }
 
-async function getTabCenter(page, name) {
-  const { x, y, width, height } = await getFloorTab(page, name).boundingBox();
+async function getTabCenter(page: Page, name: string) {
+  const { x, y, width, height } = (await getFloorTab(page, name).boundingBox())!;
   return { x: x + width / 2, y: y + height / 2 };
 }
 
-async function readFloors(page) {
+async function readFloors(page: Page) {
   return (await savePlan(page)).floors;
 }
 

@@ -1,3 +1,4 @@
+import type { Page } from '@playwright/test';
 import { serializePlan } from '@/services/export/planFile';
 import { buildFurnishedPlan } from '../builders/plans';
 import {
@@ -13,12 +14,12 @@ import { expect, test } from './support/fixtures';
 
 const TEMPLATE_CARD_NAME = /m²\s·\s\d\sfloor/;
 
-async function returnHomeWithPlan(page, options = {}) {
+async function returnHomeWithPlan(page: Page, options = {}) {
   await openPlan(page, buildFurnishedPlan(), options);
   await getButton(page, 'Back').tap();
 }
 
-async function readSavedNames(page) {
+async function readSavedNames(page: Page) {
   return (await readSavedPlans(page)).map(({ name }) => name);
 }
 

@@ -1,3 +1,4 @@
+import type { Page } from '@playwright/test';
 import { buildFurnishedFlat } from '../builders/furnishedFlat';
 import { buildTypicalFloor } from '../builders/workloads';
 import { getButton, openFloor } from './support/app';
@@ -13,7 +14,7 @@ const FLAT_CORNERS = [
 ];
 
 /** Returns the labels of the visible controls that `isMatch` accepts, given each one's box. */
-async function findControls(page, isMatch) {
+async function findControls(page: Page, isMatch: (box: DOMRect) => boolean) {
   const controls = await page
     .locator('[role=button], [role=tab], [role=radio], div[role=switch]')
     .filter({ visible: true })
@@ -51,7 +52,7 @@ test.describe('on a spanned dual screen', () => {
   const postures = [
     { name: 'side by side', size: { width: 1106, height: 720 }, axis: 'x', extent: 'width' },
     { name: 'stacked', size: { width: 720, height: 1106 }, axis: 'y', extent: 'height' },
-  ];
+  ] as const;
   const hinge = { start: 540, end: 566 };
 
   for (const { name, size, axis, extent } of postures) {
@@ -61,7 +62,7 @@ test.describe('on a spanned dual screen', () => {
 
       test('the plan is on the first pane and the panel on the second', async ({ page }) => {
         expect((await toPagePoint(page, FLAT_CORNERS[3]))[axis]).toBeLessThan(hinge.start);
-        expect((await getButton(page, /^Bedroom,/).boundingBox())[axis]).toBeGreaterThan(hinge.end);
+        expect((await getButton(page, /^Bedroom,/).boundingBox())![axis]).toBeGreaterThan(hinge.end);
       });
 
       test('no control is under the hinge', async ({ page }) => {

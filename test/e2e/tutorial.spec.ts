@@ -1,14 +1,15 @@
+import type { Page } from '@playwright/test';
 import { buildFurnishedPlan } from '../builders/plans';
 import { getButton, launchApp, openPlan, readSavedPlans, waitForEditor } from './support/app';
 import { drawRectangleRoom } from './support/canvas';
 import { expect, test } from './support/fixtures';
 
-async function startTutorial(page) {
+async function startTutorial(page: Page) {
   await getButton(page, 'Start tutorial').tap();
   await waitForEditor(page);
 }
 
-async function expectRectangleTaskTicked(page) {
+async function expectRectangleTaskTicked(page: Page) {
   await getButton(page, /^2D tutorial, 1 of 6 done/).tap();
   await expect(page.getByRole('checkbox', { name: 'Draw a rectangular room' })).toBeChecked();
 }

@@ -5,7 +5,7 @@ import type { Floor } from '@/domain/plan';
 import { addOpeningAt, buildTwoRoomFloor, unwrapFloor } from '../builders/floors';
 import { buildGridFloor, buildPlan } from '../builders/workloads';
 import { getButton, openFloor, openPlan, readFloor, waitForEditor } from './support/app';
-import { dragFingers, sendTouch } from './support/canvas';
+import { pinchScreen, sendTouch } from './support/canvas';
 import { expect, test } from './support/fixtures';
 import { readGlActivity, waitForSceneRest } from './support/glActivity';
 import {
@@ -157,13 +157,8 @@ test.describe('dollhouse', () => {
   test('a pinch zooms in and "Fit view" frames the home again', async ({ page }) => {
     await openFloorIn3d(page, FURNISHED_FLOOR);
     const framed = await captureStage(page);
-    const { x, y } = await getPointIn(getStage(page));
-    const getFingers = (radius: number) => [
-      { x: x - radius, y },
-      { x: x + radius, y },
-    ];
 
-    await dragFingers(page, getFingers(30), getFingers(120));
+    await pinchScreen(page, await getPointIn(getStage(page)), [30, 120]);
     await waitForSceneRest(page);
     expect(countPixels(await captureStage(page), isOak)).toBeGreaterThan(countPixels(framed, isOak) * 2);
 

@@ -230,13 +230,25 @@ describe('moveRoom', () => {
     expect(getRoomAreas(floor)).toEqual([12, 9]);
   });
 
-  test('a docked room keeps its id, locks, openings and furniture', () => {
+  describe('a docked room', () => {
     const floor = addItemAt(addOpeningAt(typeLength(buildSeparateRooms(), 7, 0, 3), { x: 6, y: 1 }), 7, 1);
     const docked = dragRoom(floor, 1, -1.85, 1);
-    expect(docked.rooms.map(({ id }) => id)).toEqual(floor.rooms.map(({ id }) => id));
-    expect([docked.lengthConstraints.length, docked.openings.length]).toEqual([1, 1]);
-    expect(docked.furniture.map(toExactCoordinates)).toEqual([[5.15, 2]]);
-    expect(findFloorDefect(docked)).toBeNull();
+
+    test('keeps its id', () => {
+      expect(docked.rooms.map(({ id }) => id)).toEqual(floor.rooms.map(({ id }) => id));
+    });
+
+    test('keeps its locks and openings', () => {
+      expect([docked.lengthConstraints.length, docked.openings.length]).toEqual([1, 1]);
+    });
+
+    test('takes its furniture along', () => {
+      expect(docked.furniture.map(toExactCoordinates)).toEqual([[5.15, 2]]);
+    });
+
+    test('leaves a valid floor', () => {
+      expect(findFloorDefect(docked)).toBeNull();
+    });
   });
 
   test('a docked room keeps its paint on the shared wall', () => {

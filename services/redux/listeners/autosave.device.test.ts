@@ -3,6 +3,7 @@ import { createLoadedStore } from '@/test/createLoadedStore';
 import { editPlan } from '../editThunks';
 import { selectPlan } from '../selectors';
 import { changePlanList, savePlans } from '../storageThunks';
+import type { AppStore } from '../store';
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
@@ -14,7 +15,7 @@ async function setUpAutosave() {
   return {
     store,
     database: services.database,
-    moveSofa: (x) => store.dispatch(editPlan((plan) => moveFirstItem(plan, x))),
+    moveSofa: (x: number) => store.dispatch(editPlan((plan) => moveFirstItem(plan, x))),
     readStoredPlans: async () => (await createLoadedStore(undefined, services)).store.getState().plan.plans,
   };
 }
@@ -85,7 +86,7 @@ describe('a failed save', () => {
 });
 
 describe('replacing the plan', () => {
-  function replacePlan(store, name) {
+  function replacePlan(store: AppStore, name: string) {
     const removedPlanIds = store.getState().plan.plans.map(({ id }) => id);
     return store.dispatch(changePlanList({ addedPlan: buildFurnishedPlan(name), removedPlanIds }));
   }

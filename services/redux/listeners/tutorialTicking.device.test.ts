@@ -1,6 +1,7 @@
 import { buildFurnishedPlan } from '@/test/builders/plans';
 import { createLoadedStore } from '@/test/createLoadedStore';
 import { floorEdited } from '../planSlice';
+import type { EditKind } from '../planSlice';
 import { activityOccurred, tutorialReset, tutorialVisibilityChanged } from '../settingsSlice';
 
 beforeEach(() => jest.useFakeTimers());
@@ -11,7 +12,7 @@ async function startTutorial() {
   store.dispatch(tutorialVisibilityChanged(true));
   return {
     ...store,
-    commitEdit: (editKind) => store.dispatch(floorEdited({ floor: plan.floors[0], editKind })),
+    commitEdit: (editKind: EditKind) => store.dispatch(floorEdited({ floor: plan.floors[0], editKind })),
   };
 }
 

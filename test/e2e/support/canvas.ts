@@ -103,6 +103,20 @@ export async function dragFingers(
   await sendTouch(page, 'touchEnd', []);
 }
 
+/** Moves two fingers, side by side around (`x`, `y`), from `startRadius` to `endRadius`. */
+export async function pinchScreen(
+  page: Page,
+  { x, y }: ScreenPoint,
+  [startRadius, endRadius]: [number, number],
+  options?: DragOptions,
+): Promise<void> {
+  const getFingers = (radius: number) => [
+    { x: x - radius, y },
+    { x: x + radius, y },
+  ];
+  await dragFingers(page, getFingers(startRadius), getFingers(endRadius), options);
+}
+
 export async function tapPlan(page: Page, point: Point): Promise<void> {
   await tapScreen(page, await toPagePoint(page, point));
 }
@@ -124,13 +138,9 @@ export async function pinchPlan(
   factor: number,
   options?: DragOptions,
 ): Promise<void> {
-  const { x, y } = await toPagePoint(page, center);
+  const pageCenter = await toPagePoint(page, center);
   const startRadius = factor > 1 ? 30 : 90;
-  const getFingers = (radius: number) => [
-    { x: x - radius, y },
-    { x: x + radius, y },
-  ];
-  await dragFingers(page, getFingers(startRadius), getFingers(startRadius * factor), options);
+  await pinchScreen(page, pageCenter, [startRadius, startRadius * factor], options);
 }
 
 /** Draws a room between two inside corners with the Room tool. The new room is then selected. */
