@@ -32,6 +32,9 @@ export function createMovedFloor(
 ): EditResult {
   const limitError = findWallCountError({ vertices, walls }) ?? findPositionError(vertices);
   if (limitError) return refuseEdit(limitError);
+  // A wall whose ends were welded into one vertex has no direction, so no layout can be built with it.
+  if (walls.some((wall) => wall.startVertexId === wall.endVertexId))
+    return refuseEdit({ code: 'roomCollapses' });
   const previousLayout = getFloorLayout(previous);
   const layout = getFloorLayout({ vertices, walls });
   const crossingError = findCrossingError(previousLayout, layout);
@@ -44,6 +47,10 @@ export function createMovedFloor(
     const previousRegion = findBoundedFaceOfRoom(previousLayout, room)!.region;
     const boundedFace = findMovedFace(layout, room);
     if (!boundedFace || !unmatchedFaces.delete(boundedFace)) return refuseEdit({ code: 'roomCollapses' });
+    if (boundedFace.region === previousRegion) {
+      rooms.push(room);
+      continue;
+    }
     if (isRegionObstructed(previousRegion, boundedFace.region)) return refuseEdit({ code: 'wallsCross' });
     rooms.push(updateRoomShape(room, boundedFace));
     carriedItems.push(...findCarriedItems(previous, previousRegion, boundedFace.region));
@@ -110,7 +117,7 @@ function carryFurniture(items: FurnitureItem[], displacements: Map<FurnitureItem
 
 /** Returns the displacement of a region that moved and kept its size, or null. */
 function findTranslation(previous: ClearRegion, moved: ClearRegion): Point | null {
-  if (previous === moved || Math.abs(previous.area - moved.area) > EPSILON) return null;
+  if (Math.abs(previous.area - moved.area) > EPSILON) return null;
   const from = getBounds(previous.outline);
   const to = getBounds(moved.outline);
   const displacement = { x: to.minX - from.minX, y: to.minY - from.minY };
