@@ -1,6 +1,6 @@
 import { buildFurnishedFlat } from '../builders/furnishedFlat';
 import { buildRectangleFloor } from '../builders/floors';
-import { getButton, getTexts, openFloor, typeInField } from '../e2e/support/app';
+import { getButton, getTexts, openFloor, typeInField, waitForDoubleTapTimeout } from '../e2e/support/app';
 import { tapPlan } from '../e2e/support/canvas';
 import { captureOnDevices } from './support';
 
@@ -33,6 +33,8 @@ captureOnDevices('editor panels', async ({ page, device, capture }) => {
   await getButton(page, common.done).tap();
 
   await getButton(page, editor.floors.add).tap();
+  // The new tab can appear where the button was.
+  await waitForDoubleTapTimeout(page);
   await page.getByRole('tab', { name: common.floorTypes.first }).tap();
   await capture('editor-floor-menu');
   await page.getByRole('dialog').getByRole('button', { name: common.delete }).tap();

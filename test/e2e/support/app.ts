@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 import type { Page } from '@playwright/test';
 import type { Language } from '@/constants/languages';
+import { DURATIONS } from '@/constants/theme';
 import type {} from '@/dev/devTools';
 import { createPlan } from '@/domain/plan';
 import type { Floor, Plan } from '@/domain/plan';
@@ -22,6 +23,14 @@ export function getButton(page: Page, name: string | RegExp) {
 
 export function getField(page: Page, name: string) {
   return page.getByRole('textbox', { name, exact: true });
+}
+
+/** Call between two taps at one position. The app ignores a sooner second tap as half of a double tap. */
+export function waitForDoubleTapTimeout(page: Page): Promise<void> {
+  return page.evaluate(
+    (duration) => new Promise<void>((resolve) => requestAnimationFrame(() => setTimeout(resolve, duration))),
+    DURATIONS.doubleTap,
+  );
 }
 
 export async function typeInField(page: Page, name: string, text: string): Promise<void> {
