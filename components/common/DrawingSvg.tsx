@@ -1,9 +1,10 @@
 import { memo } from 'react';
 import Svg, { Path, Text } from 'react-native-svg';
 import type { SvgProps } from 'react-native-svg';
+import { shallowEqual } from 'react-redux';
 import { FONTS } from '@/constants/theme';
 import type { Bounds } from '@/domain/geometry/bounds';
-import type { Drawing, DrawingLabel } from '@/rendering/drawing/drawingTypes';
+import type { Drawing, DrawingLabel, DrawingPath } from '@/rendering/drawing/drawingTypes';
 
 /** Half of Roboto's cap height, in em: the distance from a label's centre down to its baseline. */
 const BASELINE_OFFSET_EM = 0.355;
@@ -25,7 +26,7 @@ export const DrawingSvg = memo(function DrawingSvg({ drawing, width, height, vie
   return (
     <Svg {...frameProps} pointerEvents="none">
       {paths.map(({ key, data, style, transform }) => (
-        <MemoizedPath key={key} d={data} transform={transform} {...style} fill={style.fill ?? 'none'} />
+        <StyledPath key={key} data={data} transform={transform} style={style} />
       ))}
       {labels.map(({ key, text, x, y, anchor, angleDeg, style }) => (
         <LabelText key={key} text={text} x={x} y={y} anchor={anchor} angleDeg={angleDeg} {...style} />
@@ -47,7 +48,16 @@ function getPatchProps(bounds: Bounds): SvgProps {
   };
 }
 
-const MemoizedPath = memo(Path);
+type StyledPathProps = Omit<DrawingPath, 'key'>;
+
+/** Layers create their style objects anew for each drawing, so styles are compared by value. */
+function arePathsEqual(a: StyledPathProps, b: StyledPathProps): boolean {
+  return a.data === b.data && a.transform === b.transform && shallowEqual(a.style, b.style);
+}
+
+const StyledPath = memo(function StyledPath({ data, transform, style }: StyledPathProps) {
+  return <Path {...style} d={data} transform={transform} fill={style.fill ?? 'none'} />;
+}, arePathsEqual);
 
 type LabelTextProps = Pick<DrawingLabel, 'text' | 'x' | 'y' | 'anchor' | 'angleDeg'> & DrawingLabel['style'];
 

@@ -1,9 +1,11 @@
 import { isStairs } from '@/content/catalog/isStairs';
 import { getFootprintBounds } from '@/domain/furniture/footprint';
 import type { FurnitureItem } from '@/domain/furniture/types';
-import { doBoundsOverlap } from '@/domain/geometry/bounds';
+import { areBoundsEqual, doBoundsOverlap } from '@/domain/geometry/bounds';
+import type { Bounds } from '@/domain/geometry/bounds';
 import type { OpeningShape } from '@/domain/plan/measurementTypes';
 import type { Floor } from '@/domain/plan/types';
+import { memoizeByLatestArgument } from '@/utils/memoize';
 import type { Viewport } from './drawingTypes';
 import { getFloorGeometry } from './floorGeometry';
 import type { FloorGeometry } from './floorGeometry';
@@ -19,21 +21,28 @@ export type FloorScene = Viewport & {
   showsFurniture: boolean;
 };
 
+/** The frames of a wall drag share the array, and with it the paths that are cached on its identity. */
+const findVisibleItems = memoizeByLatestArgument(
+  (items: FurnitureItem[], bounds: Bounds) =>
+    items.filter((item) => doBoundsOverlap(getFootprintBounds(item), bounds)),
+  areBoundsEqual,
+);
+
 export function createScene(
   floor: Floor,
   { transform, bounds }: Viewport,
   { showsFurniture, floorBelow }: { showsFurniture: boolean; floorBelow?: Floor | null },
 ): FloorScene {
   const geometry = getFloorGeometry(floor);
-  const isVisible = (item: FurnitureItem) => doBoundsOverlap(getFootprintBounds(item), bounds);
+  const visibleItems = findVisibleItems(floor.furniture, bounds);
   return {
     transform,
     bounds,
     geometry,
     showsFurniture,
     // Stairs belong to the building, so they show even without the furniture.
-    items: floor.furniture.filter((item) => (showsFurniture || isStairs(item)) && isVisible(item)),
-    stairwells: floorBelow?.furniture.filter((item) => isStairs(item) && isVisible(item)) ?? [],
+    items: showsFurniture ? visibleItems : visibleItems.filter(isStairs),
+    stairwells: floorBelow ? findVisibleItems(floorBelow.furniture, bounds).filter(isStairs) : [],
     openings: geometry.openingShapes.filter((shape) => doBoundsOverlap(getOpeningBounds(shape), bounds)),
   };
 }

@@ -1,3 +1,4 @@
+import { memoizeByLatestArgument } from '@/utils/memoize';
 import { areTransformsEqual } from './viewTransform';
 import type { ViewTransform } from './viewTransform';
 
@@ -8,13 +9,5 @@ import type { ViewTransform } from './viewTransform';
 export function memoizeByTransform<Key extends object, Value>(
   compute: (key: Key, transform: ViewTransform) => Value,
 ): (key: Key, transform: ViewTransform) => Value {
-  const cache = new WeakMap<Key, { transform: ViewTransform; value: Value }>();
-  return (key, transform) => {
-    const entry = cache.get(key);
-    if (entry && (entry.transform === transform || areTransformsEqual(entry.transform, transform)))
-      return entry.value;
-    const value = compute(key, transform);
-    cache.set(key, { transform, value });
-    return value;
-  };
+  return memoizeByLatestArgument(compute, areTransformsEqual);
 }

@@ -8,7 +8,7 @@ import type { FloorLayout } from '../graph/floorLayout';
 import type { HalfEdge } from '../graph/wallGraph';
 import { getOppositeEnd, getOppositeSide } from '../opposites';
 import { getClearSpan, getOpeningSegment } from '../queries/openingShapes';
-import type { Span } from '../queries/openingShapes';
+import type { OpeningExtent, Span } from '../queries/openingShapes';
 import type { Floor, Opening } from '../types';
 import { WELD_DISTANCE } from './insertSegment';
 import { reuseArray, updateRecord } from './records';
@@ -77,7 +77,7 @@ export function locateDetachedOpenings(previous: Floor, layout: FloorLayout): Ma
 }
 
 /** Returns the offsets nearest to those of `openings` that keep their order, apart and within `span`. */
-export function packOpenings(openings: Opening[], span: Span): number[] {
+export function packOpenings(openings: OpeningExtent[], span: Span): number[] {
   let limit = span.start;
   const offsets = openings.map(({ offset, width }) => {
     const packedOffset = Math.max(offset, limit);

@@ -1,3 +1,4 @@
+import { mergeBounds } from '../../geometry/bounds';
 import type { Bounds } from '../../geometry/bounds';
 import { areDirectionsEqual } from '../../geometry/direction';
 import { findSegmentContact } from '../../geometry/segmentContact';
@@ -9,14 +10,18 @@ const CONTACT_DISTANCE = 1e-7;
 
 /** Returns a point where one of `edges` meets a wall of `graph` other than at a shared vertex. */
 export function findWallCrossing(graph: WallGraph, edges: HalfEdge[]): Point | null {
-  const boundsByWallIndex = graph.edges.map(getContactBounds);
+  if (edges.length === 0) return null;
+  const searchBounds = edges.map(getContactBounds).reduce(mergeBounds);
+  const candidates = graph.edges.filter((edge) => isEdgeInBounds(edge, searchBounds));
+  const candidateBounds = candidates.map(getContactBounds);
   for (const edge of edges) {
-    const { minX, minY, maxX, maxY } = boundsByWallIndex[edge.wallIndex];
-    for (let index = 0; index < boundsByWallIndex.length; index++) {
+    const { minX, minY, maxX, maxY } = getContactBounds(edge);
+    for (let index = 0; index < candidates.length; index++) {
       // Inlined, because a drag runs this for thousands of pairs in each frame.
-      const other = boundsByWallIndex[index];
+      const other = candidateBounds[index];
       if (other.minX > maxX || other.maxX < minX || other.minY > maxY || other.maxY < minY) continue;
-      const crossing = index !== edge.wallIndex && findCrossing(edge, graph.edges[index]);
+      const candidate = candidates[index];
+      const crossing = candidate.wallIndex !== edge.wallIndex && findCrossing(edge, candidate);
       if (crossing) return { x: crossing.x, y: crossing.y };
     }
   }
@@ -30,6 +35,16 @@ function getContactBounds({ start, end }: HalfEdge): Bounds {
     maxX: Math.max(start.x, end.x) + CONTACT_DISTANCE,
     maxY: Math.max(start.y, end.y) + CONTACT_DISTANCE,
   };
+}
+
+/** True when the bounding box of the edge overlaps `bounds`. */
+function isEdgeInBounds({ start, end }: HalfEdge, { minX, minY, maxX, maxY }: Bounds): boolean {
+  return (
+    (start.y <= maxY || end.y <= maxY) &&
+    (start.y >= minY || end.y >= minY) &&
+    (start.x <= maxX || end.x <= maxX) &&
+    (start.x >= minX || end.x >= minX)
+  );
 }
 
 function findCrossing(a: HalfEdge, b: HalfEdge): Point | null {

@@ -31,7 +31,7 @@ export function getCurrentLine(line: WallLine): Line {
 
 export function getCurrentDirection(model: LineModel, edge: HalfEdge): Point {
   const line = getLine(model, edge);
-  const { direction } = getCurrentLine(line);
+  const { direction } = isPivoted(line) ? getCurrentLine(line) : line;
   return getDotProduct(edge.direction, line.direction) > 0 ? direction : scaleVector(direction, -1);
 }
 

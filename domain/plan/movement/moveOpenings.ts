@@ -1,7 +1,7 @@
+import { memoizeByIdentity } from '@/utils/memoize';
 import { getDistanceAlong } from '../../geometry/direction';
 import type { Segment } from '../../geometry/segment';
 import { EPSILON } from '../../geometry/vector';
-import type { Point } from '../../geometry/vector';
 import { packOpenings } from '../editing/placeOpenings';
 import { getRunEdges } from '../graph/wallGraph';
 import type { HalfEdge } from '../graph/wallGraph';
@@ -17,15 +17,44 @@ import { getCornersAtStart, getOpeningsByWallId } from './requirements';
 /** `slidCount` openings could not keep their distance from their anchor corner. */
 type MovedOpenings = { segmentByOpening: Map<Opening, Segment>; slidCount: number };
 
+/** The openings of one wall, sorted by offset, with the corners that position them. */
+type WallOpenings = {
+  anchoredOpenings: { opening: Opening; anchor: FaceEnd; distance: number }[];
+  startCorners: FaceEnd[];
+  endCorners: FaceEnd[];
+};
+
+/** Independent of the model's values, so the frames of a drag share it. */
+const getWallOpeningsByModel = memoizeByIdentity((model: LineModel) =>
+  memoizeByIdentity((edge: HalfEdge) => findWallOpenings(model, edge)),
+);
+
 /** Returns where the openings near the moved nodes are at the model's current values. */
 export function moveOpenings(model: LineModel): MovedOpenings {
   const moved: MovedOpenings = { segmentByOpening: new Map(), slidCount: 0 };
-  const openingsByWallId = getOpeningsByWallId(model.floor.openings);
-  for (const edge of findAffectedEdges(model)) {
-    const openings = openingsByWallId.get(edge.wall.id);
-    if (openings) moveWallOpenings(model, edge, openings, moved);
-  }
+  const getWallOpenings = getWallOpeningsByModel(model);
+  findAffectedEdges(model).forEach((edge) => {
+    const wallOpenings = getWallOpenings(edge);
+    if (wallOpenings) moveWallOpenings(model, edge, wallOpenings, moved);
+  });
   return moved;
+}
+
+function findWallOpenings(model: LineModel, edge: HalfEdge): WallOpenings | null {
+  const openings = getOpeningsByWallId(model.floor.openings).get(edge.wall.id);
+  if (!openings) return null;
+  const anchoredOpenings = [...openings]
+    .sort((a, b) => a.offset - b.offset)
+    .map((opening) => {
+      const anchor = getAnchorCorner(model, edge, opening.anchorEnd);
+      const distance = opening.offset - getDistanceAlong(edge.start, edge.direction, anchor.initialPoint);
+      return { opening, anchor, distance };
+    });
+  return {
+    anchoredOpenings,
+    startCorners: getCornersAtStart(model, edge),
+    endCorners: getCornersAtStart(model, edge.twin),
+  };
 }
 
 /** An opening is measured from a corner of its face, which can be several walls away. */
@@ -43,27 +72,31 @@ function findAffectedEdges(model: LineModel): Set<HalfEdge> {
   return affectedEdges;
 }
 
-function moveWallOpenings(model: LineModel, edge: HalfEdge, openings: Opening[], moved: MovedOpenings): void {
+function moveWallOpenings(
+  model: LineModel,
+  edge: HalfEdge,
+  { anchoredOpenings, startCorners, endCorners }: WallOpenings,
+  moved: MovedOpenings,
+): void {
   const axis = {
     start: getCurrentLine(getLine(model, edge)).origin,
     direction: getCurrentDirection(model, edge),
   };
-  const getOffsetOf = (point: Point) => getDistanceAlong(axis.start, axis.direction, point);
-  const getCornerOffset = (corner: FaceEnd) => getOffsetOf(getSurfacePoint(model, corner));
+  const getCornerOffset = (corner: FaceEnd) =>
+    getDistanceAlong(axis.start, axis.direction, getSurfacePoint(model, corner));
 
-  const sorted = [...openings].sort((a, b) => a.offset - b.offset);
-  const anchored = sorted.map((opening) => {
-    const anchor = getAnchorCorner(model, edge, opening.anchorEnd);
-    const distance = opening.offset - getDistanceAlong(edge.start, edge.direction, anchor.initialPoint);
-    return { ...opening, offset: getCornerOffset(anchor) + distance };
+  const extents = anchoredOpenings.map(({ opening, anchor, distance }) => ({
+    offset: getCornerOffset(anchor) + distance,
+    width: opening.width,
+  }));
+  const offsets = packOpenings(extents, {
+    start: Math.max(...startCorners.map(getCornerOffset)),
+    end: Math.min(...endCorners.map(getCornerOffset)),
   });
-  const offsets = packOpenings(anchored, {
-    start: Math.max(...getCornersAtStart(model, edge).map(getCornerOffset)),
-    end: Math.min(...getCornersAtStart(model, edge.twin).map(getCornerOffset)),
-  });
-  sorted.forEach((opening, index) => {
-    if (Math.abs(offsets[index] - anchored[index].offset) > EPSILON) moved.slidCount++;
-    moved.segmentByOpening.set(opening, getOpeningSegment({ ...opening, offset: offsets[index] }, axis));
+  anchoredOpenings.forEach(({ opening }, index) => {
+    const offset = offsets[index];
+    if (Math.abs(offset - extents[index].offset) > EPSILON) moved.slidCount++;
+    moved.segmentByOpening.set(opening, getOpeningSegment({ offset, width: opening.width }, axis));
   });
 }
 

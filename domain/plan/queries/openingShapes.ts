@@ -15,6 +15,8 @@ import { getWallShapesByLayout } from './wallShapes';
 /** Distances along a wall's centreline from its start vertex. */
 export type Span = { start: number; end: number };
 
+export type OpeningExtent = Pick<Opening, 'offset' | 'width'>;
+
 const SAME_LENGTH_TOLERANCE = 0.001;
 
 const latestShapes = new WeakMap<Opening, OpeningShape>();
@@ -47,7 +49,7 @@ export function getClearSpan(layout: FloorLayout, edge: HalfEdge): Span {
 }
 
 export function getOpeningSegment(
-  { offset, width }: Opening,
+  { offset, width }: OpeningExtent,
   wall: { start: Point; direction: Point },
 ): Segment {
   return {
@@ -88,7 +90,8 @@ function buildOpeningShapes(roomLayout: RoomLayout, openings: Opening[]): Openin
     const latest = latestShapes.get(opening);
     if (latest?.wallShape === wallShape) return latest;
     const segment = getOpeningSegment(opening, wallShape);
-    const shape = { opening, wallShape, ...segment, swings: getDoorSwings(opening, wallShape, segment) };
+    const swings = getDoorSwings(opening, wallShape, segment);
+    const shape = { opening, wallShape, start: segment.start, end: segment.end, swings };
     latestShapes.set(opening, shape);
     return shape;
   });

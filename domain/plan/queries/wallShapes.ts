@@ -5,6 +5,7 @@ import { areParallel } from '../../geometry/direction';
 import { uniteRings } from '../../geometry/ringUnion';
 import { EPSILON, getCrossProduct, getDirection, getNormal } from '../../geometry/vector';
 import type { Point } from '../../geometry/vector';
+import type { Side } from '../graph/boundary';
 import { doBoundariesNeedClipping } from '../graph/clearRegion';
 import { getFloorLayout, getSide } from '../graph/floorLayout';
 import type { FloorLayout } from '../graph/floorLayout';
@@ -14,7 +15,14 @@ import type { Floor, Wall } from '../types';
 import { findRoomOfEdge, getRoomLayout } from './roomLayout';
 import type { RoomLayout } from './roomLayout';
 
-type CachedShape = { shape: WallShape; insideBevel: Point | null; outsideBevel: Point | null };
+/** A shape with the sides that it was built from. */
+type CachedShape = {
+  shape: WallShape;
+  inside: Side;
+  outside: Side;
+  insideBevel: Point | null;
+  outsideBevel: Point | null;
+};
 
 const latestShapes = new WeakMap<Wall, CachedShape>();
 
@@ -52,22 +60,30 @@ export function getFloorBounds(floor: Floor): Bounds | null {
 }
 
 function getWallShape(roomLayout: RoomLayout, edge: HalfEdge): WallShape {
+  const { layout } = roomLayout;
+  const inside = getSide(layout, edge);
+  const outside = getSide(layout, edge.twin);
   const latest = latestShapes.get(edge.wall);
-  if (latest && isShapeCurrent(latest, roomLayout, edge)) return latest.shape;
+  const isCurrent =
+    latest?.shape.inside.roomId === getRoomId(roomLayout, edge) &&
+    latest.shape.outside.roomId === getRoomId(roomLayout, edge.twin) &&
+    ((latest.inside === inside && latest.outside === outside) || hasSameGeometry(latest, layout, edge));
+  if (isCurrent) return latest.shape;
   const shape = buildWallShape(roomLayout, edge);
-  const insideBevel = findBevelPoint(roomLayout.layout, edge);
-  const outsideBevel = findBevelPoint(roomLayout.layout, edge.twin);
-  latestShapes.set(edge.wall, { shape, insideBevel, outsideBevel });
+  const insideBevel = findBevelPoint(layout, edge);
+  const outsideBevel = findBevelPoint(layout, edge.twin);
+  latestShapes.set(edge.wall, { shape, inside, outside, insideBevel, outsideBevel });
   return shape;
 }
 
-function isShapeCurrent(
+/** A side is replaced whenever any wall of its boundary changes, even if its own coordinates do not. */
+function hasSameGeometry(
   { shape, insideBevel, outsideBevel }: CachedShape,
-  roomLayout: RoomLayout,
+  layout: FloorLayout,
   edge: HalfEdge,
 ): boolean {
-  const inside = getSide(roomLayout.layout, edge);
-  const outside = getSide(roomLayout.layout, edge.twin);
+  const inside = getSide(layout, edge);
+  const outside = getSide(layout, edge.twin);
   return (
     hasSameCoordinates(shape.start, edge.start) &&
     hasSameCoordinates(shape.end, edge.end) &&
@@ -75,10 +91,8 @@ function isShapeCurrent(
     hasSameCoordinates(shape.inside.end, inside.end) &&
     hasSameCoordinates(shape.outside.start, outside.end) &&
     hasSameCoordinates(shape.outside.end, outside.start) &&
-    shape.inside.roomId === getRoomId(roomLayout, edge) &&
-    shape.outside.roomId === getRoomId(roomLayout, edge.twin) &&
-    insideBevel === findBevelPoint(roomLayout.layout, edge) &&
-    outsideBevel === findBevelPoint(roomLayout.layout, edge.twin)
+    insideBevel === findBevelPoint(layout, edge) &&
+    outsideBevel === findBevelPoint(layout, edge.twin)
   );
 }
 

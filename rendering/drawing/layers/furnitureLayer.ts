@@ -1,5 +1,6 @@
 import type { FurnitureItem } from '@/domain/furniture/types';
 import type { DrawingPath } from '../drawingTypes';
+import { memoizeByTransform } from '../memoizeByTransform';
 import { PathBatch } from '../pathBatch';
 import { getSymbolStrokeFactor, PLAN_OPACITIES } from '../planStyle';
 import { addSymbol } from '../symbolTracing';
@@ -10,7 +11,7 @@ import type { FurniturePaint } from './furniturePaints';
 /** Points per metre. Below it, an item is drawn without its inner details. */
 const MIN_DETAIL_SCALE = 12;
 
-export function buildFurnitureLayer(items: FurnitureItem[], transform: ViewTransform): DrawingPath[] {
+export const buildFurnitureLayer = memoizeByTransform((items: FurnitureItem[], transform): DrawingPath[] => {
   const batch = new PathBatch<FurniturePaint>();
   const showsDetails = transform.scale >= MIN_DETAIL_SCALE;
   for (let index = 0; index < items.length; index++) {
@@ -26,7 +27,7 @@ export function buildFurnitureLayer(items: FurnitureItem[], transform: ViewTrans
       data: batch.getData(paint),
       style: getFurniturePathStyle(paint, strokeFactor),
     }));
-}
+});
 
 /** Draws `stairs` of the floor below as seen from above: fainter than stairs that start on this floor. */
 export function buildStairwellLayer(stairs: FurnitureItem[], transform: ViewTransform): DrawingPath[] {

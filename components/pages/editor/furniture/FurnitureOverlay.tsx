@@ -1,3 +1,4 @@
+import { useFormatters } from '@/components/hooks/useFormatters';
 import { findFurnitureItem } from '@/domain/furniture';
 import { useAppSelector } from '@/services/redux/hooks';
 import type { OverlayProps } from '../canvas/overlayTypes';
@@ -6,6 +7,7 @@ import type { PreviewChannel } from '../canvas/previewChannel';
 import type { FurniturePreview } from './furniturePreview';
 import { ActiveItemLayer } from './overlay/ActiveItemLayer';
 import { FloorWarnings } from './overlay/FloorWarnings';
+import { useFurnitureTexts } from './useFurnitureTexts';
 
 type Props = OverlayProps & { previewChannel: PreviewChannel<FurniturePreview> };
 
@@ -13,6 +15,8 @@ export function FurnitureOverlay({ selection, previewChannel, ...viewProps }: Pr
   const typedSide = useAppSelector(({ furnitureEditor: { panelView } }) =>
     panelView.kind === 'clearance' ? panelView.side : null,
   );
+  const formatters = useFormatters();
+  const { getBadgeText } = useFurnitureTexts();
   const draggedItemId = usePreviewValue(previewChannel, (preview) => preview?.itemId);
   const activeItemId = draggedItemId ?? (selection?.kind === 'furniture' ? selection.itemId : undefined);
   const activeItem =
@@ -25,6 +29,8 @@ export function FurnitureOverlay({ selection, previewChannel, ...viewProps }: Pr
           {...viewProps}
           storedItem={activeItem}
           typedSide={typedSide}
+          formatters={formatters}
+          getBadgeText={getBadgeText}
           previewChannel={previewChannel}
         />
       )}

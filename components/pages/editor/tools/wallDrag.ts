@@ -36,10 +36,14 @@ function isFirstOfLength({ length }: WallFace, index: number, faces: WallFace[])
   return index === faces.findIndex((other) => Math.abs(other.length - length) < MIN_LENGTH_CHANGE);
 }
 
-/** Returns the faces nearest to `point` whose length differs from `initialLengths`. */
-function findChangedFaces(floor: Floor, initialLengths: Map<string, number>, point: Point): WallFace[] {
+/** The faces at touch-down. A face that a drag does not touch keeps its object. */
+type InitialFaces = { faces: WallFace[]; lengthById: Map<string, number> };
+
+/** Returns the faces nearest to `point` whose length differs from that in `initial`. */
+function findChangedFaces(floor: Floor, initial: InitialFaces, point: Point): WallFace[] {
   return getWallFaces(floor)
-    .filter(({ id, length }) => Math.abs((initialLengths.get(id) ?? 0) - length) > MIN_LENGTH_CHANGE)
+    .filter((face, index) => face !== initial.faces[index])
+    .filter(({ id, length }) => Math.abs((initial.lengthById.get(id) ?? 0) - length) > MIN_LENGTH_CHANGE)
     .map((face) => ({ face, distance: getDistanceToSegment(point, face) }))
     .sort((a, b) => a.distance - b.distance)
     .map(({ face }) => face)
@@ -53,7 +57,8 @@ export function startWallDrag(
   behavior: WallDragBehavior,
   start: CanvasPointer,
 ): DragHandler {
-  const initialLengths = new Map(getWallFaces(context.floor).map(({ id, length }) => [id, length]));
+  const faces = getWallFaces(context.floor);
+  const initialFaces = { faces, lengthById: new Map(faces.map(({ id, length }) => [id, length])) };
   const reportSnaps = createSnapFeedback(context);
   let requestedDisplacement: Point | null = null;
   let appliedDisplacement: Point | null = null;
@@ -64,7 +69,7 @@ export function startWallDrag(
     parts: { guides: Segment[]; highlight: Partial<Annotations> },
     pointer: CanvasPointer,
   ) {
-    const dimensions = findChangedFaces(floor, initialLengths, pointer.plan).map((face) =>
+    const dimensions = findChangedFaces(floor, initialFaces, pointer.plan).map((face) =>
       annotateDistance(face, { side: face.normal, finger: pointer.screen }, context),
     );
     const annotations = mergeAnnotations([

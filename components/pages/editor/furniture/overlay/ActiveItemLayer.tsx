@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
-import { useFormatters } from '@/components/hooks/useFormatters';
+import type { useFormatters } from '@/components/hooks/useFormatters';
 import { getItemWarnings, measureClearances } from '@/domain/furniture';
-import type { FurnitureItem, FurnitureSide } from '@/domain/furniture/types';
+import type { FitWarning, FurnitureItem, FurnitureSide } from '@/domain/furniture/types';
 import { getAngleDeg } from '@/domain/geometry/angle';
 import { doBoundsOverlap } from '@/domain/geometry/bounds';
 import type { Bounds } from '@/domain/geometry/bounds';
@@ -15,7 +15,7 @@ import { usePreview } from '../../canvas/previewChannel';
 import type { PreviewChannel } from '../../canvas/previewChannel';
 import type { FurniturePreview } from '../furniturePreview';
 import { getFrameBox, getRotationHandleBounds, getScreenBox, layOutClearances } from '../selectionLayout';
-import { formatAngle, useFurnitureTexts } from '../useFurnitureTexts';
+import { formatAngle } from '../useFurnitureTexts';
 import { layOutBadge } from './badgeLayout';
 import { ClearanceLine } from './ClearanceLine';
 import { LiftedSymbol } from './LiftedSymbol';
@@ -29,6 +29,9 @@ type Props = Omit<OverlayProps, 'selection'> & {
   /** The side whose clearance the panel's field is editing. */
   typedSide: FurnitureSide | null;
   previewChannel: PreviewChannel<FurniturePreview>;
+  /** The parent calls the translation hooks, which would otherwise run on every move. */
+  formatters: ReturnType<typeof useFormatters>;
+  getBadgeText: (warning: FitWarning) => string;
 };
 
 /** The selected or dragged item with its handles, clearances and warnings. Only this layer renders in a drag. */
@@ -39,9 +42,9 @@ export function ActiveItemLayer({
   storedItem,
   typedSide,
   previewChannel,
+  formatters: { formatLength, formatSize },
+  getBadgeText,
 }: Props) {
-  const { formatLength, formatSize } = useFormatters();
-  const { getBadgeText } = useFurnitureTexts();
   const preview = usePreview(previewChannel);
   const item = preview?.item ?? storedItem;
   const box = getScreenBox(item, transform);
@@ -116,18 +119,9 @@ export function ActiveItemLayer({
       {paintedMarks.length > 0 && (
         <WarningAreas marks={paintedMarks} transform={transform} visibleBounds={visibleBounds} />
       )}
-      {clearanceLayouts.map(
-        ({ side, start, direction, length }) =>
-          length >= 1 && (
-            <ClearanceLine
-              key={side}
-              x={start.x}
-              y={start.y}
-              angleDeg={getAngleDeg(direction)}
-              length={length}
-            />
-          ),
-      )}
+      {clearanceLayouts.map(({ side, start, direction, length }) => (
+        <ClearanceLine key={side} x={start.x} y={start.y} angleDeg={getAngleDeg(direction)} length={length} />
+      ))}
       {!preview && itemView}
       {pills.map(({ key, ...pill }) => (
         <MeasurementPill key={key} {...pill} />

@@ -6,6 +6,7 @@ import { PLAN_COLORS, PLAN_STROKES } from '@/rendering/drawing/planStyle';
 type Props = { x: number; y: number; angleDeg: number; length: number };
 
 const TICK_LENGTH = 10;
+const MIN_LENGTH = 1;
 /** Spans a tablet's canvas, and at three pixels per point stays within a 4096 px texture. */
 const MAX_LENGTH = 1300;
 const DASHES = [4, 3];
@@ -27,8 +28,15 @@ const Dashes = memo(function Dashes() {
 /** A dashed line from (`x`, `y`) that ends in a tick. Sizes are in screen points. */
 export const ClearanceLine = memo(function ClearanceLine({ x, y, angleDeg, length }: Props) {
   const transform = [{ translateX: x }, { translateY: y }, { rotate: `${angleDeg}deg` }];
+  // A short line stays mounted, or a drag would create its Svg again on leaving each wall.
   return (
-    <View style={[styles.line, { width: Math.min(length, MAX_LENGTH), transform }]}>
+    <View
+      style={
+        length < MIN_LENGTH
+          ? styles.hidden
+          : [styles.line, { width: Math.min(length, MAX_LENGTH), transform }]
+      }
+    >
       <Dashes />
     </View>
   );
@@ -45,5 +53,6 @@ const styles = StyleSheet.create({
     borderRightWidth: PLAN_STROKES.clearance,
     borderColor: PLAN_COLORS.selection,
   },
+  hidden: { display: 'none' },
   dashes: { position: 'absolute', left: 0, top: 0 },
 });

@@ -10,30 +10,42 @@ type Props = BadgeLayout & { isError: boolean };
 
 const TAIL_SIZE = 8;
 
-export const WarningBadge = memo(function WarningBadge({ x, y, width, ...contentProps }: Props) {
-  const transform = [{ translateX: x }, { translateY: y }];
-  return (
-    <View
-      testID="fit-warning-badge"
-      style={[styles.badge, contentProps.isError ? styles.error : styles.warning, { width, transform }]}
-    >
-      <BadgeContent {...contentProps} />
-    </View>
-  );
-});
-
-const BadgeContent = memo(function BadgeContent({
+export const WarningBadge = memo(function WarningBadge({
+  x,
+  y,
+  width,
   text,
   tailSide,
   tailX,
   isError,
-}: Omit<Props, 'x' | 'y' | 'width'>) {
-  const toneStyle = isError ? styles.error : styles.warning;
+}: Props) {
+  const transform = [{ translateX: x }, { translateY: y }];
+  return (
+    <View testID="fit-warning-badge" style={[styles.badge, getToneStyle(isError), { width, transform }]}>
+      <BadgeTail tailSide={tailSide} tailX={tailX} isError={isError} />
+      <BadgeContent text={text} isError={isError} />
+    </View>
+  );
+});
+
+function getToneStyle(isError: boolean) {
+  return isError ? styles.error : styles.warning;
+}
+
+const BadgeTail = memo(function BadgeTail({
+  tailSide,
+  tailX,
+  isError,
+}: Pick<Props, 'tailSide' | 'tailX' | 'isError'>) {
+  if (tailSide === 'none') return null;
+  return (
+    <View style={[styles.tail, getToneStyle(isError), styles[tailSide], { left: tailX - TAIL_SIZE / 2 }]} />
+  );
+});
+
+const BadgeContent = memo(function BadgeContent({ text, isError }: Pick<Props, 'text' | 'isError'>) {
   return (
     <>
-      {tailSide !== 'none' && (
-        <View style={[styles.tail, toneStyle, styles[tailSide], { left: tailX - TAIL_SIZE / 2 }]} />
-      )}
       <Icon
         name={isError ? 'alert-octagon' : 'alert'}
         color={isError ? 'error' : 'warning'}
