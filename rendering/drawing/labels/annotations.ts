@@ -56,14 +56,12 @@ export function buildAnnotationPaths({ marks, backdrops }: Annotations): {
     Object.entries(styles).flatMap(([paint, style]) =>
       createPath(paint, marks.getData(paint as AnnotationPaint), style),
     );
-  const backdropPaths = backdrops
-    .getPaints()
-    .flatMap((fill) =>
-      createPath(`backdrop-${fill}`, backdrops.getData(fill), {
-        fill,
-        fillOpacity: PLAN_OPACITIES.labelBackdrop,
-      }),
-    );
+  const backdropPaths = backdrops.getPaints().flatMap((fill) =>
+    createPath(`backdrop-${fill}`, backdrops.getData(fill), {
+      fill,
+      fillOpacity: PLAN_OPACITIES.labelBackdrop,
+    }),
+  );
   return { lines: createPaths(LINE_STYLES), overlays: backdropPaths.concat(createPaths(OVERLAY_STYLES)) };
 }
 

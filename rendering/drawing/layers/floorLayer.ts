@@ -33,15 +33,13 @@ export function buildFloorLayer(
     fills.add(paint, trace.fill);
     joints.add(paint, trace.joints);
   });
-  return fills
-    .getPaints()
-    .flatMap((paint) => [
-      ...createPath(`floor-${paint.id}`, fills.getData(paint), { fill: paint.planFill, fillRule: 'evenodd' }),
-      ...createPath(`joints-${paint.id}`, joints.getData(paint), {
-        stroke: paint.planJoint,
-        strokeWidth: PLAN_STROKES.floorJoint,
-      }),
-    ]);
+  return fills.getPaints().flatMap((paint) => [
+    ...createPath(`floor-${paint.id}`, fills.getData(paint), { fill: paint.planFill, fillRule: 'evenodd' }),
+    ...createPath(`joints-${paint.id}`, joints.getData(paint), {
+      stroke: paint.planJoint,
+      strokeWidth: PLAN_STROKES.floorJoint,
+    }),
+  ]);
 }
 
 export function buildRoomOutline({ rings }: RoomGeometry, transform: ViewTransform): DrawingPath[] {

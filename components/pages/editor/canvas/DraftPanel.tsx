@@ -117,7 +117,7 @@ export function DraftPanel() {
             icon="undo-variant"
             label={t('canvas.draft.undoPoint')}
             isRepeatable
- onPress={undoPoint}
+            onPress={undoPoint}
             style={styles.action}
           />
         </FieldWithAction>
