@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { Animated } from 'react-native';
 import { setUpTests } from 'react-native-reanimated';
 import { memoizeByIdentity } from '@/utils/memoize';
 
@@ -19,6 +20,15 @@ let nodeCount = 0;
 const getNodeTag = memoizeByIdentity(() => ++nodeCount);
 Object.defineProperty(jest.requireActual('react-native'), 'findNodeHandle', {
   value: (node: object | null) => node && getNodeTag(node),
+});
+
+// On Android the toast's spring runs in JavaScript, where each frame would be a state update outside `act`.
+beforeEach(() => {
+  jest
+    .spyOn(Animated, 'spring')
+    .mockImplementation((value, { toValue, useNativeDriver }) =>
+      Animated.timing(value, { toValue: Number(toValue), duration: 0, useNativeDriver }),
+    );
 });
 
 setUpTests();
