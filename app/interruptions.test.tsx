@@ -84,6 +84,12 @@ describe('a floor change', () => {
   });
 });
 
+it("ends a draft on the header's Back, and offers to restore it", async () => {
+  await startDraft();
+  await pressButton('Back');
+  expect(screen.getByText('Unfinished drawing discarded.')).toBeOnTheScreen();
+});
+
 describe('the tutorial', () => {
   it('asks for Done while a panel hides the tool of its next task', async () => {
     await renderApp({ plans: [buildPlan([buildRectangleFloor(5, 4)])] });

@@ -6,7 +6,8 @@ import { SegmentedTabs } from '@/components/common/SegmentedTabs';
 import { useAppNavigation } from '@/components/hooks/useAppNavigation';
 import { TutorialChecklist } from '@/components/pages/tutorial/TutorialChecklist';
 import { SPACING } from '@/constants/theme';
-import { useAppSelector } from '@/services/redux/hooks';
+import { draftCancelled, selectHasDraft } from '@/services/redux/draftSlice';
+import { useAppDispatch, useAppSelector } from '@/services/redux/hooks';
 import { selectPlan } from '@/services/redux/selectors';
 import { Header } from './Header';
 import { SaveFailureBanner } from './SaveFailureBanner';
@@ -25,7 +26,16 @@ type Props = {
 export function PlanHeader({ view, isStacked = false, children }: Props) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const dispatch = useAppDispatch();
+  const hasDraft = useAppSelector(selectHasDraft);
   const planName = useAppSelector((state) => selectPlan(state).name);
+
+  /** Leaving the editor would lose an unfinished drawing, so the first press ends it and offers Undo. */
+  function goBack(): void {
+    if (view === '3d') navigation.popTo('Editor');
+    else if (hasDraft) dispatch(draftCancelled());
+    else navigation.popTo('Home');
+  }
 
   const viewSwitch = (
     <SegmentedTabs<PlanView>
@@ -43,7 +53,7 @@ export function PlanHeader({ view, isStacked = false, children }: Props) {
 
   return (
     <View>
-      <Header title={planName} onBack={() => navigation.popTo(view === '3d' ? 'Editor' : 'Home')}>
+      <Header title={planName} onBack={goBack}>
         {!isStacked && viewSwitch}
         <IconButton
           icon="export-variant"

@@ -22,7 +22,7 @@ export const home: typeof en = {
   startTutorial: 'Tutorial starten',
   renamePlan: 'Plan umbenennen',
   saveCopy: 'Kopie sichern',
-  saveCopyHint: 'Eine Datei, die du später wieder öffnen kannst',
+  saveCopyHint: 'Eine Datei teilen, die du später öffnen kannst',
   saveCopyToFiles: 'Kopie in Dateien sichern',
   copySaved: 'Die Kopie ist gesichert.',
   copyFailures: {

@@ -20,7 +20,7 @@ export const home = {
   startTutorial: 'Start tutorial',
   renamePlan: 'Rename plan',
   saveCopy: 'Save a copy',
-  saveCopyHint: 'A file that you can open again later',
+  saveCopyHint: 'Share a file that you can open again later',
   saveCopyToFiles: 'Save a copy to Files',
   copySaved: 'The copy is saved.',
   copyFailures: {

@@ -22,7 +22,7 @@ export const home: typeof en = {
   startTutorial: 'Empezar el tutorial',
   renamePlan: 'Renombrar plano',
   saveCopy: 'Guardar una copia',
-  saveCopyHint: 'Un archivo que podrás abrir más tarde',
+  saveCopyHint: 'Comparte un archivo que podrás abrir más tarde',
   saveCopyToFiles: 'Guardar una copia en Archivos',
   copySaved: 'La copia se ha guardado.',
   copyFailures: {

@@ -22,7 +22,7 @@ export const home: typeof en = {
   startTutorial: 'Lancer le tutoriel',
   renamePlan: 'Renommer le plan',
   saveCopy: 'Enregistrer une copie',
-  saveCopyHint: 'Un fichier à rouvrir plus tard',
+  saveCopyHint: 'Partager un fichier à rouvrir plus tard',
   saveCopyToFiles: 'Enregistrer une copie dans Fichiers',
   copySaved: 'La copie est enregistrée.',
   copyFailures: {

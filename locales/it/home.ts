@@ -22,7 +22,7 @@ export const home: typeof en = {
   startTutorial: 'Avvia il tutorial',
   renamePlan: 'Rinomina pianta',
   saveCopy: 'Salva una copia',
-  saveCopyHint: 'Un file da riaprire in seguito',
+  saveCopyHint: 'Condividi un file da riaprire in seguito',
   saveCopyToFiles: 'Salva una copia in File',
   copySaved: 'La copia è stata salvata.',
   copyFailures: {

@@ -22,7 +22,7 @@ export const home: typeof en = {
   startTutorial: 'Iniciar o tutorial',
   renamePlan: 'Renomear planta',
   saveCopy: 'Guardar uma cópia',
-  saveCopyHint: 'Um ficheiro que pode abrir mais tarde',
+  saveCopyHint: 'Partilhe um ficheiro que pode abrir mais tarde',
   saveCopyToFiles: 'Guardar uma cópia em Ficheiros',
   copySaved: 'A cópia foi guardada.',
   copyFailures: {
