@@ -3,6 +3,7 @@ import type { FurnitureItem } from '@/domain/furniture/types';
 import { expandBounds } from '@/domain/geometry/bounds';
 import type { OpeningShape } from '@/domain/plan/measurementTypes';
 import type { Floor } from '@/domain/plan/types';
+import { concatArrays } from '@/utils/concatArrays';
 import type { Drawing, DrawingPath, DrawingText } from './drawingTypes';
 import type { FloorGeometry } from './floorGeometry';
 import { createScene } from './floorScene';
@@ -90,7 +91,7 @@ export function buildLayers(
   const selectedRoom = selectedRoomId
     ? geometry.rooms.find(({ room }) => room.id === selectedRoomId)
     : undefined;
-  return [
+  return concatArrays([
     showsGrid ? buildGridLayer(scene) : [],
     floorBelow && showsWallsBelow ? buildFloorBelowLayer(floorBelow, scene) : [],
     buildFloorLayer(geometry, scene, selectedRoomId),
@@ -100,7 +101,7 @@ export function buildLayers(
     buildWallLayer(geometry, scene),
     buildOpeningLayer(drawnOpenings, transform, (shape) => getThresholdColor(geometry, shape)),
     selectedRoom ? buildRoomOutline(selectedRoom, transform) : [],
-  ].flat();
+  ]);
 }
 
 export function buildFurnitureDrawing(item: FurnitureItem, transform: ViewTransform): Drawing {

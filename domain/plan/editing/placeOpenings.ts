@@ -11,7 +11,7 @@ import { getClearSpan, getOpeningSegment } from '../queries/openingShapes';
 import type { OpeningExtent, Span } from '../queries/openingShapes';
 import type { Floor, Opening } from '../types';
 import { WELD_DISTANCE } from './insertSegment';
-import { reuseArray, updateRecord } from './records';
+import { replaceRecords, updateRecord } from './records';
 
 /** `movedCount` openings had to slide. `squeezedOpening` fits nowhere. */
 type OpeningPlacement = { openings: Opening[]; movedCount: number } | { squeezedOpening: Opening };
@@ -44,23 +44,17 @@ export function placeOpenings(
     openingsByEdge.set(edge, (openingsByEdge.get(edge) ?? []).concat(attached));
   }
 
-  const placedById = new Map<string, Opening>();
+  const placedOpenings: Opening[] = [];
   let movedCount = 0;
   openingsByEdge.forEach((wallOpenings, edge) => {
     wallOpenings.sort((a, b) => a.offset - b.offset);
     const offsets = packOpenings(wallOpenings, getClearSpan(layout, edge));
     wallOpenings.forEach((opening, index) => {
       if (Math.abs(offsets[index] - opening.offset) > EPSILON) movedCount++;
-      placedById.set(opening.id, setOffset(opening, offsets[index]));
+      placedOpenings.push(setOffset(opening, offsets[index]));
     });
   });
-  return {
-    openings: reuseArray(
-      openings,
-      openings.map(({ id }) => placedById.get(id)!),
-    ),
-    movedCount,
-  };
+  return { openings: replaceRecords(openings, placedOpenings), movedCount };
 }
 
 /** Returns the positions of the openings whose wall was split or merged. */

@@ -21,6 +21,16 @@ export function updateRecordById<Item extends { id: string }>(
   );
 }
 
+/** Replaces each record by the one in `replacements` that has its id, if there is one. */
+export function replaceRecords<Item extends { id: string }>(records: Item[], replacements: Item[]): Item[] {
+  const replacementById = new Map<string, Item>();
+  replacements.forEach((replacement) => replacementById.set(replacement.id, replacement));
+  return reuseArray(
+    records,
+    records.map((record) => replacementById.get(record.id) ?? record),
+  );
+}
+
 export function removeRecords<Item>(records: Item[], shouldRemove: (record: Item) => boolean): Item[] {
   return reuseArray(
     records,

@@ -57,7 +57,8 @@ function buildFloorLayout(vertices: Vertex[], walls: Wall[]): FloorLayout {
   const boundedFaceByCycle = new Array<BoundedFace | undefined>(boundaries.length);
   boundaries.forEach((boundary, cycleIndex) => {
     if (!isBounded(boundary)) return;
-    const cycleIndices = [cycleIndex].concat(holeIndicesByCycle.get(cycleIndex) ?? []);
+    const holeIndices = holeIndicesByCycle.get(cycleIndex);
+    const cycleIndices = holeIndices ? [cycleIndex, ...holeIndices] : [cycleIndex];
     const region = getClearRegion(cycleIndices.map((index) => boundaries[index]));
     if (region.area < MIN_ROOM_AREA) return;
     const boundedFace = { cycle: graph.cycles[cycleIndex], region };

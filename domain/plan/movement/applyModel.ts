@@ -2,10 +2,10 @@ import { getDistanceAlong } from '../../geometry/direction';
 import { createCountNotices } from '../editing/finishEdit';
 import { locateDetachedOpenings, placeOpenings } from '../editing/placeOpenings';
 import { getPointOnRight } from '../editing/reconcileRooms';
-import { reuseArray, updateRecord } from '../editing/records';
+import { replaceRecords, reuseArray, updateRecord } from '../editing/records';
 import { acceptEdit, refuseEdit } from '../editResult';
 import type { EditError, EditResult } from '../editResult';
-import { findBoundedFaceAt, getFloorLayout } from '../graph/floorLayout';
+import { findBoundedFaceAt, getFloorLayout, getSide } from '../graph/floorLayout';
 import type { BoundedFace, FloorLayout } from '../graph/floorLayout';
 import { getRunEdges } from '../graph/wallGraph';
 import { resolveConstraints } from '../queries/constraintSpans';
@@ -24,25 +24,29 @@ import type { Requirement } from './requirements';
 export function applyModel(model: LineModel): EditResult {
   const { floor } = model;
   const movedWalls = rebuildWalls(model);
-  const moved = createMovedFloor(floor, movedWalls, (layout, room) =>
-    findMovedFace(model, movedWalls, layout, room),
+  const moved = createMovedFloor(floor, movedWalls, (layout, room, previousFace) =>
+    findMovedFace(model, movedWalls, layout, room, previousFace),
   );
   if (!moved.ok) return moved;
 
   const layout = getFloorLayout(movedWalls);
   const { segmentByOpening, slidCount } = moveOpenings(model);
-  const detachedOpenings = movedWalls.walls === floor.walls ? [] : locateDetachedOpenings(floor, layout);
+  const hasSameWalls = movedWalls.walls === floor.walls;
+  const detachedOpenings = hasSameWalls ? [] : locateDetachedOpenings(floor, layout);
+  const affectedOpenings = hasSameWalls
+    ? floor.openings.filter(({ wallId }) => !isWallUntouched(model.roomLayout.layout, layout, wallId))
+    : floor.openings;
   const placement = placeOpenings(
     layout,
-    floor.openings,
+    affectedOpenings,
     new Map([...detachedOpenings, ...segmentByOpening]),
   );
   if ('squeezedOpening' in placement) return refuseEdit({ code: 'openingSqueezedOut' });
 
-  const lengthConstraints =
-    movedWalls.walls === floor.walls ? floor.lengthConstraints : reconnectConstraints(model, movedWalls);
+  const openings = replaceRecords(floor.openings, placement.openings);
+  const lengthConstraints = hasSameWalls ? floor.lengthConstraints : reconnectConstraints(model, movedWalls);
   return acceptEdit(
-    updateRecord(moved.floor, { openings: placement.openings, lengthConstraints }),
+    updateRecord(moved.floor, { openings, lengthConstraints }),
     createCountNotices('openingsMoved', Math.max(slidCount, placement.movedCount)),
   );
 }
@@ -51,13 +55,23 @@ export function getViolationError({ kind }: Requirement): EditError {
   return { code: kind === 'openingSpace' ? 'openingSqueezedOut' : 'roomCollapses' };
 }
 
+/** A side keeps its identity while its whole boundary is unchanged. The layouts must share `walls`. */
+function isWallUntouched(previousLayout: FloorLayout, layout: FloorLayout, wallId: string): boolean {
+  const edge = layout.edgeByWallId.get(wallId)!;
+  const previousEdge = previousLayout.edges[edge.wallIndex];
+  return (
+    getSide(layout, edge) === getSide(previousLayout, previousEdge) &&
+    getSide(layout, edge.twin) === getSide(previousLayout, previousEdge.twin)
+  );
+}
+
 function findMovedFace(
   model: LineModel,
   { walls, getVertex }: MovedWalls,
   layout: FloorLayout,
   room: Room,
+  previousFace: BoundedFace,
 ): BoundedFace | undefined {
-  const previousFace = findBoundedFaceOfRoom(model.roomLayout.layout, room)!;
   const sameEdgeFace = findBoundedFaceOfRoom(layout, room);
   if (walls === model.floor.walls || sameEdgeFace?.region === previousFace.region) return sameEdgeFace;
 

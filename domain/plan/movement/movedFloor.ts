@@ -19,7 +19,7 @@ import { getExteriorRings } from '../queries/wallShapes';
 import type { Floor, Room, Vertex } from '../types';
 
 /** Returns the bounded face of the moved floor that `room` became. */
-type FindMovedFace = (layout: FloorLayout, room: Room) => BoundedFace | undefined;
+type FindMovedFace = (layout: FloorLayout, room: Room, previousFace: BoundedFace) => BoundedFace | undefined;
 
 /**
  * Returns `previous` with the moved `records`, its rooms remeasured and the furniture of rooms that moved
@@ -44,8 +44,9 @@ export function createMovedFloor(
   const rooms: Room[] = [];
   const carriedItems: [FurnitureItem, Point][] = [];
   for (const room of previous.rooms) {
-    const previousRegion = findBoundedFaceOfRoom(previousLayout, room)!.region;
-    const boundedFace = findMovedFace(layout, room);
+    const previousFace = findBoundedFaceOfRoom(previousLayout, room)!;
+    const previousRegion = previousFace.region;
+    const boundedFace = findMovedFace(layout, room, previousFace);
     if (!boundedFace || !unmatchedFaces.delete(boundedFace)) return refuseEdit({ code: 'roomCollapses' });
     if (boundedFace.region === previousRegion) {
       rooms.push(room);

@@ -1,3 +1,4 @@
+import { concatArrays } from '@/utils/concatArrays';
 import { memoizeByIdentity } from '@/utils/memoize';
 import { EPSILON, getDistance } from '../../geometry/vector';
 import { getRunEdges } from '../graph/wallGraph';
@@ -132,7 +133,7 @@ export function isShrinkLimit({ kind }: Requirement): boolean {
 function findViolatedRequirements({ model, getRequirementsByKind }: Propagation): Requirement[] {
   const nodes = model.nodes.filter(isNodeMoved);
   for (const getRequirements of getRequirementsByKind) {
-    const violated = [...new Set(nodes.flatMap(getRequirements))].filter((requirement) =>
+    const violated = [...new Set(concatArrays(nodes.map(getRequirements)))].filter((requirement) =>
       requirement.isViolated(),
     );
     if (violated.length > 0) return violated;

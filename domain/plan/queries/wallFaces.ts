@@ -1,3 +1,4 @@
+import { concatArrays } from '@/utils/concatArrays';
 import { memoizeByIdentity } from '@/utils/memoize';
 import { EPSILON, getDirection } from '../../geometry/vector';
 import { getRunEdges } from '../graph/wallGraph';
@@ -10,10 +11,11 @@ import type { RoomLayout } from './roomLayout';
 /** A wall face with the half-edges behind it, from its start to its end. */
 export type ResolvedFace = { face: WallFace; edges: HalfEdge[] };
 
-const getWallFacesByLayout = memoizeByIdentity(({ layout, measurements }: RoomLayout) => [
-  ...measurements.flatMap((room) => room.faces),
-  ...layout.edges.filter((edge) => !doesWallBoundRoom(layout, edge)).map(createFreeWallFace),
-]);
+const getWallFacesByLayout = memoizeByIdentity(({ layout, measurements }: RoomLayout) =>
+  concatArrays(measurements.map((room) => room.faces)).concat(
+    layout.edges.filter((edge) => !doesWallBoundRoom(layout, edge)).map(createFreeWallFace),
+  ),
+);
 
 /** Returns the faces of every room, then one face for each wall that bounds no room. */
 export function getWallFaces(floor: Floor): WallFace[] {

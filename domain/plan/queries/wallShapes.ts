@@ -1,3 +1,4 @@
+import { concatArrays } from '@/utils/concatArrays';
 import { memoizeByIdentity } from '@/utils/memoize';
 import { getBounds } from '../../geometry/bounds';
 import type { Bounds } from '../../geometry/bounds';
@@ -37,7 +38,7 @@ export const getExteriorRings = memoizeByIdentity(({ exteriorBoundaries }: Floor
 });
 
 const getSilhouetteByLayout = memoizeByIdentity((layout: FloorLayout) =>
-  getExteriorRings(layout).concat(layout.boundedFaces.flatMap(({ region }) => region.rings)),
+  getExteriorRings(layout).concat(concatArrays(layout.boundedFaces.map(({ region }) => region.rings))),
 );
 
 const getBoundsByLayout = memoizeByIdentity(({ exteriorBoundaries }: FloorLayout) =>

@@ -122,13 +122,16 @@ function findCrossings(rings: Point[][], y: number): number[] {
     for (let index = 0; index < ring.length; index++) {
       const end = ring[index];
       if (start.y > y !== end.y > y)
-        crossings.push(start.x + ((y - start.y) / (end.y - start.y)) * (end.x - start.x));
+        insertAscending(crossings, start.x + ((y - start.y) / (end.y - start.y)) * (end.x - start.x));
       start = end;
     }
   }
-  return crossings.sort(compareAscending);
+  return crossings;
 }
 
-function compareAscending(a: number, b: number): number {
-  return a - b;
+/** A line has few crossings, for which `sort` costs more than finding them. */
+function insertAscending(values: number[], value: number): void {
+  let index = values.length;
+  for (; index > 0 && values[index - 1] > value; index--) values[index] = values[index - 1];
+  values[index] = value;
 }
