@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 import { getCatalogEntry, getCategoryName } from '@/content/catalog';
 import { buildRectangleFloor } from '@/test/builders/floors';
-import { getButton, getTexts, openFloor } from '../e2e/support/app';
+import { getButton, getTexts, openFloor, waitForDoubleTapTimeout } from '../e2e/support/app';
 import { addCatalogEntry, getSearchField, openCatalog, startVoiceSearch } from '../e2e/support/catalog';
 import { captureOnDevices } from './support';
 
@@ -23,6 +23,7 @@ captureOnDevices('catalogue', async ({ page, device, capture }) => {
   await expect(getSearchField(page, language)).toHaveValue(words);
   await capture('catalog-listening');
   await getButton(page, texts.catalog.stopListening).tap();
+  await waitForDoubleTapTimeout(page);
 
   for (const error of ['silence', 'unavailable', 'denied'] as const) {
     await startVoiceSearch(page, { error }, language);
