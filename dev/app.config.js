@@ -4,5 +4,4 @@ module.exports = {
   name: expo.name,
   slug: expo.slug,
   version: expo.version,
-  web: { favicon: '../assets/splash-icon.png' },
 };
