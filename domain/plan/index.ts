@@ -1,3 +1,4 @@
+export { cropFloor } from './cropFloor';
 export { addRoom } from './editing/addRoom';
 export { addRoomAlongWalls } from './editing/addRoomAlongWalls';
 export { addWall } from './editing/addWall';

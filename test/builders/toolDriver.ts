@@ -54,6 +54,7 @@ export function createToolDriver(tool: EditorTool, floor: Floor = createFloor())
       ...getState(),
       ...TEXT,
       transform: TRANSFORM,
+      canvasSize: { width: CANVAS_SIZE, height: CANVAS_SIZE },
       visibleBounds: { minX: 0, minY: 0, maxX: CANVAS_SIZE, maxY: CANVAS_SIZE },
       drawing: buildBaseDrawing(getState().floor),
       dispatch: store.dispatch,

@@ -56,7 +56,12 @@ function MeasuredCanvas({ size, obscuredInsets }: Props & { size: Size }) {
   const { camera, drawnTransform } = useCamera(scene);
   const baseDrawing = useBaseDrawing(drawnTransform, size, channels);
 
-  const createToolContext = useToolContext({ channels, visibleBounds, drawing: baseDrawing.drawing });
+  const createToolContext = useToolContext({
+    channels,
+    canvasSize: size,
+    visibleBounds,
+    drawing: baseDrawing.drawing,
+  });
   // The listener holds the state of a touch, so it outlives the renders that the touch causes.
   const [listener] = useState(() => createTouchListener({ store, camera, channels, createToolContext }));
   useLayoutEffect(() => listener.setToolContextFactory(createToolContext));

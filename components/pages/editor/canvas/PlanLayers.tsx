@@ -8,7 +8,7 @@ import { toScreenBounds } from '@/rendering/drawing/viewTransform';
 import type { Size, ViewTransform } from '@/rendering/drawing/viewTransform';
 import { selectDraftError, selectDraftOutline } from '@/services/redux/draftSlice';
 import { useAppSelector } from '@/services/redux/hooks';
-import { selectActiveFloor, selectMovingEnd } from '@/services/redux/selectors';
+import { selectMovingEnd } from '@/services/redux/selectors';
 import { FurnitureOverlay } from '../furniture/FurnitureOverlay';
 import { AnnotationLayer } from './annotations/AnnotationLayer';
 import { annotateDraft } from './annotations/draftAnnotations';
@@ -53,17 +53,16 @@ type PreviewLayerProps = {
 
 /** The camera cannot move during a drag, so a preview is drawn without overscan. */
 function PreviewLayer({ channel, options, transform, size }: PreviewLayerProps) {
-  const floor = useAppSelector(selectActiveFloor);
-  const { annotations, floor: previewFloor, openingShape } = usePreview(channel) ?? {};
+  const { annotations, floors, openingShape } = usePreview(channel) ?? {};
   const drawing = useMemo(() => {
-    if (previewFloor) return buildWallPreviewDrawing(floor, previewFloor, { ...options, transform, size });
+    if (floors) return buildWallPreviewDrawing(floors.initial, floors.moved, { ...options, transform, size });
     if (!openingShape) return null;
     const screenBounds = toScreenBounds(getOpeningBounds(openingShape), transform);
     return {
       ...buildOpeningDrawing(openingShape, transform),
       clipBounds: getPatchBounds(screenBounds, size),
     };
-  }, [floor, openingShape, options, previewFloor, size, transform]);
+  }, [floors, openingShape, options, size, transform]);
   return (
     <>
       {drawing?.clipBounds && <DrawingSvg drawing={drawing} {...size} />}

@@ -21,7 +21,7 @@ export function useBaseDrawing(canvasTransform: ViewTransform, canvasSize: Size,
     channels.toolPreview,
     (preview) => floor.openings.find(({ id }) => id === preview?.openingShape?.opening.id)?.id,
   );
-  const showsLabels = usePreviewValue(channels.toolPreview, (preview) => preview?.floor === undefined);
+  const showsLabels = usePreviewValue(channels.toolPreview, (preview) => preview?.floors === undefined);
   const hiddenFaceId = selection?.kind === 'face' ? selection.faceId : undefined;
   const selectedRoomId = selection?.kind === 'room' ? selection.roomId : undefined;
 

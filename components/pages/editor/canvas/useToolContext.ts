@@ -2,7 +2,7 @@ import { useFormatters } from '@/components/hooks/useFormatters';
 import { useServices } from '@/components/hooks/useServices';
 import type { Bounds } from '@/domain/geometry/bounds';
 import type { Drawing } from '@/rendering/drawing/drawingTypes';
-import type { ViewTransform } from '@/rendering/drawing/viewTransform';
+import type { Size, ViewTransform } from '@/rendering/drawing/viewTransform';
 import { furniturePanelViewChanged } from '@/services/redux/furnitureEditorSlice';
 import { useAppStore } from '@/services/redux/hooks';
 import type { FurniturePreview } from '../furniture/furniturePreview';
@@ -16,10 +16,10 @@ export type CanvasChannels = {
   furniturePreview: PreviewChannel<FurniturePreview>;
 };
 
-type Options = { channels: CanvasChannels; visibleBounds: Bounds; drawing: Drawing };
+type Options = { channels: CanvasChannels; canvasSize: Size; visibleBounds: Bounds; drawing: Drawing };
 
 /** Returns a function that builds a tool's context from the store's current state. */
-export function useToolContext({ channels, visibleBounds, drawing }: Options) {
+export function useToolContext({ channels, canvasSize, visibleBounds, drawing }: Options) {
   const store = useAppStore();
   const commands = useEditCommands();
   const { formatLength, formatArea } = useFormatters();
@@ -29,6 +29,7 @@ export function useToolContext({ channels, visibleBounds, drawing }: Options) {
     ...selectToolState(store.getState()),
     ...commands,
     transform,
+    canvasSize,
     visibleBounds,
     drawing,
     formatLength,

@@ -35,12 +35,8 @@ export function startCornerDrag(context: PlanToolContext, vertex: Vertex, start:
       const { point, guides } = snapPoint(addVectors(vertex, displacement), options, vertex);
       return { displacement: subtractVectors(point, vertex), guides };
     },
-    applyDisplacement: (displacement, editOptions) =>
-      moveCorner(
-        context.floor,
-        { vertexId: vertex.id, position: addVectors(vertex, displacement) },
-        editOptions,
-      ),
+    applyDisplacement: (floor, displacement, editOptions) =>
+      moveCorner(floor, { vertexId: vertex.id, position: addVectors(vertex, displacement) }, editOptions),
     locateSubject(floor) {
       const movedVertex = floor.vertices.find(({ id }) => id === vertex.id);
       if (!movedVertex) return null;

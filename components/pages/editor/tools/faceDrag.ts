@@ -7,6 +7,7 @@ import { getWallSideLines } from '@/domain/plan/snapping/snapLines';
 import { annotateFaceHighlight, findAdjoiningFace } from '../canvas/annotations/faceAnnotations';
 import { createSnapOptions } from './planToolContext';
 import type { PlanToolContext } from './planToolContext';
+import { createPreviewFloorSelector } from './previewFloor';
 import type { CanvasPointer, DragHandler } from './types';
 import { startWallDrag } from './wallDrag';
 import type { WallDragBehavior } from './wallDrag';
@@ -19,6 +20,11 @@ export function startFaceDrag(context: PlanToolContext, face: WallFace, start: C
   );
   const options = createSnapOptions(lines, context);
   const referencePoint = findAdjoiningFace(context.floor, face, 'end')?.end ?? face.start;
+  const selectPreviewFloor = createPreviewFloorSelector(context, (distance) => {
+    const result = moveWallFace(context.floor, { faceId: face.id, distance }, { isPreview: true });
+    const movedFace = result.ok && findWallFace(result.floor, face.id);
+    return movedFace ? getDistanceAlong(face.start, normal, movedFace.start) : 0;
+  });
   const behavior: WallDragBehavior = {
     editKind: 'editWall',
     snapDisplacement(displacement) {
@@ -26,12 +32,9 @@ export function startFaceDrag(context: PlanToolContext, face: WallFace, start: C
       const { distance, guides } = snapFaceDistance(face, drag, options);
       return { displacement: scaleVector(normal, distance), guides };
     },
-    applyDisplacement: (displacement, editOptions) =>
-      moveWallFace(
-        context.floor,
-        { faceId: face.id, distance: getDotProduct(displacement, normal) },
-        editOptions,
-      ),
+    selectPreviewFloor: (displacement) => selectPreviewFloor(getDotProduct(displacement, normal)),
+    applyDisplacement: (floor, displacement, editOptions) =>
+      moveWallFace(floor, { faceId: face.id, distance: getDotProduct(displacement, normal) }, editOptions),
     locateSubject(floor) {
       const movedFace = findWallFace(floor, face.id);
       if (!movedFace) return null;

@@ -4,6 +4,7 @@ import type { SnapLine, SnapOptions } from '@/domain/plan/snapping/snapLines';
 import { getSnapResolution } from '@/domain/plan/snapping/snapResolution';
 import type { Floor, SegmentEnd } from '@/domain/plan/types';
 import type { Drawing } from '@/rendering/drawing/drawingTypes';
+import type { Size } from '@/rendering/drawing/viewTransform';
 import { selectDraftOutline } from '@/services/redux/draftSlice';
 import {
   selectActiveFloor,
@@ -18,8 +19,8 @@ import type { ToolContext } from './types';
 /** What a drag shows in place of the selection's or the draft's annotations. */
 export type ToolPreview = {
   annotations: Annotations;
-  /** The floor with its walls moved. */
-  floor?: Floor;
+  /** A floor, which may be cropped to the canvas, before and after its walls moved. */
+  floors?: { initial: Floor; moved: Floor };
   /** An opening at its new position. The base drawing omits the opening with the same id. */
   openingShape?: OpeningShape;
 };
@@ -29,6 +30,7 @@ export type PlanToolContext = ToolContext &
   AnnotationView & {
     /** The floor, then the floor below it if there is one. */
     snapFloors: Floor[];
+    canvasSize: Size;
     movingEnd: SegmentEnd | null;
     joineryStyleId: string;
     draft: Outline;

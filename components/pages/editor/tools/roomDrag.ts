@@ -22,8 +22,8 @@ export function startRoomDrag(
   const behavior: WallDragBehavior = {
     editKind: 'editRoom',
     snapDisplacement: (displacement) => snapRoomDisplacement(room.faces, displacement, options),
-    applyDisplacement: (displacement, editOptions) =>
-      moveRoom(context.floor, { roomId: room.id, displacement }, editOptions),
+    applyDisplacement: (floor, displacement, editOptions) =>
+      moveRoom(floor, { roomId: room.id, displacement }, editOptions),
     locateSubject(floor) {
       const movedRoom = findRoomMeasurement(floor, room.id);
       if (!movedRoom) return null;

@@ -6,12 +6,13 @@ import { getWallFaces } from '@/domain/plan';
 import type { EditResult, Floor, WallFace } from '@/domain/plan';
 import type { SnappedDisplacement } from '@/domain/plan/snapping/snapDrag';
 import type { EditKind } from '@/services/redux/planSlice';
+import { memoizeByIdentity } from '@/utils/memoize';
 import { annotateDistance, annotateGuides } from '../canvas/annotations/measurements';
 import { mergeAnnotations } from '../canvas/annotations/types';
 import type { Annotations } from '../canvas/annotations/types';
 import { stackOverlappingPills } from '../canvas/pillLayout';
 import { createSnapFeedback } from './planToolContext';
-import type { PlanToolContext } from './planToolContext';
+import type { PlanToolContext, ToolPreview } from './planToolContext';
 import type { CanvasPointer, DragHandler } from './types';
 
 const MAX_READOUT_COUNT = 4;
@@ -25,8 +26,10 @@ const NO_DISPLACEMENT: Point = { x: 0, y: 0 };
 export type WallDragBehavior = {
   editKind: EditKind;
   snapDisplacement: (displacement: Point) => SnappedDisplacement;
-  /** Edits the floor at touch-down. The edit stops short of `displacement` at the plan's limits. */
-  applyDisplacement: (displacement: Point, options: { isPreview: boolean }) => EditResult;
+  /** Returns the floor to preview `displacement` on. Defaults to the floor at touch-down. */
+  selectPreviewFloor?: (displacement: Point) => Floor;
+  /** The edit stops short of `displacement` at the plan's limits. */
+  applyDisplacement: (floor: Floor, displacement: Point, options: { isPreview: boolean }) => EditResult;
   /** Finds the dragged object on an edited floor: how far it really moved, and its highlight. */
   locateSubject: (floor: Floor) => { displacement: Point; highlight: Partial<Annotations> } | null;
 };
@@ -38,6 +41,11 @@ function isFirstOfLength({ length }: WallFace, index: number, faces: WallFace[])
 
 /** The faces at touch-down. A face that a drag does not touch keeps its object. */
 type InitialFaces = { faces: WallFace[]; lengthById: Map<string, number> };
+
+const getInitialFaces = memoizeByIdentity((floor: Floor): InitialFaces => {
+  const faces = getWallFaces(floor);
+  return { faces, lengthById: new Map(faces.map(({ id, length }) => [id, length])) };
+});
 
 /** Returns the faces nearest to `point` whose length differs from that in `initial`. */
 function findChangedFaces(floor: Floor, initial: InitialFaces, point: Point): WallFace[] {
@@ -57,20 +65,18 @@ export function startWallDrag(
   behavior: WallDragBehavior,
   start: CanvasPointer,
 ): DragHandler {
-  const faces = getWallFaces(context.floor);
-  const initialFaces = { faces, lengthById: new Map(faces.map(({ id, length }) => [id, length])) };
   const reportSnaps = createSnapFeedback(context);
   let requestedDisplacement: Point | null = null;
   let appliedDisplacement: Point | null = null;
   let wasBlocked = false;
 
   function showPreview(
-    floor: Floor,
+    floors: NonNullable<ToolPreview['floors']>,
     parts: { guides: Segment[]; highlight: Partial<Annotations> },
     pointer: CanvasPointer,
   ) {
-    const dimensions = findChangedFaces(floor, initialFaces, pointer.plan).map((face) =>
-      annotateDistance(face, { side: face.normal, finger: pointer.screen }, context),
+    const dimensions = findChangedFaces(floors.moved, getInitialFaces(floors.initial), pointer.plan).map(
+      (face) => annotateDistance(face, { side: face.normal, finger: pointer.screen }, context),
     );
     const annotations = mergeAnnotations([
       annotateGuides(parts.guides, context),
@@ -78,7 +84,7 @@ export function startWallDrag(
       ...dimensions,
     ]);
     context.showPreview({
-      floor,
+      floors,
       annotations: { ...annotations, pills: stackOverlappingPills(annotations.pills) },
     });
   }
@@ -88,7 +94,8 @@ export function startWallDrag(
       const { displacement, guides } = behavior.snapDisplacement(subtractVectors(pointer.plan, start.plan));
       if (requestedDisplacement && arePointsEqual(displacement, requestedDisplacement)) return;
       requestedDisplacement = displacement;
-      const result = behavior.applyDisplacement(displacement, { isPreview: true });
+      const initialFloor = behavior.selectPreviewFloor?.(displacement) ?? context.floor;
+      const result = behavior.applyDisplacement(initialFloor, displacement, { isPreview: true });
       if (!result.ok) return;
 
       const subject = behavior.locateSubject(result.floor) ?? { displacement, highlight: {} };
@@ -98,13 +105,17 @@ export function startWallDrag(
       if (appliedDisplacement && arePointsEqual(subject.displacement, appliedDisplacement)) return;
       appliedDisplacement = subject.displacement;
       reportSnaps(isBlocked ? 0 : guides.length);
-      showPreview(result.floor, { guides: isBlocked ? [] : guides, highlight: subject.highlight }, pointer);
+      showPreview(
+        { initial: initialFloor, moved: result.floor },
+        { guides: isBlocked ? [] : guides, highlight: subject.highlight },
+        pointer,
+      );
     },
     onRelease() {
       if (!requestedDisplacement || arePointsEqual(appliedDisplacement ?? NO_DISPLACEMENT, NO_DISPLACEMENT))
         return;
       context.commitEdit(
-        behavior.applyDisplacement(requestedDisplacement, { isPreview: false }),
+        behavior.applyDisplacement(context.floor, requestedDisplacement, { isPreview: false }),
         behavior.editKind,
       );
     },
