@@ -3,8 +3,9 @@ import fc from 'fast-check';
 import { findFloorDefect } from '@/domain/plan';
 import type { ScreenPoint } from '@/rendering/drawing/viewTransform';
 import { buildGridFloor } from '../builders/workloads';
-import { getButton, openFloor, savePlan } from './support/app';
+import { getButton, openFloor, savePlan, waitForDoubleTapTimeout } from './support/app';
 import { sendTouch } from './support/canvas';
+import { pressElement } from './support/elements';
 import { expect, test } from './support/fixtures';
 
 const SEED = 2027;
@@ -41,11 +42,12 @@ async function performTouch(page: Page, points: ScreenPoint[]): Promise<void> {
 
 /** Leaves any selection or draft, fits the plan and chooses a tool. A toast may cover these buttons. */
 async function startRound(page: Page, toolLabel: string): Promise<void> {
+  await waitForDoubleTapTimeout(page);
   const exitButton = getButton(page, /^(Done|Cancel)$/);
   await expect(exitButton.or(page.getByRole('toolbar')).first()).toBeVisible();
-  if (await exitButton.isVisible()) await exitButton.dispatchEvent('click');
-  await getButton(page, 'Fit plan to screen').dispatchEvent('click');
-  await page.getByRole('toolbar').getByLabel(toolLabel, { exact: true }).dispatchEvent('click');
+  if (await exitButton.isVisible()) await pressElement(exitButton);
+  await pressElement(getButton(page, 'Fit plan to screen'));
+  await pressElement(page.getByRole('toolbar').getByLabel(toolLabel, { exact: true }));
   if (toolLabel !== 'Opening') return;
   const firstStyle = page.getByRole('button', { name: /^Single door,/ });
   await firstStyle.tap();

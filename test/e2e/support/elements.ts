@@ -9,3 +9,13 @@ export async function getElementCenter(page: Page, locator: Locator): Promise<Sc
   if (!box) throw new Error(`${locator} is not visible`);
   return { x: box.x + box.width / 2, y: box.y + box.height / 2 };
 }
+
+/** Presses a control at its centre without waiting for it to be uncovered or to stop moving. */
+export async function pressElement(locator: Locator): Promise<void> {
+  await locator.evaluate((element) => {
+    const { x, y, width, height } = element.getBoundingClientRect();
+    element.dispatchEvent(
+      new MouseEvent('click', { bubbles: true, clientX: x + width / 2, clientY: y + height / 2 }),
+    );
+  });
+}
